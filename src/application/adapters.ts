@@ -1,0 +1,26 @@
+import type { StateStorage } from 'zustand/middleware';
+
+import type { Database } from '@/src/database/database';
+
+import type { AudioEffects } from './ports/audio-effects';
+import type { AudioEngine } from './ports/audio-engine';
+import type { FilePicker } from './ports/file-picker';
+import type { FileStorage } from './ports/file-storage';
+import type { ImageProcessor } from './ports/image-processor';
+import type { NetworkMonitor } from './ports/network-monitor';
+import type { StoragePermissions } from './ports/storage-permissions';
+import type { TagStore } from './ports/tag-store';
+
+/** Everything that an entry point supplies to `createServices`. */
+export interface Adapters {
+	readonly database: Database;
+	readonly stateStorage: StateStorage;
+	readonly storage: FileStorage;
+	readonly permissions: StoragePermissions;
+	readonly tagStore: TagStore;
+	readonly imageProcessor: ImageProcessor;
+	readonly filePicker: FilePicker;
+	readonly audioEngine: AudioEngine;
+	readonly audioEffects: AudioEffects;
+	readonly networkMonitor: NetworkMonitor;
+}

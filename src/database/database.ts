@@ -1,0 +1,10 @@
+export type SqlValue = string | number | null;
+
+/** Port to one SQLite connection, opened on first use. Parameters bind to `?` placeholders. */
+export interface Database {
+	/** Runs one or more statements that take no parameters. */
+	executeScript(sql: string): Promise<void>;
+	/** Resolves with the number of changed rows. */
+	runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number>;
+	getRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
+}

@@ -1,0 +1,3 @@
+export const CATALOG_SCHEMA = `
+	CREATE INDEX tracks_by_title ON tracks (title_sort_key);
+`;

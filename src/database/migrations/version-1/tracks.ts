@@ -1,0 +1,80 @@
+/**
+ * Columns ending in `_key` hold grouping keys and those ending in `_sort_key` hold sort keys. The
+ * grouping key of an absent tag is the empty string. Lyrics have their own table to keep the rows
+ * that lists scan small.
+ */
+export const TRACKS_SCHEMA = `
+	CREATE TABLE libraries (
+		id TEXT PRIMARY KEY NOT NULL,
+		name TEXT NOT NULL,
+		directories TEXT NOT NULL DEFAULT '[]',
+		is_active INTEGER NOT NULL DEFAULT 0,
+		created_at INTEGER NOT NULL,
+		last_scanned_at INTEGER
+	);
+	CREATE UNIQUE INDEX libraries_single_active ON libraries (is_active) WHERE is_active = 1;
+
+	CREATE TABLE tracks (
+		id TEXT PRIMARY KEY NOT NULL,
+		uri TEXT NOT NULL UNIQUE,
+		source TEXT NOT NULL CHECK (source IN ('local', 'cloud')),
+		directory_path TEXT,
+		title TEXT NOT NULL,
+		artist TEXT,
+		album_artist TEXT,
+		album TEXT,
+		genre TEXT,
+		year INTEGER,
+		track_number INTEGER,
+		disc_number INTEGER,
+		duration_ms INTEGER NOT NULL,
+		format TEXT NOT NULL,
+		size_bytes INTEGER NOT NULL,
+		art_path TEXT,
+		art_source TEXT NOT NULL DEFAULT 'none'
+			CHECK (art_source IN ('embedded', 'directory', 'fetched', 'none')),
+		track_gain_db REAL,
+		track_peak REAL,
+		album_gain_db REAL,
+		album_peak REAL,
+		rating INTEGER NOT NULL DEFAULT 0 CHECK (rating BETWEEN 0 AND 5),
+		play_count INTEGER NOT NULL DEFAULT 0,
+		last_played_at INTEGER,
+		added_at INTEGER NOT NULL,
+		file_modified_at INTEGER NOT NULL,
+		is_available INTEGER NOT NULL DEFAULT 1,
+		album_key TEXT NOT NULL,
+		album_artist_key TEXT NOT NULL,
+		genre_key TEXT NOT NULL,
+		title_sort_key TEXT NOT NULL,
+		artist_sort_key TEXT NOT NULL,
+		album_sort_key TEXT NOT NULL,
+		album_artist_sort_key TEXT NOT NULL,
+		genre_sort_key TEXT NOT NULL,
+		directory_sort_key TEXT NOT NULL,
+		search_text TEXT NOT NULL
+	);
+	CREATE INDEX tracks_by_album ON tracks (album_key);
+	CREATE INDEX tracks_by_directory ON tracks (directory_path);
+
+	CREATE TABLE track_lyrics (
+		track_id TEXT PRIMARY KEY NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
+		embedded_lyrics TEXT NOT NULL
+	);
+
+	CREATE TABLE track_artists (
+		track_id TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
+		artist_key TEXT NOT NULL,
+		position INTEGER NOT NULL,
+		name TEXT,
+		sort_key TEXT NOT NULL,
+		PRIMARY KEY (track_id, artist_key)
+	) WITHOUT ROWID;
+	CREATE INDEX track_artists_by_artist ON track_artists (artist_key);
+
+	CREATE TABLE library_tracks (
+		track_id TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
+		library_id TEXT NOT NULL REFERENCES libraries (id) ON DELETE CASCADE,
+		PRIMARY KEY (track_id, library_id)
+	) WITHOUT ROWID;
+`;
