@@ -1,0 +1,25 @@
+import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
+
+const STORAGE_ERROR_REASONS: Record<StorageErrorCode, string> = {
+	notFound: 'It has been moved or deleted.',
+	alreadyExists: 'An item with this name already exists.',
+	accessDenied: "Spindle doesn't have access to this folder.",
+	restrictedLocation:
+		"Android doesn't let apps change files directly in Download or at the top of your storage.",
+	readOnly: 'The file is read-only.',
+	diskFull: 'There is not enough free space.',
+	volumeUnmounted: "The storage isn't connected.",
+	ioFailure: "The storage couldn't be read or written.",
+};
+
+/** A file operation that a rule forbids. Its message is written for users. */
+export class FileValidationError extends Error {
+	override readonly name = 'FileValidationError';
+}
+
+/** Returns the sentence that tells users why a file operation failed. */
+export function getFailureReason(error: unknown): string {
+	if (error instanceof StorageError) return STORAGE_ERROR_REASONS[error.code];
+	if (error instanceof FileValidationError) return error.message;
+	return 'Something went wrong. Try again.';
+}
