@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+const POINTS_PER_LOBE = 24;
+const LOBE_AMPLITUDE_RATIO = 0.055;
+
+/** Returns the SVG path of a circle with a sinusoidal edge that fits a square of `size`. */
+export function createScallopPath(size: number, lobeCount: number): string {
+	const center = size / 2;
+	const amplitude = center * LOBE_AMPLITUDE_RATIO;
+	const pointCount = lobeCount * POINTS_PER_LOBE;
+	const points = Array.from({ length: pointCount }, (_, index) => {
+		const angle = (2 * Math.PI * index) / pointCount;
+		const radius = center - amplitude + amplitude * Math.cos(lobeCount * angle);
+		const x = center + radius * Math.cos(angle);
+		const y = center + radius * Math.sin(angle);
+		return `${x.toFixed(2)} ${y.toFixed(2)}`;
+	});
+	return `M${points.join('L')}Z`;
+}
+
+interface ScallopProps {
+	readonly size: number;
+	readonly color: string;
+	readonly lobeCount?: number;
+	readonly children?: ReactNode;
+}
+
+export function Scallop({ size, color, lobeCount = 10, children }: ScallopProps): ReactElement {
+	const path = useMemo(() => createScallopPath(size, lobeCount), [size, lobeCount]);
+
+	return (
+		<View style={{ width: size, height: size }}>
+			<Svg width={size} height={size}>
+				<Path d={path} fill={color} />
+			</Svg>
+			<View style={[StyleSheet.absoluteFill, styles.content]}>{children}</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { alignItems: 'center', justifyContent: 'center' },
+});

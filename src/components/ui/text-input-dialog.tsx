@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import type { KeyboardTypeOptions } from 'react-native';
+
+import { getErrorMessage } from '@/src/domain/error-message';
+
+import { Button } from './button';
+import { Dialog, DialogActions } from './dialog';
+import { TextField } from './text-field';
+
+interface TextInputFormProps {
+	readonly label: string;
+	readonly initialValue?: string;
+	readonly confirmLabel: string;
+	readonly keyboardType?: KeyboardTypeOptions;
+	/** Returns the error to show, or null when `text` is valid. */
+	readonly validate?: (text: string) => string | null | undefined;
+	/** The dialog is dismissed once this resolves. A rejection is shown under the field. */
+	readonly onSubmit: (text: string) => unknown;
+	readonly onDismiss: () => void;
+}
+
+function TextInputForm({
+	label,
+	initialValue = '',
+	confirmLabel,
+	keyboardType,
+	validate,
+	onSubmit,
+	onDismiss,
+}: TextInputFormProps): ReactElement {
+	const { control, handleSubmit, setError, formState } = useForm({
+		defaultValues: { text: initialValue },
+	});
+	const { field, fieldState } = useController({
+		control,
+		name: 'text',
+		rules: { validate: (text) => validate?.(text) ?? true },
+	});
+
+	const handleConfirm = handleSubmit(async ({ text }) => {
+		try {
+			await onSubmit(text);
+			onDismiss();
+		} catch (error) {
+			setError('text', { message: getErrorMessage(error) });
+		}
+	});
+
+	return (
+		<>
+			<TextField
+				autoFocus
+				selectTextOnFocus
+				label={label}
+				value={field.value}
+				errorText={fieldState.error?.message}
+				keyboardType={keyboardType}
+				returnKeyType="done"
+				surface="surfaceContainerHigh"
+				onChangeText={field.onChange}
+				onSubmitEditing={() => handleConfirm()}
+			/>
+			<DialogActions>
+				<Button variant="text" label="Cancel" onPress={onDismiss} />
+				<Button
+					label={confirmLabel}
+					isLoading={formState.isSubmitting}
+					onPress={handleConfirm}
+				/>
+			</DialogActions>
+		</>
+	);
+}
+
+interface TextInputDialogProps extends TextInputFormProps {
+	readonly isVisible: boolean;
+	readonly title: string;
+	readonly message?: string;
+}
+
+export function TextInputDialog({
+	isVisible,
+	title,
+	message,
+	...formProps
+}: TextInputDialogProps): ReactElement {
+	return (
+		<Dialog
+			isVisible={isVisible}
+			title={title}
+			message={message}
+			onDismiss={formProps.onDismiss}
+		>
+			<TextInputForm {...formProps} />
+		</Dialog>
+	);
+}
