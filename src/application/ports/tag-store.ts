@@ -3,10 +3,23 @@ import type { TagEdits } from '@/src/domain/tags/tag-edits';
 
 import type { RandomAccessFile } from './file-storage';
 
+export interface FileMetadata {
+	readonly tags: FileTags;
+	readonly cover: CoverImage | null;
+	/** True when the audio is absent or ends before the length that the file declares. */
+	readonly isDamaged: boolean;
+}
+
 /** `format` is the lowercase file extension. */
 export interface TagStore {
 	readTags(file: RandomAccessFile, format: string): Promise<FileTags>;
 	readCover(file: RandomAccessFile, format: string): Promise<CoverImage | null>;
+	/** Reads tags and cover in one pass. `knownDurationMs` saves a full read of some formats. */
+	readMetadata(
+		file: RandomAccessFile,
+		format: string,
+		knownDurationMs: number | null
+	): Promise<FileMetadata>;
 	/** Returns new file contents with `edits` applied. Writes nothing to storage. */
 	applyTagEdits(bytes: Uint8Array, format: string, edits: TagEdits): Promise<Uint8Array>;
 }

@@ -1,13 +1,15 @@
 /**
  * Columns ending in `_key` hold grouping keys and those ending in `_sort_key` hold sort keys. The
  * grouping key of an absent tag is the empty string. Lyrics have their own table to keep the rows
- * that lists scan small.
+ * that lists scan small. `move_candidates` holds the tracks added since the last complete scan, any
+ * of which may turn out to be a missing track at a new path.
  */
 export const TRACKS_SCHEMA = `
 	CREATE TABLE libraries (
 		id TEXT PRIMARY KEY NOT NULL,
 		name TEXT NOT NULL,
 		directories TEXT NOT NULL DEFAULT '[]',
+		excluded_directories TEXT NOT NULL DEFAULT '[]',
 		is_active INTEGER NOT NULL DEFAULT 0,
 		created_at INTEGER NOT NULL,
 		last_scanned_at INTEGER
@@ -43,7 +45,10 @@ export const TRACKS_SCHEMA = `
 		added_at INTEGER NOT NULL,
 		file_modified_at INTEGER NOT NULL,
 		is_available INTEGER NOT NULL DEFAULT 1,
+		is_title_inferred INTEGER NOT NULL DEFAULT 0,
+		is_album_artist_inferred INTEGER NOT NULL DEFAULT 0,
 		album_key TEXT NOT NULL,
+		album_title_key TEXT NOT NULL DEFAULT '',
 		album_artist_key TEXT NOT NULL,
 		genre_key TEXT NOT NULL,
 		title_sort_key TEXT NOT NULL,
@@ -55,7 +60,7 @@ export const TRACKS_SCHEMA = `
 		search_text TEXT NOT NULL
 	);
 	CREATE INDEX tracks_by_album ON tracks (album_key);
-	CREATE INDEX tracks_by_directory ON tracks (directory_path);
+	CREATE INDEX tracks_by_directory ON tracks (directory_path, album_title_key);
 
 	CREATE TABLE track_lyrics (
 		track_id TEXT PRIMARY KEY NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
@@ -76,5 +81,9 @@ export const TRACKS_SCHEMA = `
 		track_id TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
 		library_id TEXT NOT NULL REFERENCES libraries (id) ON DELETE CASCADE,
 		PRIMARY KEY (track_id, library_id)
+	) WITHOUT ROWID;
+
+	CREATE TABLE move_candidates (
+		track_id TEXT PRIMARY KEY NOT NULL REFERENCES tracks (id) ON DELETE CASCADE
 	) WITHOUT ROWID;
 `;
