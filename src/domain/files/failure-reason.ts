@@ -1,4 +1,7 @@
+import { getFileName } from '@/src/domain/path';
 import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
+
+import type { FileFailure } from './file-operation';
 
 const STORAGE_ERROR_REASONS: Record<StorageErrorCode, string> = {
 	notFound: 'It has been moved or deleted.',
@@ -22,4 +25,8 @@ export function getFailureReason(error: unknown): string {
 	if (error instanceof StorageError) return STORAGE_ERROR_REASONS[error.code];
 	if (error instanceof FileValidationError) return error.message;
 	return 'Something went wrong. Try again.';
+}
+
+export function toFileFailure(path: string, error: unknown): FileFailure {
+	return { name: getFileName(path), reason: getFailureReason(error) };
 }
