@@ -1,9 +1,20 @@
+/**
+ * The queue's lists are JSON arrays: with a row per item, shuffling 50,000 items would write 50,000
+ * rows. `queue_orders.current_index` dates from the last edit; the persisted player state holds the
+ * current item, so a track change writes to neither table.
+ */
 export const PLAYBACK_SCHEMA = `
-	CREATE TABLE queue_items (
-		id INTEGER PRIMARY KEY,
-		position INTEGER NOT NULL,
-		track_id TEXT NOT NULL,
-		added_by TEXT NOT NULL CHECK (added_by IN ('play', 'next', 'enqueue'))
+	CREATE TABLE queue_batches (
+		first_item_id INTEGER PRIMARY KEY,
+		added_by TEXT NOT NULL CHECK (added_by IN ('play', 'next', 'enqueue')),
+		context TEXT,
+		track_ids TEXT NOT NULL
+	);
+
+	CREATE TABLE queue_orders (
+		kind TEXT PRIMARY KEY NOT NULL CHECK (kind IN ('play', 'unshuffled')),
+		current_index INTEGER,
+		item_ids TEXT NOT NULL
 	);
 
 	CREATE TABLE eq_profiles (

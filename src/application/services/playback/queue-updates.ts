@@ -1,0 +1,68 @@
+import { getExcludedIndexes } from '@/src/database/repositories/playback-track-repository';
+import {
+	getBatchTrackIds,
+	getCurrentItem,
+	getFirstItemId,
+	type Queue,
+} from '@/src/domain/queue/queue';
+import { removeItems } from '@/src/domain/queue/queue-edits';
+import { canRestoreItems, restoreItems, type QueueRemoval } from '@/src/domain/queue/queue-restore';
+
+import {
+	isExternalSourceCurrent,
+	isSessionPlaying,
+	setQueue,
+	type PlaybackSession,
+} from './playback-session';
+import { loadQueue } from './track-loading';
+
+/** Applies an edit. When it removed the current item, playback moves on as after a skip. */
+export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Promise<void> {
+	if (queue === session.queue) return;
+	const itemId = getCurrentItem(queue)?.id ?? null;
+	const { currentItemId, repeatMode } = session.store.getState();
+	if (itemId === currentItemId || isExternalSourceCurrent(session))
+		return setQueue(session, queue);
+
+	const hasNextItem =
+		itemId !== null && session.queue.itemIds.includes(itemId, session.queue.currentIndex);
+	const shouldPlay = isSessionPlaying(session) && (hasNextItem || repeatMode !== 'off');
+	await loadQueue(session, { queue, shouldPlay });
+}
+
+/**
+ * Resolves with `queue` without the items of deleted and blacklisted tracks, and with the items
+ * whose track has returned since an earlier call took them out.
+ */
+export async function applyExclusions(session: PlaybackSession, queue: Queue): Promise<Queue> {
+	if (queue.batches.length === 0) return queue;
+	const indexes = await getExcludedIndexes(session.sql, getBatchTrackIds(queue));
+	const excludedIds = new Set(indexes.map((index) => getFirstItemId(queue) + index));
+	const restoredQueue = restoreReturnedItems(session, queue, excludedIds);
+	if (excludedIds.size === 0) return restoredQueue;
+
+	const itemIds = new Set(restoredQueue.itemIds.filter((itemId) => excludedIds.has(itemId)));
+	if (itemIds.size === 0) return restoredQueue;
+	session.exclusions = [{ previousQueue: restoredQueue, itemIds }, ...session.exclusions];
+	return removeItems(restoredQueue, itemIds);
+}
+
+function restoreReturnedItems(
+	session: PlaybackSession,
+	queue: Queue,
+	excludedIds: ReadonlySet<number>
+): Queue {
+	const selectExclusions = (isStillExcluded: boolean): QueueRemoval[] =>
+		session.exclusions
+			.map(({ previousQueue, itemIds }) => ({
+				previousQueue,
+				itemIds: new Set(
+					[...itemIds].filter((id) => excludedIds.has(id) === isStillExcluded)
+				),
+			}))
+			.filter((removal) => canRestoreItems(queue, removal));
+
+	const restoredQueue = selectExclusions(false).reduce(restoreItems, queue);
+	session.exclusions = selectExclusions(true);
+	return restoredQueue;
+}

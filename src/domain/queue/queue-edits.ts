@@ -1,0 +1,87 @@
+import type { NamedCollection } from '@/src/domain/collection';
+
+import { getUnusedItemId, reorderQueue, type AddedBy, type Queue, type QueueBatch } from './queue';
+
+interface QueueContents {
+	readonly trackIds: readonly string[];
+	readonly startIndex: number;
+	readonly context: NamedCollection | null;
+}
+
+/** Returns an unshuffled queue that shares no item id with `queue`. */
+export function replaceQueue(
+	queue: Queue,
+	{ trackIds, startIndex, context }: QueueContents
+): Queue {
+	const batch: QueueBatch = {
+		firstItemId: getUnusedItemId(queue),
+		trackIds,
+		addedBy: 'play',
+		context,
+	};
+	return {
+		batches: [batch],
+		itemIds: listItemIds(batch),
+		unshuffledItemIds: null,
+		currentIndex: clampIndex(startIndex, trackIds.length),
+	};
+}
+
+/** Adds items after the current one (`next`) or at the end (`enqueue`), in both orders. */
+export function addTracks(
+	queue: Queue,
+	trackIds: readonly string[],
+	addedBy: Exclude<AddedBy, 'play'>
+): Queue {
+	if (trackIds.length === 0) return queue;
+	const batch: QueueBatch = {
+		firstItemId: getUnusedItemId(queue),
+		trackIds,
+		addedBy,
+		context: null,
+	};
+	const addedIds = listItemIds(batch);
+	const currentItemId = queue.itemIds[queue.currentIndex] ?? -1;
+	const insertIds = (itemIds: readonly number[]): number[] => {
+		const index = addedBy === 'next' ? itemIds.indexOf(currentItemId) + 1 : itemIds.length;
+		return itemIds.slice(0, index).concat(addedIds, itemIds.slice(index));
+	};
+	return {
+		batches: [...queue.batches, batch],
+		itemIds: insertIds(queue.itemIds),
+		unshuffledItemIds: queue.unshuffledItemIds && insertIds(queue.unshuffledItemIds),
+		currentIndex: queue.currentIndex,
+	};
+}
+
+/** Changes the play order only, so a move under shuffle ends when shuffle is turned off. */
+export function moveItem(queue: Queue, itemId: number, toIndex: number): Queue {
+	const fromIndex = queue.itemIds.indexOf(itemId);
+	if (fromIndex < 0) return queue;
+	const itemIds = queue.itemIds.slice();
+	itemIds.splice(fromIndex, 1);
+	itemIds.splice(clampIndex(toIndex, queue.itemIds.length), 0, itemId);
+	return reorderQueue(queue, itemIds);
+}
+
+/** A removed current item is succeeded by the next remaining one, or else by the first. */
+export function removeItems(queue: Queue, removedIds: ReadonlySet<number>): Queue {
+	const isKept = (itemId: number): boolean => !removedIds.has(itemId);
+	const precedingIds = queue.itemIds.slice(0, queue.currentIndex).filter(isKept);
+	const remainingIds = queue.itemIds.slice(queue.currentIndex).filter(isKept);
+	if (precedingIds.length + remainingIds.length === queue.itemIds.length) return queue;
+	return {
+		batches: queue.batches,
+		itemIds: precedingIds.concat(remainingIds),
+		unshuffledItemIds: queue.unshuffledItemIds?.filter(isKept) ?? null,
+		currentIndex: remainingIds.length > 0 ? precedingIds.length : 0,
+	};
+}
+
+function listItemIds({ firstItemId, trackIds }: QueueBatch): number[] {
+	return trackIds.map((_trackId, offset) => firstItemId + offset);
+}
+
+function clampIndex(index: number, itemCount: number): number {
+	return Math.max(Math.min(index, itemCount - 1), 0);
+}
