@@ -1,0 +1,78 @@
+import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
+import { MOSAIC_ART_COUNT } from '@/src/domain/catalog/collection-summary';
+import type { GroupKind } from '@/src/domain/catalog/group';
+import { getSearchText } from '@/src/domain/text-keys';
+
+import { GROUP_DEFINITIONS } from './group-definitions';
+
+const STALE_KEYS = 'SELECT key FROM stale_groups WHERE kind = ?';
+const STALE_SUMMARIES = `group_summaries WHERE kind = ? AND key IN (${STALE_KEYS})`;
+
+export async function hasStaleGroups(sql: SqlReader, kind: GroupKind): Promise<boolean> {
+	return (await sql.getRow(`${STALE_KEYS} LIMIT 1`, [kind])) !== null;
+}
+
+/** Recomputes, in every library, the summaries of `kind` that triggers marked as stale. */
+export async function recomputeStaleGroups(
+	transaction: SqlTransaction,
+	kind: GroupKind
+): Promise<void> {
+	await transaction.runStatement(`DELETE FROM ${STALE_SUMMARIES}`, [kind, kind]);
+	await insertSummaries(transaction, kind);
+	await updateSearchText(transaction, kind);
+	// Last, because reads share the connection: while a key is stale they wait for this transaction.
+	await transaction.runStatement('DELETE FROM stale_groups WHERE kind = ?', [kind]);
+}
+
+async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Promise<void> {
+	const { tables, keyColumn, trackOrder, nameColumn, sortKeyColumn } = GROUP_DEFINITIONS[kind];
+	const groupTracks = `${tables}
+		WHERE ${keyColumn} = totals.key AND item.library_id = totals.library_id`;
+	const isAlbum = kind === 'album';
+	const albumColumns = isAlbum
+		? `track.album_artist, iif(track.album_artist IS NULL, NULL, track.album_artist_sort_key),
+			totals.year`
+		: 'NULL, NULL, NULL';
+
+	await transaction.runStatement(
+		`WITH totals AS (
+			SELECT item.library_id, ${keyColumn} AS key, max(item.year) AS year,
+				max(item.added_at) AS added_at, coalesce(avg(nullif(item.rating, 0)), 0) AS rating,
+				count(*) AS track_count, count(DISTINCT item.album_key) AS album_count,
+				sum(item.duration_ms) AS duration_ms
+			FROM ${tables} WHERE ${keyColumn} IN (${STALE_KEYS})
+			GROUP BY ${keyColumn}, item.library_id
+		)
+		INSERT INTO group_summaries (
+			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, added_at, rating,
+			track_count, album_count, duration_ms, art_paths
+		)
+		SELECT totals.library_id, ?, totals.key, ${nameColumn},
+			iif(${nameColumn} IS NULL, NULL, ${sortKeyColumn}), ${albumColumns}, totals.added_at,
+			totals.rating, totals.track_count, totals.album_count, totals.duration_ms,
+			(SELECT json_group_array(art_path) FROM (
+				SELECT DISTINCT item.art_path FROM ${groupTracks} AND item.art_path IS NOT NULL
+				ORDER BY ${trackOrder} LIMIT ?
+			))
+		FROM totals
+		CROSS JOIN tracks AS track
+			ON track.id = (SELECT item.id FROM ${groupTracks} ORDER BY ${trackOrder} LIMIT 1)
+		LEFT JOIN track_artists AS credit
+			ON credit.track_id = track.id AND credit.artist_key = totals.key`,
+		[kind, kind, isAlbum ? 1 : MOSAIC_ART_COUNT]
+	);
+}
+
+/** SQLite cannot fold accents, so the search text is computed in JavaScript. */
+async function updateSearchText(transaction: SqlTransaction, kind: GroupKind): Promise<void> {
+	const rows = await transaction.getRows<{ rowId: number; name: string; artist: string | null }>(
+		`SELECT rowid AS rowId, name, artist FROM ${STALE_SUMMARIES} AND name IS NOT NULL`,
+		[kind, kind]
+	);
+	const updates = rows.map(({ rowId, name, artist }) => [rowId, getSearchText(name, artist)]);
+	await transaction.runStatement(
+		`UPDATE group_summaries SET search_text = element.value ->> 1
+		FROM json_each(?) AS element WHERE group_summaries.rowid = element.value ->> 0`,
+		[JSON.stringify(updates)]
+	);
+}

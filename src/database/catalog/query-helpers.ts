@@ -1,0 +1,67 @@
+import type { SqlValue } from '@/src/database/database';
+import type { SqlReader } from '@/src/database/sql-client';
+import type { PageRange } from '@/src/domain/catalog/library-list';
+
+/** An ordered set of rows. `source` is a FROM clause, with its WHERE, that names them `item`. */
+export interface RowSelection {
+	readonly source: string;
+	readonly parameters: readonly SqlValue[];
+	readonly orderBy: string;
+	readonly orderParameters?: readonly SqlValue[];
+}
+
+/** SQLite reads a negative LIMIT as no limit. */
+export const UNLIMITED_RANGE: PageRange = { offset: 0, limit: -1 };
+
+export const IN_ACTIVE_LIBRARY = 'item.library_id = (SELECT id FROM active_library)';
+
+/** Returns an ORDER BY term that puts absent values last in both directions. */
+export function getOrderTerm(column: string, isDescending: boolean): string {
+	return `${column} ${isDescending ? 'DESC' : 'ASC'} NULLS LAST`;
+}
+
+export async function countRows(sql: SqlReader, selection: RowSelection): Promise<number> {
+	const row = await sql.getRow<{ rowCount: number }>(
+		`SELECT count(*) AS rowCount FROM ${selection.source}`,
+		selection.parameters
+	);
+	return row?.rowCount ?? 0;
+}
+
+export function buildPageQuery(
+	columns: string,
+	{ source, parameters, orderBy, orderParameters = [] }: RowSelection,
+	{ offset, limit }: PageRange
+): [query: string, parameters: SqlValue[]] {
+	return [
+		`SELECT ${columns} FROM ${source} ORDER BY ${orderBy} LIMIT ? OFFSET ?`,
+		[...parameters, ...orderParameters, limit, offset],
+	];
+}
+
+/** Reads one text column as a single JSON value, since each row costs a native call on the phone. */
+export async function getTextColumn(
+	sql: SqlReader,
+	column: string,
+	selection: RowSelection,
+	range: PageRange
+): Promise<string[]> {
+	const [query, parameters] = buildPageQuery(`${column} AS value`, selection, range);
+	const row = await sql.getRow<{ json: string }>(
+		`SELECT json_group_array(value) AS json FROM (${query})`,
+		parameters
+	);
+	return row ? (JSON.parse(row.json) as string[]) : [];
+}
+
+/** Resolves with null when `index` is out of range. */
+export function getValueAtIndex(
+	sql: SqlReader,
+	column: string,
+	selection: RowSelection,
+	index: number
+): Promise<{ readonly value: SqlValue } | null> {
+	return sql.getRow(
+		...buildPageQuery(`${column} AS value`, selection, { offset: index, limit: 1 })
+	);
+}
