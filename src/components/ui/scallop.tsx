@@ -13,8 +13,8 @@ export function createScallopPath(size: number, lobeCount: number): string {
 	const points = Array.from({ length: pointCount }, (_, index) => {
 		const angle = (2 * Math.PI * index) / pointCount;
 		const radius = center - amplitude + amplitude * Math.cos(lobeCount * angle);
-		const x = center + radius * Math.cos(angle);
-		const y = center + radius * Math.sin(angle);
+		const x = center + radius * Math.sin(angle);
+		const y = center - radius * Math.cos(angle);
 		return `${x.toFixed(2)} ${y.toFixed(2)}`;
 	});
 	return `M${points.join('L')}Z`;

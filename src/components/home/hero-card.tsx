@@ -1,0 +1,137 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SHADOW } from '@/lib/theme/shapes';
+import { SPACING } from '@/lib/theme/spacing';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { ArtworkThemeProvider } from '@/src/components/shell/artwork-theme-provider';
+import { AppText } from '@/src/components/ui/app-text';
+import { Artwork } from '@/src/components/ui/artwork';
+import { Icon, type IconName } from '@/src/components/ui/icon';
+import { RecordDisc } from '@/src/components/ui/record-disc';
+import { Scallop } from '@/src/components/ui/scallop';
+import { Touchable } from '@/src/components/ui/touchable';
+import { useWindowClass } from '@/src/hooks/use-window-class';
+
+const COVER_SIZE = 156;
+const DISC_SIZE = 146;
+const DISC_OVERLAP = 62;
+const PLAY_BUTTON_SIZE = 64;
+const CARD_PADDING = 20;
+
+interface HeroCardProps {
+	readonly caption: string;
+	readonly title: string;
+	readonly subtitle: string;
+	readonly artPath: string | null;
+	/** Determines the colors of the cover's placeholder. */
+	readonly albumName: string;
+	readonly playAction: {
+		readonly icon: IconName;
+		readonly label: string;
+		readonly onPress: () => void;
+	};
+	readonly onPress: () => void;
+	readonly onLongPress?: () => void;
+}
+
+function HeroCardContent({
+	caption,
+	title,
+	subtitle,
+	artPath,
+	albumName,
+	playAction,
+	onPress,
+	onLongPress,
+}: HeroCardProps): ReactElement {
+	const { dark, colors } = useAppTheme();
+	const { isTwoPane } = useWindowClass();
+	const discColors = dark
+		? { color: colors.surfaceContainerLowest, labelColor: colors.primary }
+		: { color: colors.onSurface, labelColor: colors.inversePrimary };
+
+	return (
+		<LinearGradient
+			colors={[colors.primaryContainer, colors.surfaceContainerHigh]}
+			locations={[0.25, 1]}
+			start={[0, 0]}
+			end={[1, 1]}
+			style={styles.card}
+		>
+			<Touchable
+				onPress={onPress}
+				onLongPress={onLongPress}
+				style={[styles.content, isTwoPane && styles.wideContent]}
+			>
+				<View style={styles.artwork}>
+					<RecordDisc size={DISC_SIZE} {...discColors} />
+					<Artwork
+						artPath={artPath}
+						name={albumName}
+						size={COVER_SIZE}
+						style={styles.cover}
+					/>
+				</View>
+				<View style={[styles.text, isTwoPane && styles.wideText]}>
+					<AppText variant="labelLarge" color="primary">
+						{caption}
+					</AppText>
+					<AppText
+						variant={isTwoPane ? 'displayMedium' : 'headlineLarge'}
+						numberOfLines={2}
+					>
+						{title}
+					</AppText>
+					<AppText color="onSurfaceVariant" numberOfLines={2}>
+						{subtitle}
+					</AppText>
+				</View>
+			</Touchable>
+			<Touchable
+				accessibilityLabel={playAction.label}
+				onPress={playAction.onPress}
+				style={styles.playButton}
+			>
+				<Scallop size={PLAY_BUTTON_SIZE} color={colors.primary}>
+					<Icon name={playAction.icon} size={32} color="onPrimary" />
+				</Scallop>
+			</Touchable>
+		</LinearGradient>
+	);
+}
+
+export function HeroCard(props: HeroCardProps): ReactElement {
+	return (
+		<ArtworkThemeProvider artPath={props.artPath}>
+			<HeroCardContent {...props} />
+		</ArtworkThemeProvider>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: {
+		marginTop: SPACING.sm,
+		marginHorizontal: SPACING.lg,
+		borderRadius: RADIUS.sheet,
+		overflow: 'hidden',
+	},
+	content: { gap: SPACING.lg, padding: CARD_PADDING, paddingTop: SPACING.xl },
+	wideContent: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.xl,
+		padding: SPACING.xl,
+	},
+	artwork: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'center' },
+	cover: { marginRight: -DISC_OVERLAP, boxShadow: SHADOW.artwork },
+	text: { paddingRight: PLAY_BUTTON_SIZE + SPACING.sm },
+	wideText: { flex: 1 },
+	playButton: {
+		position: 'absolute',
+		right: CARD_PADDING,
+		bottom: CARD_PADDING,
+		borderRadius: RADIUS.full,
+	},
+});
