@@ -39,6 +39,17 @@ export type AudioEngineEvent =
 	| { readonly type: 'remoteCommand'; readonly command: RemoteCommand }
 	| { readonly type: 'remoteSeek'; readonly positionMs: number };
 
+/**
+ * Rejects `play`, or `loadSource` with `shouldPlay`, when the player is not running and Android
+ * refuses to start it from the background. The sources are kept: call `play` in the foreground.
+ */
+export class BackgroundStartError extends Error {
+	constructor() {
+		super('The audio engine cannot start while the app is in the background');
+		this.name = 'BackgroundStartError';
+	}
+}
+
 /** A player that holds the current source and at most one more. Commands run in call order. */
 export interface AudioEngine {
 	/** Replaces both sources and cancels a crossfade. An unplayable source emits `failed`. */
