@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { CardPlaceholder } from '@/src/components/paged-list/cell-placeholders';
+import { PagedList, type PagedListProps } from '@/src/components/paged-list/paged-list';
+import { GridSkeleton } from '@/src/components/ui/skeleton';
+import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
+import { useLayoutWidth } from '@/src/hooks/browse/use-layout-width';
+
+import { AlbumCard } from './album-card';
+
+const MIN_COLUMN_COUNT = 2;
+const MIN_COLUMN_WIDTH = 160;
+
+type AlbumGridProps = Pick<
+	PagedListProps<CollectionSummary>,
+	'list' | 'emptyState' | 'sectionSource'
+>;
+
+function renderAlbum(album: CollectionSummary): ReactElement {
+	return (
+		<View style={styles.cell}>
+			<AlbumCard album={album} />
+		</View>
+	);
+}
+
+export function AlbumGrid(listProps: AlbumGridProps): ReactElement {
+	const [width, handleLayout] = useLayoutWidth(MIN_COLUMN_COUNT * MIN_COLUMN_WIDTH);
+	const columnCount = Math.max(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
+
+	return (
+		<View onLayout={handleLayout} style={styles.container}>
+			<PagedList
+				{...listProps}
+				columnCount={columnCount}
+				renderItem={renderAlbum}
+				placeholder={<CardPlaceholder style={styles.cell} />}
+				loadingState={<GridSkeleton columnCount={columnCount} />}
+				contentStyle={styles.content}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { flex: 1 },
+	content: { paddingHorizontal: SPACING.lg - SPACING.md / 2 },
+	cell: { padding: SPACING.md / 2 },
+});

@@ -1,0 +1,58 @@
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH } from '@/lib/theme/layout';
+import { SPACING } from '@/lib/theme/spacing';
+
+const MAX_ARTWORK_SIZE = 216;
+const MAX_ARTWORK_WIDTH_RATIO = 0.54;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.28;
+const MIN_WIDE_WIDTH = 560;
+const MIN_HORIZONTAL_WIDTH = 380;
+const MAX_SHORT_HEIGHT = 480;
+
+export interface DetailLayout {
+	readonly isWide: boolean;
+	/** True when the title is beside the artwork rather than below it. */
+	readonly isHorizontal: boolean;
+	readonly artworkSize: number;
+	readonly paddingTop: number;
+	readonly paddingHorizontal: number;
+	readonly topBarHeight: number;
+	/** The scroll offset at which the header's title has passed under the top bar. */
+	readonly collapseOffset: number;
+}
+
+interface DetailViewport {
+	readonly width: number;
+	readonly height: number;
+	readonly topInset: number;
+	readonly hasBackButton: boolean;
+}
+
+export function getDetailLayout({
+	width,
+	height,
+	topInset,
+	hasBackButton,
+}: DetailViewport): DetailLayout {
+	const isWide = width >= MIN_WIDE_WIDTH;
+	const isHorizontal = isWide || (height <= MAX_SHORT_HEIGHT && width >= MIN_HORIZONTAL_WIDTH);
+	const artworkSize = Math.round(
+		Math.min(
+			MAX_ARTWORK_SIZE,
+			width * MAX_ARTWORK_WIDTH_RATIO,
+			height * MAX_ARTWORK_HEIGHT_RATIO
+		)
+	);
+	const topBarHeight = topInset + HEADER_HEIGHT;
+	// Centred artwork fits between the top bar's buttons; artwork at the left edge must clear them.
+	const paddingBelowBar = isHorizontal ? topBarHeight : topBarHeight - SPACING.md;
+
+	return {
+		isWide,
+		isHorizontal,
+		artworkSize,
+		paddingTop: hasBackButton ? paddingBelowBar : topInset + SPACING.xl + SPACING.xs,
+		paddingHorizontal: isWide ? Math.max((width - MAX_CONTENT_WIDTH) / 2, SPACING.md) : 0,
+		topBarHeight,
+		collapseOffset: isHorizontal ? artworkSize / 2 : artworkSize + SPACING.xl,
+	};
+}

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DETAIL_PANE_MARGIN } from '@/lib/theme/layout';
+import { RADIUS } from '@/lib/theme/shapes';
+import { SPACING } from '@/lib/theme/spacing';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { DetailView } from '@/src/components/detail/detail-view';
+import { ListSkeleton } from '@/src/components/ui/skeleton';
+import { serializeCollection } from '@/src/domain/browse/collection-identity';
+import type { DetailPaneState } from '@/src/hooks/browse/use-detail-pane';
+import { useLayoutWidth } from '@/src/hooks/browse/use-layout-width';
+import { OpenInPaneContext } from '@/src/hooks/browse/use-open-collection';
+import { useBackHandler } from '@/src/hooks/use-back-handler';
+import { useWindowClass } from '@/src/hooks/use-window-class';
+
+function PaneSurface({ children }: PropsWithChildren): ReactElement {
+	const backgroundColor = useAppTheme().colors.surfaceContainer;
+	return <View style={[styles.surface, { backgroundColor }]}>{children}</View>;
+}
+
+export function LibraryDetailPane({ pane }: { readonly pane: DetailPaneState }): ReactElement {
+	const { collection, hasPreviousCollection, pushCollection, replaceCollection } = pane;
+	const [width, handleLayout] = useLayoutWidth(useWindowClass().width / 2);
+	const marginBottom = useSafeAreaInsets().bottom + DETAIL_PANE_MARGIN;
+	const handleBack = (): void => replaceCollection(null);
+	useBackHandler(hasPreviousCollection, handleBack);
+
+	return (
+		<View testID="detail-pane" onLayout={handleLayout} style={[styles.pane, { marginBottom }]}>
+			<OpenInPaneContext value={pushCollection}>
+				{collection ? (
+					<DetailView
+						key={serializeCollection(collection)}
+						collection={collection}
+						width={width}
+						renderContainer={(content) => <PaneSurface>{content}</PaneSurface>}
+						onBack={hasPreviousCollection ? handleBack : undefined}
+						onMissing={replaceCollection}
+					/>
+				) : (
+					<PaneSurface>
+						<ListSkeleton />
+					</PaneSurface>
+				)}
+			</OpenInPaneContext>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	pane: { flex: 1, marginTop: SPACING.sm, marginRight: DETAIL_PANE_MARGIN },
+	surface: { flex: 1, borderRadius: RADIUS.sheet, overflow: 'hidden' },
+});

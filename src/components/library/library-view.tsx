@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LIST_PANE_WIDTH } from '@/lib/theme/layout';
+import { SPACING } from '@/lib/theme/spacing';
+import type { LibraryTabKey } from '@/src/hooks/browse/use-default-pane-collection';
+import { useDetailPane } from '@/src/hooks/browse/use-detail-pane';
+import {
+	CurrentCollectionContext,
+	OpenInPaneContext,
+} from '@/src/hooks/browse/use-open-collection';
+import { useWindowClass } from '@/src/hooks/use-window-class';
+
+import { LibraryDetailPane } from './library-detail-pane';
+import { LibraryListPane } from './library-list-pane';
+
+export function LibraryView(): ReactElement {
+	const { isTwoPane } = useWindowClass();
+	const [tabKey, setTabKey] = useState<LibraryTabKey>('tracks');
+	const paneState = useDetailPane(tabKey, isTwoPane);
+	// An empty list takes the whole width instead of leaving a blank pane beside it.
+	const pane = isTwoPane && paneState.collection !== null ? paneState : null;
+
+	return (
+		<View style={styles.panes}>
+			<View style={pane ? styles.listPane : styles.fullWidthPane}>
+				<OpenInPaneContext value={pane?.resetToCollection ?? null}>
+					<CurrentCollectionContext value={pane?.collection ?? null}>
+						<LibraryListPane tabKey={tabKey} onTabChange={setTabKey} />
+					</CurrentCollectionContext>
+				</OpenInPaneContext>
+			</View>
+			{pane && <LibraryDetailPane pane={pane} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	panes: { flex: 1, flexDirection: 'row' },
+	listPane: { width: LIST_PANE_WIDTH, paddingRight: SPACING.sm },
+	fullWidthPane: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { TrackList } from '@/src/components/browse/track-list';
+import { EmptyLibraryState } from '@/src/components/scan/empty-library-state';
+import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
+import { useTrackList } from '@/src/hooks/browse/use-catalog-lists';
+import { useSortOrder } from '@/src/hooks/browse/use-sort-order';
+
+import { ListToolbar } from './list-toolbar';
+
+export function TracksTab(): ReactElement {
+	const [sortOrder] = useSortOrder('tracks');
+	const tracks = useTrackList(ALL_TRACKS.collection, sortOrder);
+
+	return (
+		<>
+			<ListToolbar list="tracks" itemCount={tracks.itemCount} />
+			<TrackList
+				testID="library-track-list"
+				list={tracks}
+				source={ALL_TRACKS}
+				sortOrder={sortOrder}
+				sectionSource={{ list: 'tracks', sortOrder }}
+				emptyState={<EmptyLibraryState />}
+			/>
+		</>
+	);
+}
