@@ -4,6 +4,9 @@ import { SpindleAudio } from '@/modules/spindle-audio/spindle-audio';
 import { BackgroundStartError } from '@/src/application/ports/audio-engine';
 import { logError } from '@/src/domain/log-error';
 
+/** Outlasts a slow load between tracks: a background service cannot return to the foreground. */
+const FOREGROUND_GRACE_PERIOD_SEC = 30;
+
 type SettingName = 'speed' | 'progressInterval' | 'lockScreenControls' | 'effects';
 
 /** The lifecycle of the native player, which exists from the first play until Android ends it. */
@@ -70,7 +73,10 @@ function configureNotification(icon: number): Promise<void> {
 		// Capability.Stop is omitted: a remote stop empties ExoPlayer but not the library's own list.
 		capabilities: [...buttons, Capability.SeekTo],
 		compactCapabilities: buttons,
-		android: { appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback },
+		android: {
+			appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,
+			stopForegroundGracePeriod: FOREGROUND_GRACE_PERIOD_SEC,
+		},
 	});
 }
 

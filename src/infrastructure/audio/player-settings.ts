@@ -14,8 +14,6 @@ type PlayerSettings = Pick<
 
 /** The engine commands that do not depend on the loaded sources. */
 export function createPlayerSettings(connection: PlayerConnection): PlayerSettings {
-	let hasLockScreenControls = false;
-
 	return {
 		setSpeed: (speed) => connection.applySetting('speed', () => TrackPlayer.setRate(speed)),
 
@@ -24,18 +22,18 @@ export function createPlayerSettings(connection: PlayerConnection): PlayerSettin
 				SpindleAudio.setSnapshotInterval(intervalMs)
 			),
 
-		setLockScreenControlsEnabled(isEnabled) {
-			// Only a change from on to off is a user action; the stored value at startup is not.
-			if (hasLockScreenControls && !isEnabled) requestNotificationPermission();
-			hasLockScreenControls = isEnabled;
-			return connection.applySetting('lockScreenControls', () =>
-				SpindleAudio.setLockScreenControlsEnabled(isEnabled)
-			);
-		},
+		setLockScreenControlsEnabled: (isEnabled) =>
+			connection.applySetting('lockScreenControls', async () => {
+				await SpindleAudio.setLockScreenControlsEnabled(isEnabled);
+				if (!isEnabled) requestNotificationPermission();
+			}),
 	};
 }
 
-/** From Android 13, a notification without a media session needs it. Playback does not. */
+/**
+ * From Android 13, a notification without a media session needs this permission. Playback does not
+ * wait for the answer, and Android shows no dialog after a grant or a second denial.
+ */
 function requestNotificationPermission(): void {
 	PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS').catch((error) =>
 		logError('Cannot request POST_NOTIFICATIONS', error)

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 
 import type { AudioEngineEvent, AudioSource } from '@/src/application/ports/audio-engine';
 import { createDeviceAudio } from '@/src/infrastructure/audio/device-audio';
@@ -55,6 +55,11 @@ export function createSource(sourceId: string, overrides: Partial<AudioSource> =
 /** The fake native modules settle within microtasks, so one event loop turn drains every command. */
 export function waitUntilIdle(): Promise<void> {
 	return setImmediate();
+}
+
+export function muteWarnings(): void {
+	const warning = vi.spyOn(console, 'warn').mockReturnValue();
+	onTestFinished(() => warning.mockRestore());
 }
 
 /** The real adapters on fake native modules. */

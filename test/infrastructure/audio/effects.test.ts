@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import type { EqSettings } from '@/src/domain/equalizer/eq-settings';
 
@@ -6,6 +6,7 @@ import {
 	createAudioFixture,
 	createPlayingFixture,
 	createSource,
+	muteWarnings,
 	PLAY_FROM_START,
 } from './device-audio-fixture';
 
@@ -49,8 +50,7 @@ describe('device audio effects', () => {
 
 	it('falls back to Equalizer when DynamicsProcessing rejects its parameters', async () => {
 		const { audioEffects, native } = await createPlayingFixture();
-		const warning = vi.spyOn(console, 'warn').mockReturnValue();
-		onTestFinished(() => warning.mockRestore());
+		muteWarnings();
 		native.isDynamicsProcessingFaulty = true;
 
 		await audioEffects.applySettings(SETTINGS);

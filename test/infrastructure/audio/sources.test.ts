@@ -1,9 +1,10 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import {
 	createAudioFixture,
 	createPlayingFixture,
 	createSource,
+	muteWarnings,
 	PLAY_FROM_START,
 	waitUntilIdle,
 } from './device-audio-fixture';
@@ -123,8 +124,7 @@ describe('MIDI source', () => {
 
 	it('fails when it cannot be rendered', async () => {
 		const { audioEngine, native, getEvents } = createAudioFixture();
-		const warning = vi.spyOn(console, 'warn').mockReturnValue();
-		onTestFinished(() => warning.mockRestore());
+		muteWarnings();
 		native.renderMidi = () => Promise.reject(new Error('Failed to instantiate extractor'));
 
 		await audioEngine.loadSource(MIDI_SOURCE, PLAY_FROM_START);

@@ -81,17 +81,16 @@ describe('lock screen controls', () => {
 		expect(native.player.hasLockScreenControls).toBe(false);
 	});
 
-	it('requests no permission for the stored setting', async () => {
-		const { audioEngine, requestPermission } = createAudioFixture();
+	it('requests no permission while on', async () => {
+		const { audioEngine, requestPermission } = await createPlayingFixture();
 
-		await audioEngine.setLockScreenControlsEnabled(false);
+		await audioEngine.setLockScreenControlsEnabled(true);
 
 		expect(requestPermission).not.toHaveBeenCalled();
 	});
 
 	it('requests POST_NOTIFICATIONS when switched off', async () => {
-		const { audioEngine, requestPermission } = createAudioFixture();
-		await audioEngine.setLockScreenControlsEnabled(true);
+		const { audioEngine, requestPermission } = await createPlayingFixture();
 
 		await audioEngine.setLockScreenControlsEnabled(false);
 
