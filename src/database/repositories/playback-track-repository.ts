@@ -25,12 +25,10 @@ export async function getExcludedIndexes(
 	const rows = await sql.getRows<{ key: number }>(
 		`SELECT key FROM json_each(?)
 		WHERE value NOT IN (SELECT id FROM tracks) OR value IN (
-			SELECT key FROM blacklist_entries WHERE type = 'track'
-			UNION ALL
-			SELECT tracks.id FROM blacklist_entries JOIN tracks ON album_key = key WHERE type = 'album'
-			UNION ALL
-			SELECT track_id FROM blacklist_entries JOIN track_artists ON artist_key = key
-			WHERE type = 'artist'
+			SELECT id FROM hidden_tracks WHERE EXISTS (
+				SELECT 1 FROM track_blacklist_keys CROSS JOIN blacklist_entries USING (type, key)
+				WHERE track_id = hidden_tracks.id
+			)
 		)`,
 		[JSON.stringify(trackIds)]
 	);

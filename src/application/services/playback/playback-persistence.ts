@@ -43,11 +43,9 @@ export function createPlaybackPersistence(session: PlaybackSession): PlaybackPer
 		},
 		async saveChanges() {
 			try {
-				await Promise.all([
-					queueMutex.runExclusive(saveQueue),
-					saveResumeState(session),
-					savePlays(session),
-				]);
+				await queueMutex.runExclusive(saveQueue);
+				await saveResumeState(session);
+				await savePlays(session);
 			} catch (error) {
 				logError('Saving the playback state failed', error);
 			}

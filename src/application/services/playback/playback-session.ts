@@ -19,14 +19,9 @@ import type { Track } from '@/src/domain/track';
 
 export interface PlaybackDependencies extends Pick<
 	ServiceContext,
-	| 'sql'
-	| 'changes'
-	| 'settingsStore'
-	| 'stateStorage'
-	| 'storage'
-	| 'audioEngine'
-	| 'networkMonitor'
+	'sql' | 'changes' | 'settingsStore' | 'stateStorage' | 'audioEngine' | 'networkMonitor'
 > {
+	readonly storage: Pick<ServiceContext['storage'], 'getFileUri'>;
 	readonly catalog: Pick<CatalogService, 'getTrack' | 'getTrackIds' | 'getTrackSummaries'>;
 	readonly locker: Pick<LockerService, 'getStreamUrl'>;
 }

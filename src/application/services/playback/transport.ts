@@ -58,12 +58,21 @@ export async function playExternalSource(
 
 export async function resumePlayback(session: PlaybackSession): Promise<void> {
 	if (session.current) {
-		if (!isSessionPlaying(session)) session.store.setState({ status: 'playing' });
-		await session.audioEngine.play();
+		await resumeEngine(session);
 	} else if (isExternalSourceCurrent(session)) {
 		await loadCurrentTrack(session, true);
 	} else {
 		await playQueue(session, session.queue, getResumePoint(session));
+	}
+}
+
+async function resumeEngine(session: PlaybackSession): Promise<void> {
+	if (!isSessionPlaying(session)) session.store.setState({ status: 'playing' });
+	try {
+		await session.audioEngine.play();
+	} catch (error) {
+		session.store.setState({ status: 'paused' });
+		throw error;
 	}
 }
 
