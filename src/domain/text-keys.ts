@@ -36,9 +36,9 @@ export function getAlbumKey(albumArtist: string | null, album: string | null): s
 	return `${getGroupingKey(albumArtist)}${ALBUM_KEY_SEPARATOR}${getGroupingKey(album)}`;
 }
 
-/** Joins `texts` with single spaces, in lowercase and without accents. Apply it to queries too. */
+/** Joins `texts` with newlines, in lowercase and without accents. Apply it to queries too. */
 export function getSearchText(...texts: readonly (string | null)[]): string {
-	return foldText(texts.join(' '));
+	return texts.map((text) => foldText(text ?? '')).join('\n');
 }
 
 /** Ignores letter case, accents and a leading "The", and orders digit runs by value. */

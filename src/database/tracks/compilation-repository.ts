@@ -1,16 +1,20 @@
 import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 import { MIN_COMPILATION_ARTIST_COUNT, VARIOUS_ARTISTS } from '@/src/domain/scan/artist-credit';
-import { getAlbumArtistFields, type TrackRecord } from '@/src/domain/scan/track-record';
+import {
+	getAlbumArtistFields,
+	getTrackSearchText,
+	type SearchedFields,
+	type TrackRecord,
+} from '@/src/domain/scan/track-record';
 
 import { updateTrackFields } from './track-columns';
 
 /** The tracks that share a directory and an album title. */
 export type AlbumGroup = Pick<TrackRecord, 'directoryPath' | 'albumTitleKey'>;
 
-interface OutdatedTrack {
+/** `albumArtist` is the value that the track should have. */
+interface OutdatedTrack extends SearchedFields {
 	readonly id: string;
-	readonly album: string;
-	readonly expectedAlbumArtist: string | null;
 }
 
 // CROSS JOIN fixes the join order, so each statement reads only the tracks of the given groups.
@@ -26,11 +30,11 @@ const SELECT_OUTDATED_TRACKS = `
 		) AS artist_count
 		FROM album_groups WHERE group_key <> ''
 	)
-	SELECT tracks.id, album, iif(artist_count >= ?, ?, track_artists.name) AS expectedAlbumArtist
+	SELECT tracks.id, title, artist, album, iif(artist_count >= ?, ?, track_artists.name) AS albumArtist
 	FROM counted_groups
 	CROSS JOIN tracks ON directory_path = group_path AND album_title_key = group_key
 	CROSS JOIN track_artists ON track_id = tracks.id AND position = 0
-	WHERE is_album_artist_inferred = 1 AND album_artist IS NOT expectedAlbumArtist`;
+	WHERE is_album_artist_inferred = 1 AND album_artist IS NOT albumArtist`;
 
 export function getAlbumGroups(sql: SqlReader, uris: readonly string[]): Promise<AlbumGroup[]> {
 	return sql.getRows(
@@ -52,10 +56,11 @@ export async function updateInferredAlbumArtists(
 	]);
 	await updateTrackFields(
 		transaction,
-		['albumArtist', 'albumArtistKey', 'albumArtistSortKey', 'albumKey'],
-		outdatedTracks.map(({ id, album, expectedAlbumArtist }) => ({
-			id,
-			...getAlbumArtistFields(expectedAlbumArtist, album),
+		['albumArtist', 'albumArtistKey', 'albumArtistSortKey', 'albumKey', 'searchText'],
+		outdatedTracks.map((track) => ({
+			id: track.id,
+			searchText: getTrackSearchText(track),
+			...getAlbumArtistFields(track.albumArtist, track.album),
 		}))
 	);
 }

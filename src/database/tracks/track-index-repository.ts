@@ -1,7 +1,12 @@
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import type { SqlTransaction } from '@/src/database/sql-client';
 import { createId } from '@/src/domain/id';
-import { getLocationFields, type TrackRecord } from '@/src/domain/scan/track-record';
+import {
+	getLocationFields,
+	getTrackSearchText,
+	type SearchedFields,
+	type TrackRecord,
+} from '@/src/domain/scan/track-record';
 
 import {
 	getAlbumGroups,
@@ -13,6 +18,7 @@ import { getColumnName, updateTrackFields, WITH_RECORDS, type TrackField } from 
 const LOCATION_FIELDS = [
 	'directoryPath',
 	'directorySortKey',
+	'fileSortKey',
 	'title',
 	'titleSortKey',
 	'isTitleInferred',
@@ -68,9 +74,9 @@ const UPSERT_TRACKS = `${WITH_RECORDS}
 		art_source = iif(${IS_FETCHED_ART_KEPT}, art_source, excluded.art_source),
 		is_available = 1`;
 
-interface RelocatedTrack extends AlbumGroup, Pick<TrackRecord, 'artist' | 'album'> {
+interface RelocatedTrack extends AlbumGroup, Omit<SearchedFields, 'title'> {
 	readonly id: string;
-	readonly title: string | null;
+	readonly taggedTitle: string | null;
 }
 
 /**
@@ -104,17 +110,16 @@ export async function relocateTrack(
 	newPath: string
 ): Promise<void> {
 	const track = await transaction.getRow<RelocatedTrack>(
-		`SELECT id, iif(is_title_inferred, NULL, title) AS title, artist, album,
-			directory_path AS directoryPath, album_title_key AS albumTitleKey
+		`SELECT id, iif(is_title_inferred, NULL, title) AS taggedTitle, artist, album,
+			album_artist AS albumArtist, directory_path AS directoryPath, album_title_key AS albumTitleKey
 		FROM tracks WHERE uri = ?`,
 		[oldPath]
 	);
 	if (!track || oldPath === newPath) return;
 
-	const relocatedTrack = {
-		...track,
-		...getLocationFields({ uri: newPath, source: 'local' }, track),
-	};
+	const location = getLocationFields({ uri: newPath, source: 'local' }, track.taggedTitle);
+	const searchText = getTrackSearchText({ ...track, title: location.title });
+	const relocatedTrack = { ...track, ...location, searchText };
 	await deleteTracks(transaction, [newPath]);
 	await updateTrackFields(transaction, ['uri', ...LOCATION_FIELDS], [relocatedTrack]);
 	await setTracksAvailable(transaction, [newPath], true);

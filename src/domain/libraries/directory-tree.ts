@@ -1,4 +1,4 @@
-import { getFileName, getParentPath, getPathKey } from '@/src/domain/path';
+import { getFileName, getParentPath, getPathKey, isSamePath } from '@/src/domain/path';
 import type { StorageVolume } from '@/src/domain/storage';
 import { getSortKey } from '@/src/domain/text-keys';
 
@@ -94,6 +94,21 @@ export function countSelectedTracks(
 	selection: DirectorySelection
 ): number {
 	return nodes.reduce((total, node) => total + countSelectedNodeTracks(node, selection), 0);
+}
+
+/**
+ * Returns the directories to request tree grants for. Android issues none for a volume's root, so
+ * a selected root is replaced by its included subdirectories.
+ */
+export function getTreeGrantPaths(
+	roots: readonly DirectoryNode[],
+	selection: DirectorySelection
+): string[] {
+	return selection.directories.flatMap((path) => {
+		const root = roots.find((node) => isSamePath(node.path, path));
+		const paths = root ? root.children.map((child) => child.path) : [path];
+		return paths.filter((candidate) => isPathIncluded(selection, candidate));
+	});
 }
 
 function countSelectedNodeTracks(node: DirectoryNode, selection: DirectorySelection): number {

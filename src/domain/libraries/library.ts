@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { getGroupingKey } from '@/src/domain/text-keys';
+
 import type { DirectorySelection } from './directory-selection';
 
 export const DEFAULT_LIBRARY_NAME = 'Phone';
@@ -29,4 +31,15 @@ export function selectActiveLibrary(libraries: readonly Library[]): Library {
 
 export function hasAnyDirectory(libraries: readonly Library[]): boolean {
 	return libraries.some((library) => library.directories.length > 0);
+}
+
+/** Returns the message to show under the name field, or null when `name` is valid. */
+export function getLibraryNameError(
+	name: string,
+	otherLibraries: readonly Library[]
+): string | null {
+	if (otherLibraries.some((library) => getGroupingKey(library.name) === getGroupingKey(name))) {
+		return 'You already have a library with this name';
+	}
+	return libraryNameSchema.safeParse(name).error?.issues[0]?.message ?? null;
 }

@@ -1,9 +1,3 @@
-/**
- * `mediaIndex` reads Android's media index, which is fast enough for every launch. `directoryWalk`
- * also lists each included directory, to find the files that the index lacks or counts as video.
- */
-export type ListingMode = 'mediaIndex' | 'directoryWalk';
-
 export interface FileProblem {
 	readonly path: string;
 	readonly reason: 'empty' | 'damaged' | 'unreadable';

@@ -45,11 +45,11 @@ interface LocationFields {
 	readonly uri: string;
 	readonly directoryPath: string | null;
 	readonly directorySortKey: string;
+	readonly fileSortKey: string;
 	readonly title: string;
 	readonly titleSortKey: string;
 	/** True when `title` comes from the file name. */
 	readonly isTitleInferred: boolean;
-	readonly searchText: string;
 }
 
 interface AlbumArtistFields {
@@ -58,6 +58,8 @@ interface AlbumArtistFields {
 	readonly albumArtistSortKey: string;
 	readonly albumKey: string;
 }
+
+export type SearchedFields = Pick<Track, 'title' | 'artist' | 'album' | 'albumArtist'>;
 
 type UserDataField = 'id' | 'rating' | 'playCount' | 'lastPlayedAt' | 'addedAt';
 
@@ -72,6 +74,7 @@ export interface TrackRecord extends Omit<Track, UserDataField>, LocationFields,
 	readonly artistSortKey: string;
 	readonly albumSortKey: string;
 	readonly genreSortKey: string;
+	readonly searchText: string;
 }
 
 export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRecord {
@@ -81,11 +84,14 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 	const genre = trimToNull(tags.genre);
 	const taggedAlbumArtist =
 		trimToNull(tags.albumArtist) ?? (tags.isCompilation ? VARIOUS_ARTISTS : null);
+	const albumArtist = taggedAlbumArtist ?? firstArtist;
+	const locationFields = getLocationFields(origin, trimToNull(tags.title));
 
 	return {
 		...origin,
-		...getLocationFields(origin, { title: trimToNull(tags.title), artist, album }),
-		...getAlbumArtistFields(taggedAlbumArtist ?? firstArtist, album),
+		...locationFields,
+		...getAlbumArtistFields(albumArtist, album),
+		searchText: getTrackSearchText({ title: locationFields.title, artist, album, albumArtist }),
 		isAlbumArtistInferred: taggedAlbumArtist === null,
 		artist,
 		artistSortKey: getSortKey(firstArtist),
@@ -111,18 +117,18 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 /** Returns the fields that can change when a file is moved or renamed. */
 export function getLocationFields(
 	{ uri, source }: Pick<Track, 'uri' | 'source'>,
-	tags: Pick<FileTags, 'title' | 'album'> & Pick<Track, 'artist'>
+	taggedTitle: string | null
 ): LocationFields {
 	const directoryPath = source === 'local' ? getParentPath(uri) : null;
-	const title = tags.title ?? getFileStem(uri);
+	const title = taggedTitle ?? getFileStem(uri);
 	return {
 		uri,
 		directoryPath,
 		directorySortKey: getSortKey(directoryPath && getFileName(directoryPath)),
+		fileSortKey: getSortKey(getFileName(uri)),
 		title,
 		titleSortKey: getSortKey(title),
-		isTitleInferred: tags.title === null,
-		searchText: getSearchText(title, tags.artist, tags.album),
+		isTitleInferred: taggedTitle === null,
 	};
 }
 
@@ -136,6 +142,10 @@ export function getAlbumArtistFields(
 		albumArtistSortKey: getSortKey(albumArtist),
 		albumKey: getAlbumKey(albumArtist, album),
 	};
+}
+
+export function getTrackSearchText(track: SearchedFields): string {
+	return getSearchText(track.title, track.artist, track.album, track.albumArtist);
 }
 
 function createTrackArtist(name: string | null): TrackArtist {

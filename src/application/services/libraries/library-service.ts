@@ -24,6 +24,7 @@ import {
 	type Library,
 } from '@/src/domain/libraries/library';
 import { isScannablePath } from '@/src/domain/scan/listing-rules';
+import type { StorageVolume } from '@/src/domain/storage';
 
 export interface LibraryState {
 	/** Oldest first. After `start` there is always exactly one active library. */
@@ -36,6 +37,7 @@ export interface LibraryService {
 	start(): Promise<void>;
 	reloadLibraries(): Promise<void>;
 	getActiveLibrary(): Library;
+	getVolumes(): Promise<StorageVolume[]>;
 	/** Resolves with the number of playable local tracks by library id. */
 	getTrackCounts(): Promise<Record<string, number>>;
 	/** Resolves with the directories that the picker offers for a library. */
@@ -93,6 +95,7 @@ export function createLibraryService({
 			);
 		},
 		getActiveLibrary: () => selectActiveLibrary(store.getState().libraries),
+		getVolumes: () => storage.getVolumes(),
 		getTrackCounts: () => countTracksByLibrary(sql),
 		async getDirectoryTree(libraryId) {
 			const [volumes, files] = await Promise.all([

@@ -57,6 +57,7 @@ export const TRACKS_SCHEMA = `
 		album_artist_sort_key TEXT NOT NULL,
 		genre_sort_key TEXT NOT NULL,
 		directory_sort_key TEXT NOT NULL,
+		file_sort_key TEXT NOT NULL,
 		search_text TEXT NOT NULL
 	);
 	CREATE INDEX tracks_by_album ON tracks (album_key);

@@ -1,0 +1,91 @@
+import { Semaphore } from 'async-mutex';
+
+import type { MediaFile } from '@/src/application/ports/file-storage';
+import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
+import { insertMoveCandidates } from '@/src/database/tracks/moved-track-repository';
+import { getIndexedPaths } from '@/src/database/tracks/scan-repository';
+import { upsertTracks } from '@/src/database/tracks/track-index-repository';
+import { logError } from '@/src/domain/log-error';
+import { StorageError } from '@/src/domain/storage';
+
+import { createUnreadableResult, readTrack, type TrackReadResult } from './read-track';
+import type { ScanPass } from './scan-pass';
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+export const SCAN_BATCH_SIZE = 100;
+
+/** Lets native image work overlap tag parsing. Each read holds one cover in memory. */
+const MAX_CONCURRENT_READS = 4;
+
+/** Reads `files` and commits them in batches, so an interrupted scan keeps what it has read. */
+export async function indexChangedFiles(
+	pass: ScanPass,
+	files: readonly MediaFile[]
+): Promise<void> {
+	pass.reporter.reportPendingFiles(files.length);
+	for (let offset = 0; offset < files.length && !pass.isCancelled(); offset += SCAN_BATCH_SIZE) {
+		await pass.storageMutex.runExclusive(async () => {
+			const results = await readBatch(pass, files.slice(offset, offset + SCAN_BATCH_SIZE));
+			if (results.some(({ problem }) => problem === 'unreadable'))
+				await pass.requireReadAccess();
+			await commitBatch(pass, results);
+		});
+		pass.reporter.reportBatchCommitted();
+	}
+}
+
+async function readBatch(pass: ScanPass, files: readonly MediaFile[]): Promise<TrackReadResult[]> {
+	const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+	const pendingReads = files.map((file) => semaphore.runExclusive(() => readFile(pass, file)));
+	// After a rejection, the other reads must still end before the storage mutex is released.
+	await Promise.allSettled(pendingReads);
+	return (await Promise.all(pendingReads)).filter((result) => result !== null);
+}
+
+async function readFile(pass: ScanPass, file: MediaFile): Promise<TrackReadResult | null> {
+	if (pass.isCancelled()) return null;
+	await yieldToEventLoop(pass.sql);
+	const result = await readTrack(pass, pass.directoryCache, file).catch((error: unknown) =>
+		recoverFromReadError(file, error)
+	);
+	pass.reporter.reportFileRead(file.path, result?.problem ?? null);
+	return result;
+}
+
+/** Returns null for a file that has disappeared since it was listed. */
+function recoverFromReadError(file: MediaFile, error: unknown): TrackReadResult | null {
+	if (!(error instanceof StorageError) || error.code === 'diskFull') throw error;
+	if (error.code === 'notFound' || error.code === 'volumeUnmounted') return null;
+	logError(`Reading failed for path ${file.path}`, error);
+	return createUnreadableResult(file);
+}
+
+async function commitBatch(
+	{ sql, reporter }: ScanPass,
+	results: readonly TrackReadResult[]
+): Promise<void> {
+	const indexedPaths = await getIndexedPaths(
+		sql,
+		results.map(({ record }) => record.uri)
+	);
+	// An existing track keeps its tags while its file is unreadable.
+	const records = results
+		.filter(({ record, problem }) => problem !== 'unreadable' || !indexedPaths.has(record.uri))
+		.map(({ record }) => record);
+	if (records.length === 0) return;
+
+	const paths = records.map((record) => record.uri);
+	const newPaths = paths.filter((path) => !indexedPaths.has(path));
+	await sql.runTransaction(async (transaction) => {
+		await upsertTracks(transaction, records);
+		await syncLibraryMembership(transaction, paths);
+		await insertMoveCandidates(transaction, newPaths);
+	});
+
+	const updatedCount = paths.length - newPaths.length;
+	reporter.addToCount('addedCount', newPaths.length);
+	reporter.addToCount('updatedCount', updatedCount);
+	await reporter.reportChange('tracks');
+	// New tags can move a track into or out of a blacklisted artist or album.
+	if (updatedCount > 0) await reporter.reportChange('trackVisibility');
+}

@@ -1,0 +1,25 @@
+import { logError } from '@/src/domain/log-error';
+
+import type { ScanPass } from './scan-pass';
+import { yieldToEventLoop } from './yield-to-event-loop';
+
+/** Only `absent` confirms that the file is gone from a mounted, readable volume. */
+type FileProbe =
+	| { readonly status: 'present'; readonly modifiedAt: number }
+	| { readonly status: 'absent' | 'unmounted' | 'failed' };
+
+export async function probeFile(
+	{ sql, storage, directoryCache }: ScanPass,
+	path: string
+): Promise<FileProbe> {
+	if (!directoryCache.isOnMountedVolume(path)) return { status: 'unmounted' };
+	await yieldToEventLoop(sql);
+	try {
+		const fileInfo = await storage.getFileInfo(path);
+		if (!fileInfo || fileInfo.isDirectory) return { status: 'absent' };
+		return { status: 'present', modifiedAt: fileInfo.modifiedAt };
+	} catch (error) {
+		logError(`getFileInfo failed for path ${path}`, error);
+		return { status: 'failed' };
+	}
+}

@@ -1,0 +1,92 @@
+import type { ChangeNotifier, ChangeTopic } from '@/src/application/change-notifier';
+import type {
+	FileProblem,
+	ScanOutcome,
+	ScanProgress,
+	ScanResult,
+} from '@/src/domain/scan/scan-state';
+
+const PROGRESS_INTERVAL_MS = 150;
+/** Each publication makes every mounted list query again. */
+const PUBLISH_INTERVAL_MS = 3000;
+
+type CountName = 'addedCount' | 'updatedCount' | 'movedCount' | 'removedCount';
+
+export const INITIAL_PROGRESS: ScanProgress = {
+	totalFileCount: 0,
+	readFileCount: 0,
+	committedFileCount: 0,
+	currentPath: null,
+};
+
+/** Accumulates the totals of one scan, and limits how often the rest of the app hears of them. */
+export interface ScanReporter {
+	reportPendingFiles(fileCount: number): void;
+	reportFileRead(path: string, problem: FileProblem['reason'] | null): void;
+	reportBatchCommitted(): void;
+	addToCount(countName: CountName, amount: number): void;
+	/** Publishes the first change at once, and later ones at most once per interval. */
+	reportChange(...topics: ChangeTopic[]): Promise<void>;
+	publishPendingTopics(): Promise<void>;
+	getResult(outcome: ScanOutcome): ScanResult;
+}
+
+export function createScanReporter(
+	changes: ChangeNotifier,
+	onProgress: (progress: ScanProgress) => void
+): ScanReporter {
+	const progress = { ...INITIAL_PROGRESS };
+	const counts = { addedCount: 0, updatedCount: 0, movedCount: 0, removedCount: 0 };
+	const problemsByPath = new Map<string, FileProblem>();
+	const pendingTopics = new Set<ChangeTopic>();
+	let progressEmittedAt = 0;
+	let publishedAt = 0;
+
+	function emitProgress(): void {
+		progressEmittedAt = Date.now();
+		onProgress({ ...progress });
+	}
+
+	async function publishPendingTopics(): Promise<void> {
+		if (pendingTopics.size === 0) return;
+		const topics = [...pendingTopics];
+		pendingTopics.clear();
+		await changes.publish(...topics);
+	}
+
+	return {
+		publishPendingTopics,
+		reportPendingFiles(fileCount) {
+			progress.totalFileCount = progress.readFileCount + fileCount;
+			// The first batch is published at once, so the Library shows it when the user goes there.
+			publishedAt = 0;
+			emitProgress();
+		},
+		reportFileRead(path, reason) {
+			if (reason) problemsByPath.set(path, { path, reason });
+			progress.readFileCount += 1;
+			progress.currentPath = path;
+			if (Date.now() - progressEmittedAt >= PROGRESS_INTERVAL_MS) emitProgress();
+		},
+		reportBatchCommitted() {
+			progress.committedFileCount = progress.readFileCount;
+			emitProgress();
+		},
+		addToCount(countName, amount) {
+			counts[countName] += amount;
+		},
+		async reportChange(...topics) {
+			topics.forEach((topic) => pendingTopics.add(topic));
+			if (Date.now() - publishedAt < PUBLISH_INTERVAL_MS) return;
+			await publishPendingTopics();
+			publishedAt = Date.now();
+		},
+		getResult: (outcome) => ({
+			...counts,
+			// A moved file is first counted as added, possibly by an earlier, interrupted scan.
+			addedCount: Math.max(counts.addedCount - counts.movedCount, 0),
+			outcome,
+			problems: [...problemsByPath.values()],
+		}),
+	};
+}
