@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
+import { AppText } from '@/src/components/ui/app-text';
+import type { PlayerTrack } from '@/src/domain/playback/player-state';
+import { UNKNOWN_ARTIST } from '@/src/domain/track';
+
+import { TrackArtwork } from './track-artwork';
+
+const DEFAULT_ARTWORK_SIZE = 44;
+
+interface TrackLabelProps {
+	readonly track: PlayerTrack;
+	/** Defaults to the artist. */
+	readonly subtitle?: string;
+	readonly artworkSize?: number;
+}
+
+export function TrackLabel({
+	track,
+	subtitle = track.artist ?? UNKNOWN_ARTIST,
+	artworkSize = DEFAULT_ARTWORK_SIZE,
+}: TrackLabelProps): ReactElement {
+	return (
+		<View style={styles.label}>
+			<TrackArtwork track={track} size={artworkSize} />
+			<View style={styles.text}>
+				<AppText
+					variant="titleMedium"
+					numberOfLines={1}
+					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+				>
+					{track.title}
+				</AppText>
+				<AppText
+					color="onSurfaceVariant"
+					numberOfLines={1}
+					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+				>
+					{subtitle}
+				</AppText>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+	text: { flex: 1 },
+});
