@@ -1,0 +1,115 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ListRenderItem } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+
+import { triggerTickHaptic } from '@/src/components/ui/haptics';
+import { getWindowPosition, WINDOW_SIZE } from '@/src/domain/list-window';
+import type { ListWindow, WindowContent } from '@/src/hooks/reorder/use-list-window';
+
+import { ReorderRow, type ReorderRowControls } from './reorder-row';
+import { getHeadingHeight, getRowHeight, getRowOffsets } from './row-layout';
+import { WINDOW_BUTTON_HEIGHT, WindowButton } from './window-controls';
+
+/** A vertical threshold leaves horizontal movement to the swipe gesture of each row. */
+const DRAG_ACTIVATION_DISTANCE = 8;
+const MOUNTED_VIEWPORT_COUNT = 5;
+const DRAGGED_CELL_STYLE = { opacity: 1 };
+
+export interface ReorderListProps<Item> {
+	readonly listWindow: ListWindow<Item>;
+	readonly getItemKey: (item: Item) => string;
+	readonly renderRow: (item: Item, controls: ReorderRowControls) => ReactNode;
+	readonly onItemPress?: (item: Item) => void;
+	/** Returns the title of a section that starts after `item`. */
+	readonly getHeadingAfter?: (item: Item) => string | null;
+}
+
+interface WindowListProps<Item> extends ReorderListProps<Item> {
+	readonly content: WindowContent<Item>;
+	readonly paddingBottom: number;
+}
+
+export function WindowList<Item>({
+	listWindow,
+	content,
+	getItemKey,
+	renderRow,
+	onItemPress,
+	getHeadingAfter,
+	paddingBottom,
+}: WindowListProps<Item>): ReactElement {
+	const { itemCount, setPosition, moveItem, removeItem } = listWindow;
+	const { items, offset, anchorIndex } = content;
+	const { fontScale } = useWindowDimensions();
+	const [dragGesture] = useState(() =>
+		Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+	);
+
+	const lastIndex = offset + items.length - 1;
+	const hasEarlierItems = offset > 0;
+	const hasLaterItems = offset + WINDOW_SIZE < itemCount;
+	const rowHeights = items.map(
+		(item) =>
+			getRowHeight(fontScale) + (getHeadingAfter?.(item) ? getHeadingHeight(fontScale) : 0)
+	);
+	const rowOffsets = getRowOffsets(rowHeights, hasEarlierItems ? WINDOW_BUTTON_HEIGHT : 0);
+
+	const handleReorder = ({ from, to }: ReorderableListReorderEvent): void => {
+		const item = items[from];
+		triggerTickHaptic();
+		if (item !== undefined) moveItem(item, offset + to);
+	};
+
+	const renderItem: ListRenderItem<Item> = ({ item, index }) => (
+		<View style={{ height: rowHeights[index] }}>
+			<ReorderRow
+				index={offset + index}
+				itemCount={itemCount}
+				headingAfter={getHeadingAfter?.(item)}
+				onMove={(toIndex) => moveItem(item, toIndex)}
+				onRemove={() => removeItem(item)}
+				onPress={onItemPress && (() => onItemPress(item))}
+				renderContent={(controls) => renderRow(item, controls)}
+			/>
+		</View>
+	);
+
+	const earlierButton = (
+		<WindowButton
+			label="Show earlier songs"
+			icon="arrow-up"
+			onPress={() => setPosition(getWindowPosition(offset - 1, itemCount, 'backward'))}
+		/>
+	);
+	const laterButton = (
+		<WindowButton
+			label="Show later songs"
+			icon="arrow-down"
+			onPress={() => setPosition(getWindowPosition(lastIndex, itemCount))}
+		/>
+	);
+
+	return (
+		<ReorderableList
+			testID="reorder-list"
+			data={items}
+			keyExtractor={getItemKey}
+			renderItem={renderItem}
+			getItemLayout={(_, index) => ({
+				index,
+				length: rowHeights[index] ?? 0,
+				offset: rowOffsets[index] ?? 0,
+			})}
+			initialScrollIndex={Math.max(0, Math.min(anchorIndex, lastIndex) - offset)}
+			windowSize={MOUNTED_VIEWPORT_COUNT}
+			panGesture={dragGesture}
+			cellAnimations={DRAGGED_CELL_STYLE}
+			shouldUpdateActiveItem
+			onReorder={handleReorder}
+			ListHeaderComponent={hasEarlierItems ? earlierButton : null}
+			ListFooterComponent={hasLaterItems ? laterButton : null}
+			contentContainerStyle={{ paddingBottom }}
+		/>
+	);
+}
