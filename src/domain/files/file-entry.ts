@@ -1,5 +1,7 @@
+import { formatFileSize, formatShortDate, joinDetails } from '@/src/domain/format';
 import { getFileName, getParentPath, isWithinDirectory } from '@/src/domain/path';
 import type { FileInfo, StorageVolume } from '@/src/domain/storage';
+import { getSortKey } from '@/src/domain/text-keys';
 
 export interface FileEntry extends FileInfo {
 	readonly name: string;
@@ -22,7 +24,8 @@ export interface FileRoot {
 }
 
 export interface FileLocation {
-	readonly root: FileRoot;
+	readonly volume: StorageVolume;
+	readonly rootPath: string;
 	readonly path: string;
 }
 
@@ -32,11 +35,29 @@ export function listPathsFromRoot(rootPath: string, path: string): string[] {
 	return [...listPathsFromRoot(rootPath, getParentPath(path)), path];
 }
 
-export function getLocationName({ root, path }: FileLocation): string {
-	return root.volume?.rootPath === path ? root.volume.name : getFileName(path);
+/** Returns null at the root. */
+export function getParentLocation(location: FileLocation): FileLocation | null {
+	if (location.path === location.rootPath) return null;
+	return { ...location, path: getParentPath(location.path) };
+}
+
+export function getLocationName({ volume, path }: FileLocation): string {
+	return volume.rootPath === path ? volume.name : getFileName(path);
 }
 
 /** Returns the directory that needs a tree grant before `entry` can be read in full or removed. */
 export function getAccessDirectory(entry: FileInfo): string {
 	return entry.isDirectory ? entry.path : getParentPath(entry.path);
+}
+
+/** Sorts directories before files, then by name with digit runs compared as numbers. */
+export function sortEntries(entries: readonly FileEntry[]): FileEntry[] {
+	return entries
+		.map((entry) => ({ entry, key: `${entry.isDirectory ? 0 : 1}${getSortKey(entry.name)}` }))
+		.sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+		.map(({ entry }) => entry);
+}
+
+export function formatFileDetails({ sizeBytes, modifiedAt }: FileInfo): string {
+	return joinDetails([formatFileSize(sizeBytes), formatShortDate(modifiedAt)]);
 }

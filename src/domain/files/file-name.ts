@@ -24,10 +24,9 @@ export function validateEntryName(name: string): string | null {
 	return null;
 }
 
-/** An audio file keeps its extension, which determines its format and its presence in a library. */
-export function validateRename(entry: FileInfo, newName: string): string | null {
-	const nameError = validateEntryName(newName);
-	if (nameError || entry.isDirectory || !isSupportedAudioPath(entry.path)) return nameError;
+/** Appends an audio file's extension when `newName` lacks it, because it determines the format. */
+export function preserveAudioExtension(entry: FileInfo, newName: string): string {
+	if (entry.isDirectory || !isSupportedAudioPath(entry.path)) return newName;
 	const extension = getExtension(entry.path);
-	return getExtension(newName) === extension ? null : `Keep “.${extension}” at the end`;
+	return getExtension(newName) === extension ? newName : `${newName}.${extension}`;
 }

@@ -2,6 +2,7 @@ import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
 import type { MediaFile } from '@/src/application/ports/file-storage';
 import { logError } from '@/src/domain/log-error';
 import { getExtension, getFileName } from '@/src/domain/path';
+import { isHiddenPath, NO_MEDIA_FILE_NAME } from '@/src/domain/scan/listing-rules';
 import type { FileInfo } from '@/src/domain/storage';
 
 import { findDocumentPath } from './document-uri';
@@ -67,12 +68,12 @@ export function createVideoContainerFinder(): VideoContainerFinder {
 }
 
 function selectChildPaths(children: readonly FileInfo[]): string[] {
-	if (children.some(({ path }) => getFileName(path) === '.nomedia')) return [];
+	if (children.some(({ path }) => getFileName(path) === NO_MEDIA_FILE_NAME)) return [];
 	return children
 		.filter(
 			({ path, isDirectory }) =>
 				isDirectory || VIDEO_CONTAINER_FORMATS.has(getExtension(path))
 		)
 		.map(({ path }) => path)
-		.filter((path) => !getFileName(path).startsWith('.'));
+		.filter((path) => !isHiddenPath(path));
 }

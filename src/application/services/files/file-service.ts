@@ -1,0 +1,104 @@
+import type { CatalogService } from '@/src/application/services/catalog/catalog-service';
+import type { LibraryService } from '@/src/application/services/libraries/library-service';
+import type { CollectionRef } from '@/src/domain/collection';
+import { FileValidationError } from '@/src/domain/files/failure-reason';
+import type { DirectoryListing, FileRoot } from '@/src/domain/files/file-entry';
+import { preserveAudioExtension, validateEntryName } from '@/src/domain/files/file-name';
+import type {
+	DeletePlan,
+	FileClipboard,
+	FileOperationOptions,
+	FileOperationResult,
+	PasteOptions,
+	TrackDeletePlan,
+} from '@/src/domain/files/file-operation';
+import { getFileName, joinPath } from '@/src/domain/path';
+
+import { deleteFiles, planEntryDelete, planTrackDelete } from './delete-files';
+import { FILE_CHANGE_TOPICS } from './file-journal';
+import { getDirectoryListing, listRoots, listVisibleChildren } from './list-entries';
+import { pasteFiles, type PasteDependencies } from './paste-files';
+import { requireEntry } from './storage-checks';
+import { findUngrantedDirectory, requireWriteAccess } from './write-access';
+
+export interface FileService {
+	listRoots(): Promise<FileRoot[]>;
+	/** Omits dot files. */
+	listDirectory(path: string): Promise<DirectoryListing>;
+	countEntries(directoryPath: string): Promise<number>;
+	createDirectory(parentPath: string, name: string): Promise<void>;
+	renameEntry(path: string, newName: string): Promise<void>;
+	pasteFiles(
+		clipboard: FileClipboard,
+		directoryPath: string,
+		options: PasteOptions
+	): Promise<FileOperationResult>;
+	planEntryDelete(paths: readonly string[]): Promise<DeletePlan>;
+	planTrackDelete(collection: CollectionRef): Promise<TrackDeletePlan>;
+	deleteFiles(plan: DeletePlan, options?: FileOperationOptions): Promise<FileOperationResult>;
+	/** Returns the directory to pass to `requestWriteAccess`, or null when no request would help. */
+	findUngrantedDirectory(directoryPaths: readonly string[]): Promise<string | null>;
+	/** Resolves with true when the user granted a tree that covers `directoryPath`. */
+	requestWriteAccess(directoryPath: string): Promise<boolean>;
+}
+
+type FileServiceDependencies = PasteDependencies & {
+	readonly catalog: Pick<CatalogService, 'getTrackIds'>;
+	readonly libraries: Pick<LibraryService, 'getActiveLibrary'>;
+};
+
+export function createFileService(dependencies: FileServiceDependencies): FileService {
+	const { catalog, changes, fileJournal, libraries, permissions, sql, storage } = dependencies;
+	const getRootPaths = (): readonly string[] => libraries.getActiveLibrary().directories;
+
+	async function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
+		// Moving a directory would separate a pending entry from its intermediate files.
+		await fileJournal.recoverOperations();
+		try {
+			return await change();
+		} finally {
+			await changes.publish(...FILE_CHANGE_TOPICS);
+		}
+	}
+
+	return {
+		listRoots: () => listRoots(storage, getRootPaths()),
+		listDirectory: (path) => getDirectoryListing(dependencies, path),
+		countEntries: async (path) => (await listVisibleChildren(storage, path)).length,
+
+		async createDirectory(parentPath, name) {
+			requireValidName(name);
+			await requireWriteAccess(permissions, parentPath);
+			await storage.createDirectory(joinPath(parentPath, name));
+			await changes.publish('files');
+		},
+		async renameEntry(path, name) {
+			requireValidName(name);
+			const newName = preserveAudioExtension(await requireEntry(storage, path), name);
+			requireValidName(newName);
+			if (newName !== getFileName(path))
+				await runChange(() => fileJournal.renameEntry(path, newName));
+		},
+		pasteFiles: (clipboard, path, options) =>
+			runChange(() => pasteFiles(dependencies, clipboard, path, options)),
+
+		planEntryDelete: (paths) => planEntryDelete(storage, paths),
+		planTrackDelete: async (collection) =>
+			planTrackDelete(sql, await catalog.getTrackIds(collection)),
+		deleteFiles: (plan, options) => runChange(() => deleteFiles(dependencies, plan, options)),
+
+		findUngrantedDirectory: (paths) =>
+			findUngrantedDirectory(permissions, getRootPaths(), paths),
+		async requestWriteAccess(directoryPath) {
+			const access = await permissions.requestWriteAccess(directoryPath);
+			await fileJournal.recoverOperations();
+			await changes.publish('files');
+			return access === 'granted';
+		},
+	};
+}
+
+function requireValidName(name: string): void {
+	const nameError = validateEntryName(name);
+	if (nameError) throw new FileValidationError(nameError);
+}

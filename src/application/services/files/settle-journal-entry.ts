@@ -1,0 +1,115 @@
+import type { FileStorage } from '@/src/application/ports/file-storage';
+import type { ServiceContext } from '@/src/application/service-context';
+import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
+import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
+import { deleteJournalEntry } from '@/src/database/repositories/file-journal-repository';
+import {
+	listTrackPathsWithin,
+	mergeReplacedTrack,
+} from '@/src/database/repositories/file-track-repository';
+import { deleteTracks, relocateTrack } from '@/src/database/tracks/track-index-repository';
+import {
+	getBackupPath,
+	getTemporaryPath,
+	type JournalEntry,
+} from '@/src/domain/files/journal-entry';
+import { getFileName, getParentPath } from '@/src/domain/path';
+
+import { hasEntry } from './storage-checks';
+import { requireWriteAccess } from './write-access';
+
+export type SettleDependencies = IndexDependencies &
+	Pick<ServiceContext, 'permissions' | 'sql' | 'storage'>;
+
+/**
+ * Removes the entry's intermediate files, makes the database agree with the disk, and deletes the
+ * entry. It infers the outcome from the disk and is idempotent, so it runs alike after success,
+ * failure and process exit. It never deletes a source.
+ */
+export async function settleJournalEntry(
+	dependencies: SettleDependencies,
+	entry: JournalEntry
+): Promise<void> {
+	// Without a tree grant the intermediate files may be invisible, and would pass for absent.
+	await requireWriteAccess(dependencies.permissions, getParentPath(entry.destinationPath));
+
+	if (entry.operation === 'delete') await settleDelete(dependencies, entry);
+	else if (entry.operation === 'rename') await settleRename(dependencies, entry);
+	else await settleWrite(dependencies, entry);
+
+	await dependencies.storage.updateMediaIndex([
+		...new Set([entry.sourcePath, entry.destinationPath]),
+	]);
+	await dependencies.sql.runTransaction((transaction) =>
+		deleteJournalEntry(transaction, entry.id)
+	);
+}
+
+async function settleDelete(
+	{ sql, storage }: SettleDependencies,
+	{ sourcePath }: JournalEntry
+): Promise<void> {
+	if (await hasEntry(storage, sourcePath)) return;
+	await sql.runTransaction((transaction) => deleteTracks(transaction, [sourcePath]));
+}
+
+async function settleRename(dependencies: SettleDependencies, entry: JournalEntry): Promise<void> {
+	const { storage } = dependencies;
+	if (await hasEntry(storage, getBackupPath(entry))) {
+		await storage.renameEntry(getBackupPath(entry), getFileName(entry.sourcePath));
+	}
+	const destination = await storage.getFileInfo(entry.destinationPath);
+	if (!destination) return;
+	// Only a listing tells apart two names that differ in letter case.
+	const siblings = await storage.listDirectory(getParentPath(entry.sourcePath));
+	if (siblings.some(({ path }) => path === entry.sourcePath)) return;
+
+	const trackPaths = await relocateRecords(dependencies, entry);
+	if (destination.isDirectory) await storage.updateMediaIndex(trackPaths);
+	else await indexFiles(dependencies, [entry.destinationPath]);
+}
+
+async function settleWrite(dependencies: SettleDependencies, entry: JournalEntry): Promise<void> {
+	const { storage } = dependencies;
+	await removeIntermediateFiles(storage, entry);
+	if (!(await hasEntry(storage, entry.destinationPath))) return;
+
+	const isMoved = entry.operation === 'move' && !(await hasEntry(storage, entry.sourcePath));
+	if (isMoved) await relocateRecords(dependencies, entry);
+	await indexFiles(dependencies, [entry.destinationPath]);
+}
+
+/** The temporary file is deleted last: its presence proves that the commit did not happen. */
+async function removeIntermediateFiles(storage: FileStorage, entry: JournalEntry): Promise<void> {
+	const hasTemporaryFile = await hasEntry(storage, getTemporaryPath(entry));
+	const backupPath = getBackupPath(entry);
+	const fileName = getFileName(entry.destinationPath);
+
+	if (await hasEntry(storage, backupPath)) {
+		if (!(await hasEntry(storage, entry.destinationPath))) {
+			await storage.renameEntry(backupPath, fileName);
+		} else if (hasTemporaryFile) {
+			// Another app created the destination between the two renames, so both files are kept.
+			await storage.renameEntry(backupPath, `Recovered ${fileName}`);
+		} else {
+			await storage.deleteEntry(backupPath);
+		}
+	}
+	if (hasTemporaryFile) await storage.deleteEntry(getTemporaryPath(entry));
+}
+
+/** Points libraries and tracks at the destination, and returns the new track paths. */
+function relocateRecords(
+	{ sql }: SettleDependencies,
+	{ sourcePath, destinationPath }: JournalEntry
+): Promise<string[]> {
+	return sql.runTransaction(async (transaction) => {
+		await relocateLibraryDirectories(transaction, sourcePath, destinationPath);
+		for (const oldPath of await listTrackPathsWithin(transaction, sourcePath)) {
+			const newPath = destinationPath + oldPath.slice(sourcePath.length);
+			await mergeReplacedTrack(transaction, oldPath, newPath);
+			await relocateTrack(transaction, oldPath, newPath);
+		}
+		return listTrackPathsWithin(transaction, destinationPath);
+	});
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
+import { getFileName } from '@/src/domain/path';
+import type { WriteAccessPrompt } from '@/src/hooks/files/use-write-access';
+
+interface WriteAccessDialogProps {
+	readonly prompt: WriteAccessPrompt | null;
+}
+
+export function WriteAccessDialog({ prompt }: WriteAccessDialogProps): ReactElement | null {
+	if (!prompt) return null;
+	const name = getFileName(prompt.directoryPath);
+	const message = prompt.isRetry
+		? `Spindle still has no access. On the next screen, open “${name}” or a folder that contains it, then tap “Use this folder”.`
+		: 'Spindle needs this to edit tags, manage files and find covers in this folder. On the next screen, tap “Use this folder”.';
+
+	return (
+		<ConfirmDialog
+			isVisible
+			title={`Allow access to “${name}”?`}
+			message={message}
+			confirmLabel={prompt.isRetry ? 'Try again' : 'Continue'}
+			cancelLabel="Not now"
+			onConfirm={() => prompt.respond(true)}
+			onDismiss={() => prompt.respond(false)}
+		/>
+	);
+}
