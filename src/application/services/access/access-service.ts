@@ -14,10 +14,6 @@ export interface AccessService {
 	refreshReadStatus(): Promise<PermissionStatus>;
 	requestReadAccess(): Promise<PermissionStatus>;
 	openSystemSettings(): Promise<void>;
-	/** Resolves with the elements of `directoryPaths` that lack a tree grant and can get one. */
-	getGrantableDirectories(directoryPaths: readonly string[]): Promise<string[]>;
-	/** Opens the system's directory picker. Resolves with true once `directoryPath` is writable. */
-	requestWriteAccess(directoryPath: string): Promise<boolean>;
 }
 
 export function createAccessService({
@@ -42,13 +38,5 @@ export function createAccessService({
 		},
 		requestReadAccess: async () => setReadStatus(await permissions.requestReadAccess()),
 		openSystemSettings: () => permissions.openSystemSettings(),
-		async getGrantableDirectories(directoryPaths) {
-			const writeAccesses = await Promise.all(
-				directoryPaths.map((path) => permissions.getWriteAccess(path))
-			);
-			return directoryPaths.filter((_path, index) => writeAccesses[index] === 'absent');
-		},
-		requestWriteAccess: async (directoryPath) =>
-			(await permissions.requestWriteAccess(directoryPath)) === 'granted',
 	};
 }

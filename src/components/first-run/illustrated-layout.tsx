@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { Screen } from '@/src/components/ui/screen';
+import { useWindowClass } from '@/src/hooks/use-window-class';
+
+const MAX_COLUMN_WIDTH = 480;
+const MAX_LANDSCAPE_COLUMN_HEIGHT = 560;
+const MAX_ILLUSTRATION_SIZE = 420;
+const PORTRAIT_WIDTH_RATIO = 0.78;
+const LANDSCAPE_WIDTH_RATIO = 0.34;
+
+interface IllustratedLayoutProps {
+	readonly renderIllustration: (size: number) => ReactNode;
+	/** The largest share of a portrait window's height that the illustration takes. */
+	readonly illustrationHeightRatio: number;
+	readonly children: ReactNode;
+	/** Stays on screen while `children` scroll. */
+	readonly actions: ReactNode;
+}
+
+/** An illustration above the content, or beside it in landscape. */
+export function IllustratedLayout({
+	renderIllustration,
+	illustrationHeightRatio,
+	children,
+	actions,
+}: IllustratedLayoutProps): ReactElement {
+	const { width, height, isLandscape } = useWindowClass();
+	const availableSize = isLandscape
+		? width * LANDSCAPE_WIDTH_RATIO
+		: Math.min(width * PORTRAIT_WIDTH_RATIO, height * illustrationHeightRatio);
+	const illustration = (
+		<View style={styles.illustration}>
+			{renderIllustration(Math.min(availableSize, MAX_ILLUSTRATION_SIZE))}
+		</View>
+	);
+
+	return (
+		<Screen edges={['top', 'right', 'bottom', 'left']}>
+			<View style={styles.row}>
+				{isLandscape && <View style={styles.sidePane}>{illustration}</View>}
+				<View style={[styles.column, isLandscape && styles.landscapeColumn]}>
+					<ScrollView contentContainerStyle={styles.content}>
+						{!isLandscape && illustration}
+						{children}
+					</ScrollView>
+					<View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+						{actions}
+					</View>
+				</View>
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+	sidePane: { width: '42%' },
+	column: { flex: 1, height: '100%', maxWidth: MAX_COLUMN_WIDTH },
+	landscapeColumn: { maxHeight: MAX_LANDSCAPE_COLUMN_HEIGHT },
+	illustration: { alignItems: 'center', paddingBottom: SPACING.md },
+	content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+	actions: {
+		gap: SPACING.xs,
+		paddingHorizontal: SPACING.xl,
+		paddingTop: SPACING.sm,
+		paddingBottom: SPACING.lg,
+	},
+	landscapeActions: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { ErrorState } from '@/src/components/ui/error-state';
+import { ListSkeleton } from '@/src/components/ui/skeleton';
+import { useReadStatus } from '@/src/hooks/access/use-access';
+import { useActiveLibrary } from '@/src/hooks/libraries/use-libraries';
+import { useIsScanning, useLastScanResult } from '@/src/hooks/scan/use-scan';
+import { useStartScan } from '@/src/hooks/scan/use-start-scan';
+import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+
+import { NoAccessState } from './no-access-state';
+import { INCOMPLETE_SCAN_MESSAGES } from './scan-messages';
+
+/** Says why the active library has no tracks, and offers the next step. */
+export function EmptyLibraryState(): ReactElement {
+	const navigation = useAppNavigation();
+	const readStatus = useReadStatus();
+	const hasDirectories = useActiveLibrary().directories.length > 0;
+	const isScanning = useIsScanning();
+	const outcome = useLastScanResult()?.outcome;
+	const startScan = useStartScan();
+
+	if (readStatus !== 'granted') return <NoAccessState onGrant={startScan} />;
+	if (hasDirectories && isScanning) return <ListSkeleton />;
+	if (hasDirectories && (outcome === 'failed' || outcome === 'diskFull')) {
+		const cause = INCOMPLETE_SCAN_MESSAGES[outcome];
+		return <ErrorState title="Couldn't finish the scan" error={cause} onRetry={startScan} />;
+	}
+
+	const message = hasDirectories
+		? "There are no songs to show in this library's folders. If they are on an SD card, check that it is inserted."
+		: 'Choose the folders where you keep your music.';
+	return (
+		<EmptyState
+			icon="folder-music-outline"
+			title="No music found"
+			message={message}
+			action={{
+				label: 'Choose folders',
+				onPress: () => navigation.navigate('DirectoryPicker'),
+			}}
+		/>
+	);
+}

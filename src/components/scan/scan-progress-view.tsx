@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { ArtFetchPrompt } from '@/src/components/art-fetch/art-fetch-prompt';
+import { CoverFan } from '@/src/components/first-run/cover-fan';
+import { IllustratedLayout } from '@/src/components/first-run/illustrated-layout';
+import { Button, type ButtonAction } from '@/src/components/ui/button';
+import { useLibraryOverview } from '@/src/hooks/scan/use-library-overview';
+import { useLastScanResult, useScanActions, useScanProgress } from '@/src/hooks/scan/use-scan';
+import { useStartScan } from '@/src/hooks/scan/use-start-scan';
+import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useBackHandler } from '@/src/hooks/use-back-handler';
+
+import { LibraryTotals } from './library-totals';
+import { ScanHeadline } from './scan-headline';
+import { ScanProblems } from './scan-problems';
+import { SpinningRecord } from './spinning-record';
+
+const ILLUSTRATION_HEIGHT_RATIO = 0.26;
+
+export function ScanProgressView(): ReactElement {
+	const navigation = useAppNavigation();
+	const progress = useScanProgress();
+	const lastResult = useLastScanResult();
+	const overview = useLibraryOverview();
+	const { cancelScan } = useScanActions();
+	const startScan = useStartScan();
+
+	const result = progress ? null : lastResult;
+	const hasTracks = overview !== undefined && overview.trackCount > 0;
+	const isLibraryEmpty = overview?.trackCount === 0 && !overview.isStale;
+	const artPaths = progress ? [] : (overview?.artPaths ?? []);
+
+	const handleGoToLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
+	useBackHandler(!navigation.canGoBack(), handleGoToLibrary);
+
+	const getSecondaryAction = (): ButtonAction | null => {
+		if (progress) return { label: 'Cancel', onPress: cancelScan };
+		if (result?.outcome !== 'completed') return { label: 'Scan again', onPress: startScan };
+		if (!isLibraryEmpty) return null;
+		return { label: 'Choose folders', onPress: () => navigation.replace('DirectoryPicker') };
+	};
+	const secondaryAction = getSecondaryAction();
+
+	const renderIllustration = (size: number): ReactElement =>
+		artPaths.length > 0 ? (
+			<CoverFan size={size} sources={artPaths} />
+		) : (
+			<SpinningRecord size={size} isSpinning={progress !== null} />
+		);
+
+	return (
+		<IllustratedLayout
+			illustrationHeightRatio={ILLUSTRATION_HEIGHT_RATIO}
+			renderIllustration={renderIllustration}
+			actions={
+				<>
+					<Button
+						label="Go to Library"
+						isDisabled={progress?.committedFileCount === 0 && !hasTracks}
+						onPress={handleGoToLibrary}
+					/>
+					{secondaryAction && <Button {...secondaryAction} variant="text" />}
+				</>
+			}
+		>
+			<ScanHeadline
+				progress={progress}
+				lastResult={lastResult}
+				isLibraryEmpty={isLibraryEmpty}
+			/>
+			<View style={styles.cards}>
+				{hasTracks && <LibraryTotals overview={overview} />}
+				{result && <ScanProblems problems={result.problems} />}
+				<ArtFetchPrompt />
+			</View>
+		</IllustratedLayout>
+	);
+}
+
+const styles = StyleSheet.create({
+	cards: { gap: SPACING.sm },
+});
