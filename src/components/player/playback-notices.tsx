@@ -7,11 +7,11 @@ import { useToast } from '@/src/hooks/use-toast';
 function getNoticeMessage({ kind, trackTitle }: PlaybackNotice): string {
 	switch (kind) {
 		case 'trackFailed':
-			return `Can’t play “${trackTitle}”`;
+			return `Can't play “${trackTitle}”`;
 		case 'failureLimitReached':
-			return 'Stopped because several songs in a row couldn’t be played';
+			return "Stopped because several songs in a row couldn't be played";
 		case 'trackUnavailable':
-			return `“${trackTitle}” isn’t available right now`;
+			return `“${trackTitle}” isn't available right now`;
 		case 'offline':
 			return `Connect to the internet to play “${trackTitle}”`;
 	}

@@ -29,26 +29,26 @@ export function usePlayerControls(): PlayerControls {
 
 	return useMemo(() => {
 		async function reportAbResult(operation: Promise<AbRangeError | null>): Promise<void> {
-			const rangeError = await reportFailure(operation, 'Couldn’t change A-B repeat');
+			const rangeError = await reportFailure(operation, "Couldn't change A-B repeat");
 			if (rangeError) showToast(AB_RANGE_ERROR_MESSAGES[rangeError]);
 		}
 
 		return {
 			togglePlayback: () =>
-				reportFailure(playback.togglePlayback(), 'Couldn’t play or pause'),
-			skipToNext: () => reportFailure(playback.skipToNext(), 'Couldn’t skip'),
-			skipToPrevious: () => reportFailure(playback.skipToPrevious(), 'Couldn’t go back'),
+				reportFailure(playback.togglePlayback(), "Couldn't play or pause"),
+			skipToNext: () => reportFailure(playback.skipToNext(), "Couldn't skip"),
+			skipToPrevious: () => reportFailure(playback.skipToPrevious(), "Couldn't go back"),
 			seekTo: (positionMs) =>
-				reportFailure(playback.seekTo(positionMs), 'Couldn’t go to that time'),
-			toggleShuffle: () => reportFailure(playback.toggleShuffle(), 'Couldn’t change shuffle'),
+				reportFailure(playback.seekTo(positionMs), "Couldn't go to that time"),
+			toggleShuffle: () => reportFailure(playback.toggleShuffle(), "Couldn't change shuffle"),
 			cycleRepeatMode: () =>
-				reportFailure(playback.cycleRepeatMode(), 'Couldn’t change repeat'),
+				reportFailure(playback.cycleRepeatMode(), "Couldn't change repeat"),
 			markAbPoint: () => reportAbResult(playback.markAbPoint()),
 			setAbRange: (range) => reportAbResult(playback.setAbRange(range)),
 			setSleepTimer: (timer) =>
-				reportFailure(playback.setSleepTimer(timer), 'Couldn’t set the sleep timer'),
+				reportFailure(playback.setSleepTimer(timer), "Couldn't set the sleep timer"),
 			setRating: (trackId, rating) =>
-				reportFailure(catalog.setRating(trackId, rating), 'Couldn’t save the rating'),
+				reportFailure(catalog.setRating(trackId, rating), "Couldn't save the rating"),
 		};
 	}, [playback, catalog, reportFailure, showToast]);
 }

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+
+interface NothingPlayingStateProps {
+	readonly title?: string;
+}
+
+export function NothingPlayingState({
+	title = 'Nothing is playing',
+}: NothingPlayingStateProps): ReactElement {
+	const navigation = useAppNavigation();
+
+	return (
+		<EmptyState
+			icon="playlist-music-outline"
+			title={title}
+			message="Choose a song, an album or a playlist to start listening."
+			action={{
+				label: 'Open library',
+				onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+			}}
+		/>
+	);
+}
