@@ -87,13 +87,13 @@ export function useListWindow<Item>(options: ListWindowOptions<Item>): ListWindo
 			void applyEdit(
 				item,
 				toIndex,
-				reportFailure(options.moveItem(item, toIndex), 'Couldn’t move the song')
+				reportFailure(options.moveItem(item, toIndex), "Couldn't move the song")
 			),
 		removeItem: (item) =>
 			void applyEdit(
 				item,
 				null,
-				reportFailure(options.removeItem(item), 'Couldn’t remove the song')
+				reportFailure(options.removeItem(item), "Couldn't remove the song")
 			),
 	};
 }
