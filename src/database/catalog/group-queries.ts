@@ -13,7 +13,7 @@ import {
 } from './query-helpers';
 
 export const LIBRARY_GROUPS = `group_summaries AS item WHERE ${IN_ACTIVE_LIBRARY}`;
-export const NAME_ORDER = `${getOrderTerm('item.sort_key', false)}, item.key`;
+const NAME_ORDER = `${getOrderTerm('item.sort_key', false)}, item.key`;
 
 export const GROUP_SORT_COLUMNS: Readonly<Record<SortField, string>> = {
 	title: 'item.sort_key',
@@ -50,7 +50,7 @@ function getGroupOrder({ field, isDescending }: SortOrder): string {
 /** Like `selectGroups`, without the groups of tracks that lack the tag. */
 export function selectNamedGroups(kind: GroupKind, sortOrder?: SortOrder): RowSelection {
 	const groups = selectGroups(kind, sortOrder);
-	return { ...groups, source: `${groups.source} AND item.name IS NOT NULL` };
+	return { ...groups, source: `${groups.source} AND item.sort_key IS NOT NULL` };
 }
 
 /** Orders albums pseudorandomly by `seed`, those with art first. */

@@ -8,6 +8,8 @@ export interface RowSelection {
 	readonly parameters: readonly SqlValue[];
 	readonly orderBy: string;
 	readonly orderParameters?: readonly SqlValue[];
+	/** Reads a stored `rowCount`, in place of counting the rows of `source`. */
+	readonly countQuery?: string;
 }
 
 /** SQLite reads a negative LIMIT as no limit. */
@@ -22,7 +24,7 @@ export function getOrderTerm(column: string, isDescending: boolean): string {
 
 export async function countRows(sql: SqlReader, selection: RowSelection): Promise<number> {
 	const row = await sql.getRow<{ rowCount: number }>(
-		`SELECT count(*) AS rowCount FROM ${selection.source}`,
+		selection.countQuery ?? `SELECT count(*) AS rowCount FROM ${selection.source}`,
 		selection.parameters
 	);
 	return row?.rowCount ?? 0;

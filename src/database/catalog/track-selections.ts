@@ -14,7 +14,7 @@ import type { SortOrder } from '@/src/domain/settings';
 import { ALBUM_ORDER, GROUP_DEFINITIONS } from './group-definitions';
 import { getOrderTerm, IN_ACTIVE_LIBRARY, type RowSelection } from './query-helpers';
 
-export const LIBRARY_TRACKS = `catalog_tracks AS item WHERE ${IN_ACTIVE_LIBRARY}`;
+const LIBRARY_TRACKS = `catalog_tracks AS item WHERE ${IN_ACTIVE_LIBRARY}`;
 
 const TITLE_COLUMN = 'item.title_sort_key';
 const TITLE_ORDER = `${TITLE_COLUMN}, item.id`;
@@ -43,7 +43,13 @@ function getTrackOrder({ field, isDescending }: SortOrder): string {
 function selectInDefaultOrder(collection: CollectionRef): RowSelection {
 	switch (collection.kind) {
 		case 'library':
-			return { source: LIBRARY_TRACKS, parameters: [], orderBy: TITLE_ORDER };
+			return {
+				source: LIBRARY_TRACKS,
+				parameters: [],
+				orderBy: TITLE_ORDER,
+				countQuery: `SELECT track_count AS rowCount FROM catalog_track_counts AS item
+					WHERE ${IN_ACTIVE_LIBRARY}`,
+			};
 		case 'tracks':
 			return {
 				source: `json_each(?) AS element CROSS JOIN catalog_track_fields AS item
@@ -91,9 +97,9 @@ function selectSmartPlaylist(smartRule: SmartRule): RowSelection {
 			);
 		case 'topRated':
 			return {
-				// The planner uses a partial index only when the query repeats its condition.
-				source: `${LIBRARY_TRACKS} AND item.rating > 0 AND item.rating >= ?`,
-				parameters: [MIN_TOP_RATING],
+				// The planner uses a partial index only when the query has its condition as a literal.
+				source: `${LIBRARY_TRACKS} AND item.rating >= ${MIN_TOP_RATING}`,
+				parameters: [],
 				orderBy: `item.rating DESC, item.play_count DESC, ${TITLE_ORDER}`,
 			};
 		case 'recentAdded':

@@ -18,6 +18,8 @@ import type { CollectionRef } from '@/src/domain/collection';
 
 /** Hides tracks in every library. It changes no file, rating, play count or playlist entry. */
 export interface BlacklistService {
+	/** Counts a track once, even when a playlist repeats it. */
+	countTracksToHide(collection: CollectionRef): Promise<number>;
 	/**
 	 * Hides artists and albums by key, which covers tracks added later, and any other collection
 	 * by its current tracks. Resolves with the ids of the new entries.
@@ -54,6 +56,8 @@ export function createBlacklistService({
 	}
 
 	return {
+		countTracksToHide: async (collection) =>
+			new Set(await catalog.getTrackIds(collection)).size,
 		async hideCollection(collection) {
 			const groupKeys = getGroupBlacklistKeys(collection);
 			return addEntries(

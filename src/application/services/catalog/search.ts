@@ -1,11 +1,7 @@
 import { getGroupSummaries } from '@/src/database/catalog/group-queries';
 import { getPlaylistRows } from '@/src/database/catalog/playlist-queries';
 import { countRows, type RowSelection } from '@/src/database/catalog/query-helpers';
-import {
-	selectCollectionMatches,
-	selectTrackMatches,
-	selectTrackPrefixMatches,
-} from '@/src/database/catalog/search-selections';
+import { selectMatches, selectPrefixMatches } from '@/src/database/catalog/search-selections';
 import { getTrackIds, getTrackPage, getTrackSummaries } from '@/src/database/catalog/track-queries';
 import type { SqlClient } from '@/src/database/sql-client';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
@@ -23,7 +19,8 @@ import type { TrackSummary } from '@/src/domain/track';
 import { computeSummary } from './collection-details';
 import { refreshGroups } from './refresh-groups';
 
-const GROUP_KINDS_BY_CATEGORY: Readonly<Record<CollectionSearchCategory, readonly GroupKind[]>> = {
+const GROUP_KINDS_BY_CATEGORY: Readonly<Record<SearchCategory, readonly GroupKind[]>> = {
+	tracks: [],
 	albums: ['album'],
 	artists: ['artist', 'albumArtist'],
 	genres: ['genre'],
@@ -56,11 +53,7 @@ export async function countSearchResults(
 	category: SearchCategory,
 	query: string
 ): Promise<number> {
-	const matches =
-		category === 'tracks'
-			? selectTrackMatches(getSearchWords(query))
-			: await selectCurrentMatches(sql, category, query);
-	return countRows(sql, matches);
+	return countRows(sql, await selectCurrentMatches(sql, category, query));
 }
 
 /** A short query matches most tracks. When its best rank fills the page, the rest is not ranked. */
@@ -70,14 +63,14 @@ export async function searchTracks(
 	range: PageRange
 ): Promise<TrackSummary[]> {
 	const words = getSearchWords(query);
-	const prefixMatchIds = await getTrackIds(sql, selectTrackPrefixMatches(words), range);
+	const prefixMatchIds = await getTrackIds(sql, selectPrefixMatches('tracks', words), range);
 	return prefixMatchIds.length === range.limit
 		? getTrackSummaries(sql, prefixMatchIds)
-		: getTrackPage(sql, selectTrackMatches(words), range);
+		: getTrackPage(sql, selectMatches('tracks', words), range);
 }
 
 export function searchTrackIds(sql: SqlClient, query: string): Promise<string[]> {
-	return getTrackIds(sql, selectTrackMatches(getSearchWords(query)));
+	return getTrackIds(sql, selectMatches('tracks', getSearchWords(query)));
 }
 
 export async function searchCollections(
@@ -99,9 +92,9 @@ export async function searchCollections(
 
 async function selectCurrentMatches(
 	sql: SqlClient,
-	category: CollectionSearchCategory,
+	category: SearchCategory,
 	query: string
 ): Promise<RowSelection> {
 	await refreshGroups(sql, ...GROUP_KINDS_BY_CATEGORY[category]);
-	return selectCollectionMatches(category, getSearchWords(query));
+	return selectMatches(category, getSearchWords(query));
 }

@@ -3,7 +3,7 @@ const CONTENT_COLUMNS = `
 	source, is_available, directory_path, album_artist, album, genre, year, track_number,
 	disc_number, duration_ms, art_path, added_at, album_key, album_artist_key, genre_key,
 	title_sort_key, artist_sort_key, album_sort_key, album_artist_sort_key, genre_sort_key,
-	directory_sort_key, uri, search_text
+	directory_sort_key, file_sort_key, search_text
 `;
 const STATISTICS_COLUMNS = 'rating, play_count, last_played_at';
 
@@ -45,9 +45,9 @@ function getBlacklistChangeStatement(row: 'OLD' | 'NEW'): string {
 }
 
 /**
- * Keeps `hidden_tracks`, `catalog_tracks` and `stale_groups` current, whichever statement changes a
- * base table. SQLite has no procedures, so `track_changes` serves as one: inserting a track id into
- * it recomputes that track's derived rows.
+ * Keeps the derived tables current, whichever statement changes a base table. SQLite has no
+ * procedures, so `track_changes` serves as one: inserting a track id into it recomputes that
+ * track's derived rows.
  */
 export const CATALOG_TRIGGERS = `
 	CREATE VIEW track_changes (track_id) AS SELECT NULL WHERE 0;
@@ -112,6 +112,7 @@ export const CATALOG_TRIGGERS = `
 	END;
 
 	CREATE TRIGGER on_library_insert AFTER INSERT ON libraries BEGIN
+		INSERT INTO catalog_track_counts (library_id) VALUES (NEW.id);
 		INSERT INTO track_changes SELECT id FROM tracks WHERE source = 'cloud';
 	END;
 	CREATE TRIGGER on_cloud_status_update AFTER UPDATE OF status ON cloud_account
@@ -120,9 +121,11 @@ export const CATALOG_TRIGGERS = `
 	END;
 
 	CREATE TRIGGER on_catalog_track_insert AFTER INSERT ON catalog_tracks BEGIN
+		UPDATE catalog_track_counts SET track_count = track_count + 1 WHERE library_id = NEW.library_id;
 		${getStaleGroupsInsert('NEW')}
 	END;
 	CREATE TRIGGER on_catalog_track_delete AFTER DELETE ON catalog_tracks BEGIN
+		UPDATE catalog_track_counts SET track_count = track_count - 1 WHERE library_id = OLD.library_id;
 		${getStaleGroupsInsert('OLD')}
 	END;
 `;

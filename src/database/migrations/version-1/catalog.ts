@@ -12,7 +12,7 @@ const CATALOG_TRACKS_SCHEMA = `
 		id, album_key, album_artist_key, genre_key, directory_path, year, duration_ms, art_path,
 		added_at, rating, play_count, last_played_at, title_sort_key,
 		iif(artist IS NULL, NULL, artist_sort_key) AS artist_sort_key,
-		uri AS file_sort_key,
+		file_sort_key,
 		concat_ws(
 			char(1), album_artist_sort_key, album_sort_key,
 			printf('%05d%05d', coalesce(disc_number, 1), coalesce(track_number, 99999)), title_sort_key
@@ -42,7 +42,8 @@ const CATALOG_TRACKS_SCHEMA = `
 		PRIMARY KEY (id, library_id)
 	);
 
-	CREATE INDEX catalog_tracks_by_title ON catalog_tracks (library_id, title_sort_key, id);
+	CREATE INDEX catalog_tracks_by_title
+		ON catalog_tracks (library_id, title_sort_key, id, search_text);
 	CREATE INDEX catalog_tracks_by_artist_asc
 		ON catalog_tracks (library_id, artist_sort_key, album_order_key, id);
 	CREATE INDEX catalog_tracks_by_artist_desc
@@ -67,14 +68,18 @@ const CATALOG_TRACKS_SCHEMA = `
 	CREATE INDEX catalog_tracks_by_directory
 		ON catalog_tracks (directory_path, library_id, file_sort_key, id);
 
-	CREATE INDEX catalog_tracks_by_search_text ON catalog_tracks (library_id, search_text, id);
 	CREATE INDEX catalog_tracks_by_play_count
 		ON catalog_tracks (library_id, play_count DESC, last_played_at DESC, id) WHERE play_count > 0;
 	CREATE INDEX catalog_tracks_by_top_rating
 		ON catalog_tracks (library_id, rating DESC, play_count DESC, title_sort_key, id)
-		WHERE rating > 0;
+		WHERE rating >= 4;
 	CREATE INDEX catalog_tracks_by_last_played_at
 		ON catalog_tracks (library_id, last_played_at DESC, id) WHERE last_played_at IS NOT NULL;
+
+	CREATE TABLE catalog_track_counts (
+		library_id TEXT PRIMARY KEY NOT NULL REFERENCES libraries (id) ON DELETE CASCADE,
+		track_count INTEGER NOT NULL DEFAULT 0
+	) WITHOUT ROWID;
 `;
 
 /**
@@ -101,7 +106,10 @@ const GROUP_SUMMARIES_SCHEMA = `
 		search_text TEXT NOT NULL DEFAULT '',
 		PRIMARY KEY (key, kind, library_id)
 	);
-	CREATE INDEX group_summaries_by_name ON group_summaries (library_id, kind, sort_key, key);
+	CREATE INDEX group_summaries_by_name ON group_summaries (
+		library_id, kind, sort_key, key,
+		artist_sort_key, year, added_at, rating, track_count, search_text
+	);
 
 	CREATE TABLE stale_groups (
 		kind TEXT NOT NULL,
