@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/ui/button';
+import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
+import { Dialog } from '@/src/components/ui/dialog';
+import type { NamedCollection } from '@/src/domain/collection';
+import { formatCount } from '@/src/domain/format';
+import { useTrackCountToHide } from '@/src/hooks/blacklist/use-blacklist';
+
+interface HideTracksDialogProps {
+	readonly target: NamedCollection;
+	readonly onConfirm: () => void;
+	readonly onDismiss: () => void;
+}
+
+export function HideTracksDialog({
+	target,
+	onConfirm,
+	onDismiss,
+}: HideTracksDialogProps): ReactElement | null {
+	const { data: trackCount, error } = useTrackCountToHide(target.collection);
+	const isSelection = target.collection.kind === 'tracks' || target.collection.kind === 'albums';
+	const scope = isSelection ? 'your selection' : `“${target.name}”`;
+
+	if (error || trackCount === 0) {
+		return (
+			<Dialog
+				isVisible
+				title={error ? "Couldn't count the songs" : 'Nothing to hide'}
+				message={error?.message ?? `There are no songs in ${scope}.`}
+				onDismiss={onDismiss}
+				actions={<Button variant="text" label="OK" onPress={onDismiss} />}
+			/>
+		);
+	}
+	if (trackCount === undefined) return null;
+
+	return (
+		<ConfirmDialog
+			isVisible
+			title={`Hide ${formatCount(trackCount, 'song')}?`}
+			message={`Everything in ${scope} leaves your library, playlists and queue until you restore it in Settings. No files are deleted.`}
+			confirmLabel="Hide"
+			onConfirm={onConfirm}
+			onDismiss={onDismiss}
+		/>
+	);
+}
