@@ -23,10 +23,19 @@ export function createPersistedStore<State extends object>({
 	schema,
 	defaultState,
 }: PersistedStoreOptions<State>): PersistedStore<State> {
+	// `setState` is synchronous for its callers, so a failed save has no caller to reject to.
+	async function saveState(key: string, text: string): Promise<void> {
+		try {
+			await stateStorage.setItem(key, text);
+		} catch (error) {
+			logError(`Saving state failed for key ${key}`, error);
+		}
+	}
+
 	const store = createStore<State>()(
 		persist(() => defaultState, {
 			name: storageKey,
-			storage: createJSONStorage(() => stateStorage),
+			storage: createJSONStorage(() => ({ ...stateStorage, setItem: saveState })),
 			skipHydration: true,
 			merge: (storedState) => ({ ...defaultState, ...pickValidFields(storedState, schema) }),
 			onRehydrateStorage: () => (_state, error) => {

@@ -25,10 +25,12 @@ const MIGRATIONS: readonly (readonly string[])[] = [
 ];
 
 // The file journal must survive a power loss, which WAL guarantees only with `synchronous = FULL`.
+// The 16 MB cache holds the index that a search scans at 50,000 tracks.
 const CONNECTION_PRAGMAS = `
 	PRAGMA journal_mode = WAL;
 	PRAGMA synchronous = FULL;
 	PRAGMA foreign_keys = ON;
+	PRAGMA cache_size = -16000;
 `;
 
 /** Configures the connection and applies each pending migration in its own transaction. */
