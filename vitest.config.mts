@@ -5,6 +5,7 @@ export default defineConfig({
 	test: {
 		include: ['test/**/*.test.ts'],
 		exclude: ['test/interop/**'],
+		setupFiles: ['test/support/vitest-setup.ts'],
 		testTimeout: 60_000,
 		hookTimeout: 60_000,
 		// material-color-utilities omits file extensions in its imports, which Node rejects.

@@ -1,0 +1,36 @@
+import BetterSqlite3 from 'better-sqlite3';
+
+import type { Database } from '@/src/database/database';
+
+export interface NodeDatabase extends Database {
+	close(): void;
+}
+
+export function createNodeDatabase(filePath: string): NodeDatabase {
+	let connection: BetterSqlite3.Database | undefined;
+	const getConnection = (): BetterSqlite3.Database => (connection ??= openConnection(filePath));
+
+	return {
+		async executeScript(sql) {
+			getConnection().exec(sql);
+		},
+		async runStatement(sql, parameters = []) {
+			return getConnection()
+				.prepare(sql)
+				.run(...parameters).changes;
+		},
+		async getRows<Row>(sql: string, parameters: readonly unknown[] = []) {
+			return getConnection()
+				.prepare<unknown[], Row>(sql)
+				.all(...parameters);
+		},
+		close: () => connection?.close(),
+	};
+}
+
+function openConnection(filePath: string): BetterSqlite3.Database {
+	const connection = new BetterSqlite3(filePath);
+	// expo-sqlite is compiled with this default.
+	connection.pragma('temp_store = MEMORY');
+	return connection;
+}

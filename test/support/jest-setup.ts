@@ -1,0 +1,40 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { cleanupAsync, configure } from '@testing-library/react-native';
+
+import { runCleanupTasks } from './cleanup';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+	jest.requireActual('react-native-keyboard-controller/jest')
+);
+jest.mock(
+	'react-native-safe-area-context',
+	() => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+	jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+	...jest.requireActual('@gorhom/bottom-sheet/mock'),
+	__esModule: true,
+}));
+
+// Jest has no layout engine, so FlashList is given a phone's viewport and a fixed row height.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+	const viewport = { x: 0, y: 0, width: 390, height: 844 };
+	return {
+		...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+		measureParentSize: () => viewport,
+		measureFirstChildLayout: () => viewport,
+		measureItemLayout: () => ({ ...viewport, height: 68 }),
+	};
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(async () => {
+	await cleanupAsync();
+	await runCleanupTasks();
+});

@@ -1,0 +1,5 @@
+import { afterEach } from 'vitest';
+
+import { runCleanupTasks } from './cleanup';
+
+afterEach(runCleanupTasks);
