@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/src/components/ui/button';
+import { Dialog } from '@/src/components/ui/dialog';
+import { formatNumber } from '@/src/domain/format';
+import type { PlaylistAddition } from '@/src/domain/playlists/playlist';
+
+function formatDuplicateSubject({ trackIds, newTrackIds }: PlaylistAddition): string {
+	if (trackIds.length === 1) return 'This song is';
+	if (newTrackIds.length === 0) return 'These songs are';
+	const duplicateCount = trackIds.length - newTrackIds.length;
+	return `${formatNumber(duplicateCount)} of these songs ${duplicateCount === 1 ? 'is' : 'are'}`;
+}
+
+interface DuplicateTracksDialogProps {
+	readonly addition: PlaylistAddition;
+	readonly onAdd: (trackIds: readonly string[]) => void;
+	readonly onDismiss: () => void;
+}
+
+export function DuplicateTracksDialog({
+	addition,
+	onAdd,
+	onDismiss,
+}: DuplicateTracksDialogProps): ReactElement {
+	const { playlist, trackIds, newTrackIds } = addition;
+	const actions = (
+		<>
+			<Button variant="text" label="Cancel" onPress={onDismiss} />
+			<Button variant="text" label="Add anyway" onPress={() => onAdd(trackIds)} />
+			{newTrackIds.length > 0 && (
+				<Button label="Skip duplicates" onPress={() => onAdd(newTrackIds)} />
+			)}
+		</>
+	);
+
+	return (
+		<Dialog
+			isVisible
+			title="Already added"
+			message={`${formatDuplicateSubject(addition)} already in “${playlist.name}”.`}
+			actions={actions}
+			onDismiss={onDismiss}
+		/>
+	);
+}

@@ -1,0 +1,6 @@
+import type { NamedCollection } from '@/src/domain/collection';
+
+export interface PlaylistFlowProps {
+	readonly target: NamedCollection;
+	readonly onClose: () => void;
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { TextInputDialog } from '@/src/components/ui/text-input-dialog';
+import { getPlaylistNameError } from '@/src/domain/playlists/playlist';
+import { usePlaylistActions } from '@/src/hooks/playlists/use-playlist-actions';
+
+import type { PlaylistFlowProps } from './playlist-flow-props';
+
+export function RenamePlaylistFlow({ target, onClose }: PlaylistFlowProps): ReactElement {
+	const { renamePlaylist } = usePlaylistActions();
+
+	return (
+		<TextInputDialog
+			isVisible
+			title="Rename playlist"
+			label="Name"
+			initialValue={target.name}
+			confirmLabel="Rename"
+			validate={getPlaylistNameError}
+			onSubmit={(name) => renamePlaylist(target, name)}
+			onDismiss={onClose}
+		/>
+	);
+}

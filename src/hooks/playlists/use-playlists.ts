@@ -1,0 +1,37 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Playlist } from '@/src/domain/playlists/playlist';
+import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useServices } from '@/src/hooks/use-services';
+
+const PLAYLISTS_QUERY_KEY = ['playlists'];
+
+export function usePlaylists(): UseQueryResult<Playlist[]> {
+	const { playlists } = useServices();
+
+	return useQuery({
+		queryKey: PLAYLISTS_QUERY_KEY,
+		queryFn: () => playlists.getPlaylists(),
+		meta: { topics: ['playlists'] },
+	});
+}
+
+/** Returns a function that shows the new order at once, and the stored order if saving fails. */
+export function useMovePlaylist(): (playlist: Playlist, toIndex: number) => Promise<void> {
+	const { playlists } = useServices();
+	const queryClient = useQueryClient();
+	const reportFailure = useFailureToast();
+
+	return async (playlist, toIndex) => {
+		queryClient.setQueryData<Playlist[]>(PLAYLISTS_QUERY_KEY, (currentPlaylists = []) => {
+			const reorderedPlaylists = currentPlaylists.filter(({ id }) => id !== playlist.id);
+			reorderedPlaylists.splice(toIndex, 0, playlist);
+			return reorderedPlaylists;
+		});
+		await reportFailure(
+			playlists.movePlaylist(playlist.id, toIndex),
+			"Couldn't move the playlist"
+		);
+		await queryClient.invalidateQueries({ queryKey: PLAYLISTS_QUERY_KEY });
+	};
+}
