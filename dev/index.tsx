@@ -1,0 +1,47 @@
+import './preview.css';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
+import { use, type ReactElement } from 'react';
+
+import { App } from '@/app/app';
+import { createServices } from '@/src/application/create-services';
+import { createExpoDatabase } from '@/src/infrastructure/database/expo-database';
+import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
+
+import { installBackButton } from './browser/back-button';
+import { createBrowserAudioEngine } from './browser/browser-audio-engine';
+import { createBrowserFilePicker } from './browser/browser-file-picker';
+import { createBrowserFileStorage } from './browser/browser-file-storage';
+import { createBrowserImageProcessor } from './browser/browser-image-processor';
+import { createBrowserStoragePermissions } from './browser/browser-storage-permissions';
+import { PREVIEW_FONTS } from './browser/preview-fonts';
+import { previewOptions } from './browser/preview-options';
+import { acquireTabLock } from './browser/tab-lock';
+import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
+import { createRecordingAudioEffects } from './fakes/recording-audio-effects';
+
+const services = createServices({
+	database: createExpoDatabase(),
+	stateStorage: AsyncStorage,
+	storage: createBrowserFileStorage(),
+	permissions: createBrowserStoragePermissions(),
+	tagStore: createMusicMetadataTagStore(),
+	imageProcessor: createBrowserImageProcessor(),
+	filePicker: createBrowserFilePicker(),
+	audioEngine: createBrowserAudioEngine(),
+	audioEffects: createRecordingAudioEffects({ isSupported: previewOptions.areEffectsSupported }),
+	networkMonitor: createFakeNetworkMonitor(previewOptions.isOffline ? 'offline' : 'wifi'),
+});
+
+installBackButton();
+const pageSetup = Promise.all([acquireTabLock(), loadAsync(PREVIEW_FONTS)]);
+
+function Preview(): ReactElement {
+	const [hasTabLock] = use(pageSetup);
+	if (!hasTabLock) return <p>The preview is open in another tab. Close that tab and reload.</p>;
+	return <App services={services} />;
+}
+
+registerRootComponent(Preview);
