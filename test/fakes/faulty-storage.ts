@@ -2,20 +2,13 @@ import type { FileStorage } from '@/src/application/ports/file-storage';
 import { StorageError } from '@/src/domain/storage';
 
 /**
- * - `ioFailure`: one call fails.
  * - `diskFull`: the call and every later write fail.
  * - `grantRevoked`: the call and every later call fail.
  * - `exitBefore`, `exitAfter`: the process exits before or after the call takes effect.
  *
  * A write that is interrupted leaves the first half of the file.
  */
-export const FAULT_KINDS = [
-	'ioFailure',
-	'diskFull',
-	'grantRevoked',
-	'exitBefore',
-	'exitAfter',
-] as const;
+export const FAULT_KINDS = ['diskFull', 'grantRevoked', 'exitBefore', 'exitAfter'] as const;
 
 export type FaultKind = (typeof FAULT_KINDS)[number];
 
@@ -47,7 +40,6 @@ export function createFaultyStorage(delegate: FileStorage): FaultyStorage {
 		getWrittenBytes?: () => Promise<Uint8Array>
 	): Promise<Result> {
 		if (faultKind === null || remainingCallCount-- > 0) return call();
-		if (hasFaulted && faultKind === 'ioFailure') return call();
 		if (hasFaulted && faultKind === 'diskFull' && !getWrittenBytes) return call();
 		if (!hasFaulted) await applyPartialEffect(path, call, getWrittenBytes);
 		hasFaulted = true;

@@ -1,0 +1,304 @@
+import fs from 'node:fs';
+
+import { describe, expect, it, vi } from 'vitest';
+
+import { SD_CARD_ROOT } from '@/dev/volume-roots';
+import type { ConflictResolution } from '@/src/domain/files/file-operation';
+import {
+	getTrackId,
+	getTrackTitles,
+	listDiskEntries,
+	MUSIC_PATH,
+	pasteEntries,
+	readDiskFile,
+	startAppWithFiles,
+	toMusicPath,
+} from '@/test/support/file-fixtures';
+import type { TestApp } from '@/test/support/test-app';
+
+const CONFLICTING_FILES = {
+	'A/1.mp3': 'New 1',
+	'A/2.mp3': 'New 2',
+	'B/1.mp3': 'Old 1',
+	'B/2.mp3': 'Old 2',
+};
+
+function createResolver(action: ConflictResolution['action'], isAppliedToAll = false) {
+	return vi.fn(async () => ({ action, isAppliedToAll }));
+}
+
+/** Gives the track a rating, three plays, a playlist entry and an equalizer profile. */
+async function addUserData(app: TestApp, relativePath: string, rating: number) {
+	const trackId = await getTrackId(app, relativePath);
+	await app.sql.runTransaction(async ({ runStatement }) => {
+		await runStatement('UPDATE tracks SET rating = ?, play_count = 3 WHERE id = ?', [
+			rating,
+			trackId,
+		]);
+		await runStatement(`INSERT OR IGNORE INTO playlists (id, name, position, search_text, created_at)
+			VALUES ('mix', 'Mix', 0, 'mix', 0)`);
+		await runStatement(
+			`INSERT INTO playlist_entries (id, playlist_id, track_id, position)
+			VALUES (?, 'mix', ?, 0)`,
+			[trackId, trackId]
+		);
+		await runStatement(
+			`INSERT INTO eq_profiles (id, scope, track_id, bands_db, bass_boost, virtualizer, reverb_preset)
+			VALUES (?, 'track', ?, '[6,0,0,0,0,0,0]', 0, 0, 'none')`,
+			[trackId, trackId]
+		);
+	});
+	return trackId;
+}
+
+function getUserData({ sql }: TestApp, relativePath: string) {
+	return sql.getRow(
+		`SELECT id, rating, play_count AS playCount,
+			(SELECT count(*) FROM playlist_entries WHERE track_id = tracks.id) AS entryCount,
+			(SELECT count(*) FROM eq_profiles WHERE track_id = tracks.id) AS profileCount
+		FROM tracks WHERE uri = ?`,
+		[toMusicPath(relativePath)]
+	);
+}
+
+describe('move', () => {
+	it('keeps the id, rating, count, profile and playlist entry of a track', async () => {
+		const app = await startAppWithFiles({ 'A/1.mp3': 'One', 'B/note.txt': '' });
+		const id = await addUserData(app, 'A/1.mp3', 4);
+
+		await pasteEntries(app, 'move', ['A/1.mp3'], 'B');
+
+		expect(await getUserData(app, 'B/1.mp3')).toEqual({
+			id,
+			rating: 4,
+			playCount: 3,
+			entryCount: 1,
+			profileCount: 1,
+		});
+	});
+
+	it('keeps the playing track in the queue', async () => {
+		const app = await startAppWithFiles({ 'A/1.mp3': 'One', 'B/note.txt': '' });
+		await app.services.playback.playCollection({
+			collection: { kind: 'library' },
+			name: 'Songs',
+		});
+
+		await pasteEntries(app, 'move', ['A/1.mp3'], 'B');
+		await app.device.adapters.audioEngine.waitUntilIdle();
+
+		expect(app.services.playback.store.getState()).toMatchObject({
+			status: 'playing',
+			currentTrack: { uri: toMusicPath('B/1.mp3') },
+		});
+	});
+
+	it('crosses volumes', async () => {
+		const app = await startAppWithFiles({ '1.mp3': 'One' });
+
+		await app.services.files.pasteFiles(
+			{ mode: 'move', paths: [toMusicPath('1.mp3')] },
+			SD_CARD_ROOT,
+			{ resolveConflict: createResolver('cancel') }
+		);
+
+		expect(await getTrackTitles(app)).toEqual({ [`${SD_CARD_ROOT}/1.mp3`]: 'One' });
+	});
+
+	it('takes the dot files, other files and empty subdirectories of a directory', async () => {
+		const app = await startAppWithFiles({
+			'A/1.mp3': 'One',
+			'A/.sync': '',
+			'A/rip.log': '',
+			'B/note.txt': '',
+		});
+		await app.services.files.createDirectory(toMusicPath('A'), 'Empty');
+
+		await pasteEntries(app, 'move', ['A'], 'B');
+
+		expect(listDiskEntries(app)).toEqual([
+			'B',
+			'B/A',
+			'B/A/.sync',
+			'B/A/1.mp3',
+			'B/A/Empty',
+			'B/A/rip.log',
+			'B/note.txt',
+		]);
+	});
+
+	it('merges directories whose names differ only in case', async () => {
+		const app = await startAppWithFiles({ 'Live/1.mp3': 'One', 'B/LIVE/2.mp3': 'Two' });
+
+		await pasteEntries(app, 'move', ['Live'], 'B');
+
+		expect(await getTrackTitles(app)).toEqual({ 'B/LIVE/1.mp3': 'One', 'B/LIVE/2.mp3': 'Two' });
+	});
+
+	it('updates a library that includes the directory', async () => {
+		const app = await startAppWithFiles({ 'A/Books/1.mp3': 'One', 'B/note.txt': '' });
+		const { catalog, libraries } = app.services;
+		await libraries.setDirectories(libraries.getActiveLibrary().id, [toMusicPath('A/Books')]);
+
+		await pasteEntries(app, 'move', ['A'], 'B');
+
+		expect(libraries.getActiveLibrary().directories).toEqual([toMusicPath('B/A/Books')]);
+		expect(await catalog.countTracks({ kind: 'library' })).toBe(1);
+	});
+
+	it('keeps an excluded directory excluded', async () => {
+		const app = await startAppWithFiles({ 'A/1.mp3': 'One', 'B/note.txt': '' });
+		const { libraries } = app.services;
+		await libraries.setDirectories(
+			libraries.getActiveLibrary().id,
+			[MUSIC_PATH],
+			[toMusicPath('A')]
+		);
+
+		await pasteEntries(app, 'move', ['A'], 'B');
+
+		expect(libraries.getActiveLibrary().excludedDirectories).toEqual([toMusicPath('B/A')]);
+	});
+
+	it('stops after the current file when cancelled', async () => {
+		const app = await startAppWithFiles({
+			'A/1.mp3': 'One',
+			'A/2.mp3': 'Two',
+			'B/note.txt': '',
+		});
+		const controller = new AbortController();
+
+		const result = await pasteEntries(app, 'move', ['A'], 'B', {
+			signal: controller.signal,
+			onProgress: () => controller.abort(),
+		});
+
+		expect(result).toMatchObject({ completedCount: 1, isCancelled: true });
+		expect(await getTrackTitles(app)).toEqual({ 'B/A/1.mp3': 'One', 'A/2.mp3': 'Two' });
+	});
+
+	it('reports a missing source and continues with the rest', async () => {
+		const app = await startAppWithFiles({
+			'A/1.mp3': 'One',
+			'A/2.mp3': 'Two',
+			'B/note.txt': '',
+		});
+		fs.rmSync(app.device.getHostPath(toMusicPath('A/1.mp3')));
+
+		const result = await pasteEntries(app, 'move', ['A/1.mp3', 'A/2.mp3'], 'B');
+
+		expect(result).toMatchObject({
+			completedCount: 1,
+			failures: [{ name: '1.mp3', reason: 'It has been moved or deleted.' }],
+		});
+	});
+});
+
+describe('name conflicts', () => {
+	it.each([
+		[false, 2],
+		[true, 1],
+	])('with isAppliedToAll %s, prompts %i times', async (isAppliedToAll, expectedCount) => {
+		const app = await startAppWithFiles(CONFLICTING_FILES);
+		const resolveConflict = createResolver('replace', isAppliedToAll);
+
+		await pasteEntries(app, 'move', ['A/1.mp3', 'A/2.mp3'], 'B', { resolveConflict });
+
+		expect(resolveConflict).toHaveBeenCalledTimes(expectedCount);
+		expect(await getTrackTitles(app)).toEqual({ 'B/1.mp3': 'New 1', 'B/2.mp3': 'New 2' });
+	});
+
+	it.each(['skip', 'cancel'] as const)('changes neither file on %s', async (action) => {
+		const app = await startAppWithFiles(CONFLICTING_FILES);
+
+		await pasteEntries(app, 'move', ['A/1.mp3'], 'B', {
+			resolveConflict: createResolver(action),
+		});
+
+		expect(await getTrackTitles(app)).toEqual(CONFLICTING_FILES);
+	});
+
+	it('keeps a source directory that holds a skipped file', async () => {
+		const app = await startAppWithFiles({ 'A/1.txt': '', 'A/2.txt': '', 'B/A/1.txt': '' });
+
+		await pasteEntries(app, 'move', ['A'], 'B', { resolveConflict: createResolver('skip') });
+
+		expect(listDiskEntries(app)).toEqual([
+			'A',
+			'A/1.txt',
+			'B',
+			'B/A',
+			'B/A/1.txt',
+			'B/A/2.txt',
+		]);
+	});
+
+	it.each([
+		[0, 5],
+		[2, 2],
+	])('merges the replaced track into a moved track rated %i', async (rating, expectedRating) => {
+		const app = await startAppWithFiles(CONFLICTING_FILES);
+		const id = await addUserData(app, 'A/1.mp3', rating);
+		await addUserData(app, 'B/1.mp3', 5);
+
+		await pasteEntries(app, 'move', ['A/1.mp3'], 'B');
+
+		expect(await getUserData(app, 'B/1.mp3')).toEqual({
+			id,
+			rating: expectedRating,
+			playCount: 6,
+			entryCount: 2,
+			profileCount: 1,
+		});
+	});
+
+	it('keeps the user data of a track that a copy replaces', async () => {
+		const app = await startAppWithFiles(CONFLICTING_FILES);
+		const id = await addUserData(app, 'B/1.mp3', 5);
+
+		await pasteEntries(app, 'copy', ['A/1.mp3'], 'B');
+
+		expect(await getUserData(app, 'B/1.mp3')).toEqual({
+			id,
+			rating: 5,
+			playCount: 3,
+			entryCount: 1,
+			profileCount: 1,
+		});
+	});
+});
+
+describe.each(['copy', 'move'] as const)('refused %s', (mode) => {
+	it.each([
+		['a file onto itself', 'A/1.txt', 'A', 'It is already in this folder.'],
+		['a file onto itself in another case', 'A/1.txt', 'a', 'It is already in this folder.'],
+		['a directory into itself', 'A', 'A', "A folder can't be pasted into itself."],
+		['a directory into its descendant', 'A', 'A/Sub', "A folder can't be pasted into itself."],
+		['a directory onto a file', 'A/Sub', 'B', 'A file with this name is already there.'],
+		['a file onto a directory', 'B/Sub', 'A', 'A folder with this name is already there.'],
+	])('of %s changes nothing', async (_description, source, destination, reason) => {
+		const app = await startAppWithFiles({ 'A/1.txt': 'one', 'A/Sub/2.txt': '', 'B/Sub': '' });
+
+		const { failures } = await pasteEntries(app, mode, [source], destination);
+
+		expect(failures).toMatchObject([{ reason }]);
+		expect(listDiskEntries(app)).toEqual([
+			'A',
+			'A/1.txt',
+			'A/Sub',
+			'A/Sub/2.txt',
+			'B',
+			'B/Sub',
+		]);
+		expect(readDiskFile(app, 'A/1.txt').toString()).toBe('one');
+	});
+
+	it('of a subdirectory that would merge into the source overwrites no source file', async () => {
+		const app = await startAppWithFiles({ 'P/A/A/x.txt': 'outer', 'P/A/A/A/x.txt': 'inner' });
+
+		await pasteEntries(app, mode, ['P/A/A'], 'P');
+
+		expect(readDiskFile(app, 'P/A/x.txt').toString()).toBe('outer');
+		expect(readDiskFile(app, 'P/A/A/A/x.txt').toString()).toBe('inner');
+	});
+});
