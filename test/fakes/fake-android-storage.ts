@@ -1,0 +1,205 @@
+import type { NativeEntry, SpindleStorageModule } from '@/modules/spindle-storage/spindle-storage';
+import { getFileName, getParentPath, isSamePath, isWithinDirectory } from '@/src/domain/path';
+
+// Models the native module and expo-file-system over Android 11's scoped storage.
+
+export const PRIMARY_ROOT = '/storage/emulated/0';
+export const MUSIC_TREE_URI =
+	'content://com.android.externalstorage.documents/tree/primary%3AMusic';
+
+function createInitialState() {
+	return {
+		/** A directory's value is null. */
+		entries: new Map<string, Uint8Array | null>([[`${PRIMARY_ROOT}/Music`, null]]),
+		treeUris: [MUSIC_TREE_URI],
+		volumeState: 'mounted',
+		/** What the next system picker returns; null cancels it. */
+		pickedUri: null as string | null,
+		initialPickerUri: undefined as string | undefined,
+		syncedSizes: new Map<string, number>(),
+	};
+}
+
+export const androidState = createInitialState();
+
+export function resetAndroidState() {
+	Object.assign(androidState, createInitialState());
+}
+
+function toPath(uri: string) {
+	if (uri.startsWith('file://')) return decodeURIComponent(new URL(uri).pathname);
+	if (
+		uri.includes('/tree/') &&
+		!androidState.treeUris.some((treeUri) => uri.startsWith(treeUri))
+	) {
+		throw new Error('java.lang.SecurityException: Permission Denial');
+	}
+	const documentId = decodeURIComponent(getFileName(uri.replace(/\/$/, '')));
+	return documentId.replace('primary:', `${PRIMARY_ROOT}/`);
+}
+
+/** The audio permission exposes only what the media index classifies as audio. */
+function isVisibleByPath(path: string) {
+	return (
+		path.endsWith('.mp3') ||
+		androidState.entries.get(path) === null ||
+		path.startsWith('/data/')
+	);
+}
+
+function findEntry(path: string): NativeEntry | null {
+	const match = [...androidState.entries].find(([entryPath]) => isSamePath(entryPath, path));
+	if (!match || !androidState.volumeState.startsWith('mounted')) return null;
+	const [entryPath, bytes] = match;
+	return {
+		name: getFileName(entryPath),
+		isDirectory: !bytes,
+		sizeBytes: bytes?.length ?? 0,
+		modifiedAt: 1500,
+	};
+}
+
+function listEntries(directoryPath: string, isVisible = (_path: string) => true) {
+	return [...androidState.entries.keys()]
+		.filter((path) => getParentPath(path) === directoryPath && isVisible(path))
+		.flatMap((path) => findEntry(path) ?? []);
+}
+
+function readBytes(uri: string) {
+	const path = toPath(uri);
+	const bytes = androidState.entries.get(path);
+	if (!bytes) throw new Error('java.io.FileNotFoundException: open failed: ENOENT');
+	if (uri.startsWith('file:') && !isVisibleByPath(path)) {
+		throw new Error('java.io.FileNotFoundException: open failed: EACCES');
+	}
+	return bytes;
+}
+
+/** Like the provider, substitutes reserved characters and makes a taken name unique. */
+function addDocument(uri: string, parentPath: string, name: string, bytes: Uint8Array | null) {
+	let path = `${parentPath}/${name.replace(/["*:<>?|]/g, '_')}`;
+	if (findEntry(path)) path = path.replace(/(\.\w+)?$/, ' (1)$1');
+	androidState.entries.set(path, bytes);
+	const treeUri = uri.replace(/(\/document\/.*|\/)$/, '');
+	return `${treeUri}/document/${encodeURIComponent(path.replace(`${PRIMARY_ROOT}/`, 'primary:'))}`;
+}
+
+const SpindleStorage: SpindleStorageModule = {
+	getPersistedTreeUris: () => androidState.treeUris,
+	getStorageVolumes: async () => [
+		{
+			rootPath: PRIMARY_ROOT,
+			name: 'Internal',
+			isRemovable: false,
+			state: androidState.volumeState,
+		},
+	],
+	statPath: async (path) => findEntry(path),
+	listPath: async (path) => listEntries(path, isVisibleByPath),
+	async getDocument(uri) {
+		const entry = findEntry(toPath(uri));
+		if (entry) return entry;
+		throw new Error(
+			'java.lang.IllegalArgumentException: java.io.FileNotFoundException: Missing file'
+		);
+	},
+	listDocuments: async (uri) => listEntries(toPath(uri)),
+	readDocument: async (uri, offset, length) => readBytes(uri).slice(offset, offset + length),
+	async copyDocument(sourceUri, destinationUri) {
+		new File(destinationUri).write(readBytes(sourceUri));
+	},
+	async renameDocument(uri, name) {
+		const newUri = addDocument(uri, getParentPath(toPath(uri)), name, readBytes(uri));
+		androidState.entries.delete(toPath(uri));
+		return newUri;
+	},
+	async syncDocument(uri) {
+		androidState.syncedSizes.set(toPath(uri), readBytes(uri).length);
+	},
+	async scanMediaFiles() {},
+};
+
+class File {
+	constructor(readonly uri: string) {}
+
+	static async pickFileAsync() {
+		const { pickedUri } = androidState;
+		return { canceled: !pickedUri, result: pickedUri ? new File(pickedUri) : null };
+	}
+
+	get exists() {
+		const path = toPath(this.uri);
+		return (
+			findEntry(path) !== null && (this.uri.startsWith('content:') || isVisibleByPath(path))
+		);
+	}
+
+	get size() {
+		return readBytes(this.uri).length;
+	}
+
+	async bytes() {
+		return readBytes(this.uri);
+	}
+
+	open(mode = 'rw') {
+		if (mode !== 'r') throw new Error("Missing 'WRITE' permission for accessing the file.");
+		const bytes = readBytes(this.uri);
+		return {
+			size: bytes.length,
+			offset: 0,
+			readBytes(length: number) {
+				return bytes.slice(this.offset, this.offset + length);
+			},
+			close() {},
+		};
+	}
+
+	write(contents: Uint8Array | string, { append = false } = {}) {
+		const keptBytes = readBytes(this.uri).slice(0, append ? undefined : 0);
+		const newBytes = typeof contents === 'string' ? Buffer.from(contents) : contents;
+		androidState.entries.set(
+			toPath(this.uri),
+			new Uint8Array(Buffer.concat([keptBytes, newBytes]))
+		);
+	}
+
+	delete() {
+		androidState.entries.delete(toPath(this.uri));
+	}
+}
+
+class Directory {
+	readonly uri: string;
+
+	constructor(uri: string) {
+		this.uri = `${uri}/`;
+	}
+
+	static async pickDirectoryAsync(initialUri?: string) {
+		const { pickedUri } = androidState;
+		androidState.initialPickerUri = initialUri;
+		if (!pickedUri)
+			throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+		androidState.treeUris.push(pickedUri);
+		return new Directory(pickedUri);
+	}
+
+	createFile(name: string, mimeType: string | null) {
+		const fullName = mimeType === 'application/octet-stream' ? name : `${name}.txt`;
+		return new File(addDocument(this.uri, toPath(this.uri), fullName, new Uint8Array()));
+	}
+
+	createDirectory(name: string) {
+		return new Directory(addDocument(this.uri, toPath(this.uri), name, null));
+	}
+
+	delete() {
+		for (const path of androidState.entries.keys()) {
+			if (isWithinDirectory(path, toPath(this.uri))) androidState.entries.delete(path);
+		}
+	}
+}
+
+export const fakeStorageModule = { SpindleStorage };
+export const fakeFileSystem = { Directory, File, FileMode: { ReadOnly: 'r' } };
