@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
+import { RADIUS } from '@/lib/theme/shapes';
+import { SPACING } from '@/lib/theme/spacing';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { AppText } from '@/src/components/ui/app-text';
+import { Button } from '@/src/components/ui/button';
+import { Dialog } from '@/src/components/ui/dialog';
+import { Icon } from '@/src/components/ui/icon';
+import { Touchable } from '@/src/components/ui/touchable';
+import { formatFileDetails } from '@/src/domain/files/file-entry';
+import type { ConflictResolution, NameConflict } from '@/src/domain/files/file-operation';
+import { formatCount } from '@/src/domain/format';
+import { getFileName, getParentPath } from '@/src/domain/path';
+import type { FileInfo } from '@/src/domain/storage';
+
+interface FileVersionProps {
+	readonly label: string;
+	readonly file: FileInfo;
+}
+
+function FileVersion({ label, file }: FileVersionProps): ReactElement {
+	return (
+		<View accessible style={styles.version}>
+			<AppText variant="labelLarge">{label}</AppText>
+			<AppText color="onSurfaceVariant">{formatFileDetails(file)}</AppText>
+		</View>
+	);
+}
+
+interface ConflictDialogProps {
+	readonly conflict: NameConflict;
+	readonly onResolve: (resolution: ConflictResolution) => void;
+}
+
+export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): ReactElement {
+	const { colors } = useAppTheme();
+	const [isAppliedToAll, setIsAppliedToAll] = useState(false);
+	const { source, existing, remainingCount } = conflict;
+	const directoryName = getFileName(getParentPath(existing.path));
+	const handleAction = (action: ConflictResolution['action']): void =>
+		onResolve({ action, isAppliedToAll });
+
+	return (
+		<Dialog
+			isVisible
+			title="Replace this file?"
+			message={`“${directoryName}” already has a file named “${getFileName(existing.path)}”.`}
+			onDismiss={() => handleAction('cancel')}
+			actions={
+				<>
+					<Button variant="text" label="Cancel" onPress={() => handleAction('cancel')} />
+					<Button variant="text" label="Skip" onPress={() => handleAction('skip')} />
+					<Button
+						variant="text"
+						isDestructive
+						label="Replace"
+						onPress={() => handleAction('replace')}
+					/>
+				</>
+			}
+		>
+			<View style={[styles.versions, { backgroundColor: colors.surfaceContainerLow }]}>
+				<FileVersion label="Existing" file={existing} />
+				<FileVersion label="New" file={source} />
+			</View>
+			{remainingCount > 0 && (
+				<Touchable
+					accessibilityRole="checkbox"
+					aria-checked={isAppliedToAll}
+					onPress={() => setIsAppliedToAll(!isAppliedToAll)}
+					style={styles.checkbox}
+				>
+					<Icon
+						name={isAppliedToAll ? 'checkbox-marked' : 'checkbox-blank-outline'}
+						color={isAppliedToAll ? 'primary' : 'onSurfaceVariant'}
+					/>
+					<AppText
+						style={styles.checkboxLabel}
+					>{`Apply to all ${formatCount(remainingCount + 1, 'file')}`}</AppText>
+				</Touchable>
+			)}
+		</Dialog>
+	);
+}
+
+const styles = StyleSheet.create({
+	versions: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+	version: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'space-between',
+		columnGap: SPACING.md,
+	},
+	checkbox: {
+		minHeight: TOUCH_TARGET_SIZE,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.md,
+	},
+	checkboxLabel: { flex: 1 },
+});

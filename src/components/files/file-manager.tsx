@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LIST_BOTTOM_PADDING, MINI_PLAYER_HEIGHT, MINI_PLAYER_MARGIN } from '@/lib/theme/layout';
+import { LibrarySwitcher } from '@/src/components/libraries/library-switcher';
+import { EmptyLibraryState } from '@/src/components/scan/empty-library-state';
+import { TabHeader } from '@/src/components/ui/tab-header';
+import type { FileLocation } from '@/src/domain/files/file-entry';
+import { useReadStatus } from '@/src/hooks/access/use-access';
+import { useFileClipboard } from '@/src/hooks/files/use-file-clipboard';
+import { useFileRefreshOnFocus, useFileRoots } from '@/src/hooks/files/use-file-queries';
+import { useWriteAccess } from '@/src/hooks/files/use-write-access';
+import { usePlayerState } from '@/src/hooks/player/use-player-state';
+
+import { DirectoryBrowser } from './directory-browser';
+import { FileOperationDialog } from './file-operation-dialog';
+import { PASTE_BAR_HEIGHT, PasteBar } from './paste-bar';
+import { RootList } from './root-list';
+import { WriteAccessDialog } from './write-access-dialog';
+
+export function FileManager(): ReactElement {
+	const insets = useSafeAreaInsets();
+	const hasMiniPlayer = usePlayerState(({ currentTrack }) => currentTrack !== null);
+	const hasReadAccess = useReadStatus() === 'granted';
+	const rootsQuery = useFileRoots();
+	const writeAccess = useWriteAccess();
+	const clipboard = useFileClipboard(writeAccess);
+	const [openedLocation, setOpenedLocation] = useState<FileLocation | null>(null);
+	const [previousPath, setPreviousPath] = useState<string | null>(null);
+	useFileRefreshOnFocus();
+
+	// The open root disappears when the user switches library or ejects its volume.
+	const isRootAvailable = rootsQuery.data?.some(
+		({ path, volume }) => volume && path === openedLocation?.rootPath
+	);
+	const location = hasReadAccess && isRootAvailable ? openedLocation : null;
+	const bottomPadding =
+		insets.bottom + LIST_BOTTOM_PADDING + (clipboard.contents ? PASTE_BAR_HEIGHT : 0);
+	const pasteBarOffset =
+		insets.bottom + (hasMiniPlayer ? MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN : 0);
+
+	function handleNavigate(newLocation: FileLocation | null): void {
+		setPreviousPath(location?.path ?? null);
+		setOpenedLocation(newLocation);
+	}
+
+	return (
+		<>
+			{location ? (
+				<DirectoryBrowser
+					key={location.path}
+					location={location}
+					previousPath={previousPath}
+					bottomPadding={bottomPadding}
+					ensureWriteAccess={writeAccess.ensureWriteAccess}
+					onNavigate={handleNavigate}
+					onClipboardChange={clipboard.setContents}
+				/>
+			) : (
+				<>
+					<TabHeader title="Files" trailing={<LibrarySwitcher />} />
+					{hasReadAccess ? (
+						<RootList
+							rootsQuery={rootsQuery}
+							bottomPadding={bottomPadding}
+							onNavigate={handleNavigate}
+						/>
+					) : (
+						<EmptyLibraryState />
+					)}
+				</>
+			)}
+			{clipboard.contents && (
+				<PasteBar
+					contents={clipboard.contents}
+					bottomOffset={pasteBarOffset}
+					onPaste={location && (() => void clipboard.pasteInto(location.path))}
+					onCancel={() => clipboard.setContents(null)}
+				/>
+			)}
+			<FileOperationDialog state={clipboard.pasteState} />
+			<WriteAccessDialog prompt={writeAccess.prompt} />
+		</>
+	);
+}
