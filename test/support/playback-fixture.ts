@@ -22,11 +22,11 @@ const TRACK_SEEDS: readonly TrackSeed[] = [
 		uri: `/music/${title}.mp3`,
 		durationMs: 60_000,
 	})),
-	{ title: 'Short', uri: '/music/Short.mp3', durationMs: 10_000 },
+	{ title: 'Short', uri: '/card/Short.mp3', durationMs: 10_000 },
 	{ title: 'Cloud', uri: 'locker:1', durationMs: 60_000 },
 ];
 
-/** Starts the playback service on tracks "A" to "E" and "Cloud" of 60 s, and "Short" of 10 s. */
+/** The library has "A" to "E" and "Cloud" of 60 s, and "Short" of 10 s on the SD card. */
 export async function createPlaybackFixture(settings: Partial<Settings> = {}) {
 	const database = createNodeDatabase(':memory:');
 	addCleanupTask(() => database.close());
@@ -67,6 +67,7 @@ export async function startPlaybackProcess({
 }) {
 	const changes = createChangeNotifier();
 	const engine = createFakeAudioEngine();
+	const sdCard = createVolume('/card');
 	const dependencies = {
 		sql,
 		changes,
@@ -74,7 +75,10 @@ export async function startPlaybackProcess({
 		settingsStore: createSettingsStore(stateStorage),
 		catalog: createCatalogService({ sql, changes }),
 		networkMonitor: createFakeNetworkMonitor(),
-		storage: { getFileUri: (path: string) => `file://${path}` },
+		storage: {
+			getFileUri: (path: string) => `file://${path}`,
+			getVolumes: async () => [createVolume('/music'), sdCard],
+		},
 		locker: { getStreamUrl: async (uri: string) => `https://locker.test/${uri}` },
 	};
 	const playback = createPlaybackService({ ...dependencies, audioEngine: engine });
@@ -96,6 +100,7 @@ export async function startPlaybackProcess({
 		trackIds,
 		playback,
 		engine,
+		sdCard,
 		getTrackId,
 		selectTracks: (...titles: string[]): NamedCollection => ({
 			collection: { kind: 'tracks', trackIds: titles.map(getTrackId) },
@@ -119,6 +124,10 @@ export async function startPlaybackProcess({
 			changeTrack(title, `UPDATE tracks SET ${assignments}`, topic),
 		deleteTrack: (title: string) => changeTrack(title, 'DELETE FROM tracks', 'trackVisibility'),
 	};
+}
+
+function createVolume(rootPath: string) {
+	return { rootPath, name: rootPath, isRemovable: true, isMounted: true };
 }
 
 /** Waits for the work that a store subscription has started. */

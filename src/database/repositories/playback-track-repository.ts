@@ -1,18 +1,24 @@
 import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 
+interface ReachableSources {
+	readonly isOnline: boolean;
+	/** `is_available` alone is not enough: it reflects an ejected volume only after the next scan. */
+	readonly mountedRootPaths: readonly string[];
+}
+
 /** Resolves with the indexes into `trackIds` of the tracks that can play now, in ascending order. */
 export async function getPlayableIndexes(
 	sql: SqlReader,
 	trackIds: readonly string[],
-	isOnline: boolean
+	{ isOnline, mountedRootPaths }: ReachableSources
 ): Promise<number[]> {
 	const rows = await sql.getRows<{ key: number }>(
-		`SELECT key FROM json_each(?) AS queued
-		WHERE EXISTS (
-			SELECT 1 FROM playable_tracks WHERE id = queued.value AND (source = 'local' OR ?)
-		)
-		ORDER BY key`,
-		[JSON.stringify(trackIds), Number(isOnline)]
+		`SELECT queued.key FROM json_each(?) AS queued
+		CROSS JOIN playable_tracks ON playable_tracks.id = queued.value
+		WHERE (source = 'cloud' AND ?)
+			OR EXISTS (SELECT 1 FROM json_each(?) AS root WHERE instr(uri, root.value || '/') = 1)
+		ORDER BY queued.key`,
+		[JSON.stringify(trackIds), Number(isOnline), JSON.stringify(mountedRootPaths)]
 	);
 	return rows.map((row) => row.key);
 }
@@ -25,10 +31,7 @@ export async function getExcludedIndexes(
 	const rows = await sql.getRows<{ key: number }>(
 		`SELECT key FROM json_each(?)
 		WHERE value NOT IN (SELECT id FROM tracks) OR value IN (
-			SELECT id FROM hidden_tracks WHERE EXISTS (
-				SELECT 1 FROM track_blacklist_keys CROSS JOIN blacklist_entries USING (type, key)
-				WHERE track_id = hidden_tracks.id
-			)
+			SELECT track_id FROM blacklist_entries JOIN track_blacklist_keys USING (type, key)
 		)`,
 		[JSON.stringify(trackIds)]
 	);

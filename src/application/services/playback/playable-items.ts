@@ -22,7 +22,13 @@ export async function filterPlayableItems(
 	items: readonly QueueItem[]
 ): Promise<QueueItem[]> {
 	const trackIds = items.map((item) => item.trackId);
-	const indexes = await getPlayableIndexes(session.sql, trackIds, await isDeviceOnline(session));
+	const volumes = await session.storage.getVolumes();
+	const indexes = await getPlayableIndexes(session.sql, trackIds, {
+		isOnline: await isDeviceOnline(session),
+		mountedRootPaths: volumes
+			.filter((volume) => volume.isMounted)
+			.map((volume) => volume.rootPath),
+	});
 	return indexes.flatMap((index) => items[index] ?? []);
 }
 

@@ -42,15 +42,15 @@ export function createPlaybackPersistence(session: PlaybackSession): PlaybackPer
 			return storedQueue;
 		},
 		async saveChanges() {
-			try {
-				await queueMutex.runExclusive(saveQueue);
-				await saveResumeState(session);
-				await savePlays(session);
-			} catch (error) {
-				logError('Saving the playback state failed', error);
-			}
+			await queueMutex.runExclusive(saveQueue).catch(logSaveError);
+			await saveResumeState(session).catch(logSaveError);
+			await savePlays(session).catch(logSaveError);
 		},
 	};
+}
+
+function logSaveError(error: unknown): void {
+	logError('Saving the playback state failed', error);
 }
 
 export async function saveResumeState(session: PlaybackSession): Promise<void> {

@@ -21,7 +21,7 @@ export interface PlaybackDependencies extends Pick<
 	ServiceContext,
 	'sql' | 'changes' | 'settingsStore' | 'stateStorage' | 'audioEngine' | 'networkMonitor'
 > {
-	readonly storage: Pick<ServiceContext['storage'], 'getFileUri'>;
+	readonly storage: Pick<ServiceContext['storage'], 'getFileUri' | 'getVolumes'>;
 	readonly catalog: Pick<CatalogService, 'getTrack' | 'getTrackIds' | 'getTrackSummaries'>;
 	readonly locker: Pick<LockerService, 'getStreamUrl'>;
 }

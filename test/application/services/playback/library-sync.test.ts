@@ -51,6 +51,19 @@ describe('unavailable tracks', () => {
 		expect(describePlayer()).toBe('B playing at 0');
 	});
 
+	it('skips those of an ejected volume before a scan has marked them', async () => {
+		const { playback, sdCard, describePlayer } = await createPlayingFixture([
+			'A',
+			'Short',
+			'B',
+		]);
+		sdCard.isMounted = false;
+
+		await playback.skipToNext();
+
+		expect(describePlayer()).toBe('B playing at 0');
+	});
+
 	it('skips hundreds of them at once', async () => {
 		const titles = ['A', ...Array<string>(450).fill('B'), 'C'];
 		const { engine, updateTrack, describePlayer } = await createPlayingFixture(titles);
@@ -88,7 +101,7 @@ describe('changed files', () => {
 
 	it.each([
 		['size_bytes = 1', 'file:///music/A.mp3'],
-		["uri = '/moved/A.mp3'", 'file:///moved/A.mp3'],
+		["uri = '/music/moved/A.mp3'", 'file:///music/moved/A.mp3'],
 	])('reopens the file for a seek after %s', async (assignment, uri) => {
 		const { playback, engine, updateTrack } = await createPlayingFixture(['A']);
 		await updateTrack('A', assignment);
@@ -105,7 +118,7 @@ describe('changed files', () => {
 		]);
 		const { sourceId } = engine.state.currentSource!;
 		await engine.advanceTime(8000);
-		await updateTrack('A', "uri = '/moved/A.mp3'");
+		await updateTrack('A', "uri = '/music/moved/A.mp3'");
 
 		await engine.emitEvent({ type: 'failed', sourceId, message: 'File not found' });
 
@@ -116,9 +129,9 @@ describe('changed files', () => {
 	it('preloads the new path of a moved next track', async () => {
 		const { engine, updateTrack } = await createPlayingFixture(['A', 'B']);
 
-		await updateTrack('B', "uri = '/moved/B.mp3'");
+		await updateTrack('B', "uri = '/music/moved/B.mp3'");
 
-		expect(engine.state.nextSource?.uri).toBe('file:///moved/B.mp3');
+		expect(engine.state.nextSource?.uri).toBe('file:///music/moved/B.mp3');
 	});
 
 	it('shows a changed rating', async () => {
