@@ -116,6 +116,15 @@ export function deleteEntries(
 	);
 }
 
+export async function deleteAllEntries(
+	transaction: SqlTransaction,
+	playlistId: string
+): Promise<void> {
+	await transaction.runStatement('DELETE FROM playlist_entries WHERE playlist_id = ?', [
+		playlistId,
+	]);
+}
+
 /** Inserts a deleted row at its former position, unless its playlist or track no longer exists. */
 export async function reinsertEntry(
 	transaction: SqlTransaction,

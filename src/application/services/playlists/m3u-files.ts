@@ -1,7 +1,8 @@
 import { readTextFile } from '@/src/application/read-text-file';
 import type { ServiceContext } from '@/src/application/service-context';
 import { getPlaylistRow } from '@/src/database/catalog/playlist-queries';
-import { getM3uTracks, getTrackLocations } from '@/src/database/playlists/m3u-queries';
+import { getM3uTracks } from '@/src/database/playlists/m3u-queries';
+import { getTrackLocations } from '@/src/database/tracks/track-locations';
 import { getFileStem } from '@/src/domain/path';
 import {
 	formatM3u,

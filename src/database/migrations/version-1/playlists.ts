@@ -1,11 +1,10 @@
-/**
- * Smart playlists are queries and have no row. A `position` orders rows and is not an index:
- * deleting a row leaves a gap.
- */
+/** A `position` orders rows and is not an index: deleting a row leaves a gap. */
 export const PLAYLISTS_SCHEMA = `
 	CREATE TABLE playlists (
 		id TEXT PRIMARY KEY NOT NULL,
 		name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 80),
+		kind TEXT NOT NULL DEFAULT 'user' CHECK (kind IN ('user', 'smart')),
+		smart_rule TEXT CHECK (smart_rule IN ('top25', 'topRated', 'recentAdded', 'recentPlayed')),
 		position INTEGER NOT NULL,
 		search_text TEXT NOT NULL,
 		created_at INTEGER NOT NULL

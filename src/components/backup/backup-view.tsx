@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { AppText } from '@/src/components/ui/app-text';
+import { ProgressDialog } from '@/src/components/ui/progress-dialog';
+import { ScreenHeader } from '@/src/components/ui/screen-header';
+import { ScreenScrollView } from '@/src/components/ui/screen-scroll-view';
+import { SettingsGroup } from '@/src/components/ui/settings-group';
+import { SettingsRow } from '@/src/components/ui/settings-row';
+import { MAX_BACKUP_SIZE_MB } from '@/src/domain/backup/backup-format';
+import { usePickBackup, useSaveBackup } from '@/src/hooks/backup/use-backup';
+
+import { BackupFailureDialog } from './backup-failure-dialog';
+import { BackupHero } from './backup-hero';
+import { RestoreView } from './restore-view';
+
+const FOOTNOTE = `Restoring merges with what is here and deletes nothing. A backup holds no music and no locker password, and can be up to ${MAX_BACKUP_SIZE_MB} MB.`;
+
+export function BackupView(): ReactElement {
+	const saveMutation = useSaveBackup();
+	const pickMutation = usePickBackup();
+
+	if (pickMutation.data) {
+		return (
+			<>
+				<ScreenHeader
+					title="Restore"
+					navigationIcon="close"
+					onNavigate={pickMutation.reset}
+				/>
+				<RestoreView file={pickMutation.data} onClose={pickMutation.reset} />
+			</>
+		);
+	}
+
+	return (
+		<>
+			<ScreenHeader title="Backup" />
+			<ScreenScrollView>
+				<BackupHero
+					icon="backup-restore"
+					title="Keep it all in one file"
+					subtitle="Your playlists, ratings, play counts, equalizer, blacklist, libraries and settings, ready for this phone or your next."
+				/>
+				<SettingsGroup>
+					<SettingsRow
+						icon="content-save-outline"
+						title="Save a backup"
+						subtitle="Choose a folder for the file"
+						onPress={saveMutation.mutate}
+					/>
+					<SettingsRow
+						icon="file-restore-outline"
+						title="Restore a backup"
+						subtitle="See what will change first"
+						onPress={pickMutation.mutate}
+					/>
+				</SettingsGroup>
+				<AppText variant="bodySmall" color="onSurfaceVariant" style={styles.footnote}>
+					{FOOTNOTE}
+				</AppText>
+			</ScreenScrollView>
+			<ProgressDialog isVisible={saveMutation.isPending} title="Saving backup" />
+			<ProgressDialog isVisible={pickMutation.isPending} title="Opening backup" />
+			<BackupFailureDialog
+				title="Couldn't save the backup"
+				error={saveMutation.error}
+				onDismiss={saveMutation.reset}
+			/>
+			<BackupFailureDialog
+				title="Couldn't open the backup"
+				error={pickMutation.error}
+				onDismiss={pickMutation.reset}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	footnote: { paddingHorizontal: SPACING.md + SPACING.lg, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,66 @@
+import type { DirectorySelection } from '@/src/domain/libraries/directory-selection';
+import { getParentPath, getPathKey, isWithinDirectory } from '@/src/domain/path';
+import { isOnInternalStorage, removeVolumeRoot } from '@/src/domain/volume-path';
+
+/** Returns `directory` and its exclusions as paths of this device, or null when it has no music. */
+export type DirectoryMapper = (
+	directory: string,
+	excludedDirectories: readonly string[]
+) => DirectorySelection | null;
+
+/**
+ * Maps a directory to the volume where it holds the backup's tracks, else to a volume of the same
+ * kind where it holds any music. That it exists proves nothing: Android creates "Music" everywhere.
+ */
+export function createDirectoryMapper(
+	backupPaths: readonly string[],
+	devicePaths: readonly string[],
+	mountedRootPaths: readonly string[]
+): DirectoryMapper {
+	const backupDirectories = [...getDirectoryKeys(backupPaths)];
+	const deviceDirectoryKeys = getDirectoryKeys(devicePaths);
+	const deviceDirectories = [...deviceDirectoryKeys];
+
+	function findRootPath(directory: string): string | undefined {
+		const subdirectories = backupDirectories.filter((path) =>
+			isWithinDirectory(path, directory)
+		);
+		const hasBackupTracks = (rootPath: string): boolean =>
+			subdirectories.some((path) =>
+				deviceDirectoryKeys.has(getPathKey(replaceVolumeRoot(path, rootPath)))
+			);
+		const hasMusic = (rootPath: string): boolean =>
+			deviceDirectories.some((path) =>
+				isWithinDirectory(path, replaceVolumeRoot(directory, rootPath))
+			);
+		const preferredRootPaths = [
+			...mountedRootPaths.filter((rootPath) => isWithinDirectory(directory, rootPath)),
+			...mountedRootPaths.filter(
+				(rootPath) => isOnInternalStorage(rootPath) === isOnInternalStorage(directory)
+			),
+		];
+		return (
+			[...preferredRootPaths, ...mountedRootPaths].find(hasBackupTracks) ??
+			preferredRootPaths.find(hasMusic)
+		);
+	}
+
+	return (directory, excludedDirectories) => {
+		const rootPath = findRootPath(directory);
+		if (rootPath === undefined) return null;
+		return {
+			directories: [replaceVolumeRoot(directory, rootPath)],
+			excludedDirectories: excludedDirectories
+				.filter((path) => isWithinDirectory(path, directory))
+				.map((path) => replaceVolumeRoot(path, rootPath)),
+		};
+	};
+}
+
+function getDirectoryKeys(filePaths: readonly string[]): Set<string> {
+	return new Set(filePaths.map((path) => getPathKey(getParentPath(path))));
+}
+
+function replaceVolumeRoot(path: string, rootPath: string): string {
+	return rootPath + removeVolumeRoot(path);
+}

@@ -1,0 +1,84 @@
+import { isWithinDirectory } from '@/src/domain/path';
+import { createPathMatcher, type PathCandidate } from '@/src/domain/path-matcher';
+import { getGroupingKey } from '@/src/domain/text-keys';
+import { removeVolumeRoot } from '@/src/domain/volume-path';
+
+import type { BackupTrack } from './backup-format';
+
+/** Decoders differ in how they count encoder padding and estimate a variable bit rate. */
+const DURATION_TOLERANCE_MS = 2000;
+
+/** An indexed track, or an audio file that no scan has read yet. */
+export interface DeviceTrack extends PathCandidate {
+	/** Null for a file that is not indexed. */
+	readonly id: string | null;
+	readonly durationMs: number | null;
+}
+
+type TrackIdentity = Pick<BackupTrack, 'uri' | 'durationMs'>;
+
+/**
+ * Returns the device track of each element of `tracks`, or null. Many albums have an
+ * "01 Intro.mp3", so a suffix shorter than the path within the volume counts only when the
+ * durations agree and no other track matches that file as well or better.
+ */
+export function matchTracks(
+	tracks: readonly TrackIdentity[],
+	deviceTracks: readonly DeviceTrack[],
+	mountedRootPaths: readonly string[]
+): (DeviceTrack | null)[] {
+	const matchPath = createPathMatcher(omitReplacedTracks(deviceTracks, mountedRootPaths));
+	const matches = tracks.map((track) => ({ track, ...matchPath(track.uri) }));
+
+	const bestMatches = new Map<
+		DeviceTrack | null,
+		{ segmentCount: number; track: TrackIdentity | null }
+	>();
+	for (const { track, candidate, segmentCount } of matches) {
+		const bestCount = bestMatches.get(candidate)?.segmentCount ?? 0;
+		if (segmentCount >= bestCount) {
+			bestMatches.set(candidate, {
+				segmentCount,
+				track: segmentCount > bestCount ? track : null,
+			});
+		}
+	}
+
+	return matches.map(({ track, candidate }) => {
+		if (!candidate || hasSameRelativePath(track, candidate)) return candidate;
+		const isBestMatch = bestMatches.get(candidate)?.track === track;
+		return isBestMatch && hasCompatibleDuration(track, candidate) ? candidate : null;
+	});
+}
+
+/** A replaced card leaves unavailable tracks, which must not take precedence over their copies. */
+function omitReplacedTracks(
+	deviceTracks: readonly DeviceTrack[],
+	mountedRootPaths: readonly string[]
+): readonly DeviceTrack[] {
+	const isUnmounted = ({ uri, isAvailable }: DeviceTrack): boolean =>
+		!isAvailable && !mountedRootPaths.some((rootPath) => isWithinDirectory(uri, rootPath));
+	if (!deviceTracks.some(isUnmounted)) return deviceTracks;
+
+	const availableKeys = new Set(
+		deviceTracks.filter(({ isAvailable }) => isAvailable).map(getRelativePathKey)
+	);
+	return deviceTracks.filter(
+		(track) => !isUnmounted(track) || !availableKeys.has(getRelativePathKey(track))
+	);
+}
+
+function getRelativePathKey({ uri }: Pick<PathCandidate, 'uri'>): string {
+	return getGroupingKey(removeVolumeRoot(uri));
+}
+
+function hasSameRelativePath(track: TrackIdentity, candidate: DeviceTrack): boolean {
+	return (
+		track.uri === candidate.uri || getRelativePathKey(track) === getRelativePathKey(candidate)
+	);
+}
+
+function hasCompatibleDuration(track: TrackIdentity, candidate: DeviceTrack): boolean {
+	if (!track.durationMs || !candidate.durationMs) return true;
+	return Math.abs(track.durationMs - candidate.durationMs) <= DURATION_TOLERANCE_MS;
+}

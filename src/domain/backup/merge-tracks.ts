@@ -1,0 +1,67 @@
+import type { BackupTrack } from './backup-format';
+import { isSameJson } from './is-same-json';
+
+export type TrackData = Omit<BackupTrack, 'uri' | 'title' | 'durationMs'>;
+
+export interface TrackChange {
+	readonly uri: string;
+	readonly current: TrackData;
+	readonly merged: TrackData;
+}
+
+/** Each list holds the tracks in which that part changes. */
+export interface TrackChanges {
+	readonly ratings: readonly TrackChange[];
+	readonly playHistories: readonly TrackChange[];
+	readonly eqProfiles: readonly TrackChange[];
+	readonly blacklistEntries: readonly TrackChange[];
+}
+
+const EMPTY_TRACK_DATA: TrackData = {
+	rating: 0,
+	playCount: 0,
+	lastPlayedAt: null,
+	isBlacklisted: false,
+	eqProfile: null,
+};
+
+/** `matchedUris` holds this device's URI for each element of `backupTracks`, or undefined. */
+export function mergeTracks(
+	backupTracks: readonly BackupTrack[],
+	matchedUris: readonly (string | undefined)[],
+	currentTracks: readonly BackupTrack[]
+): TrackChanges {
+	const currentByUri = new Map(currentTracks.map((track) => [track.uri, track]));
+	// Copies of a file on two volumes can both match one track.
+	const changesByUri = new Map<string, TrackChange>();
+	backupTracks.forEach((track, index) => {
+		const uri = matchedUris[index];
+		if (uri === undefined) return;
+		const current = currentByUri.get(uri) ?? EMPTY_TRACK_DATA;
+		const merged = mergeTrackData(track, changesByUri.get(uri)?.merged ?? current);
+		changesByUri.set(uri, { uri, current, merged });
+	});
+
+	const changes = [...changesByUri.values()];
+	const getChangesOf = (...fields: (keyof TrackData)[]): TrackChange[] =>
+		changes.filter(({ current, merged }) =>
+			fields.some((field) => !isSameJson(current[field], merged[field]))
+		);
+	return {
+		ratings: getChangesOf('rating'),
+		playHistories: getChangesOf('playCount', 'lastPlayedAt'),
+		eqProfiles: getChangesOf('eqProfile'),
+		blacklistEntries: getChangesOf('isBlacklisted'),
+	};
+}
+
+/** Takes the greater play count, because a sum would grow with each restore. */
+function mergeTrackData(backup: TrackData, current: TrackData): TrackData {
+	return {
+		rating: backup.rating || current.rating,
+		playCount: Math.max(backup.playCount, current.playCount),
+		lastPlayedAt: Math.max(backup.lastPlayedAt ?? 0, current.lastPlayedAt ?? 0) || null,
+		isBlacklisted: backup.isBlacklisted || current.isBlacklisted,
+		eqProfile: backup.eqProfile ?? current.eqProfile,
+	};
+}
