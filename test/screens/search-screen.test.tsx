@@ -1,0 +1,79 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/support/render-app';
+import type { TrackSeed } from '@/test/support/seed-tracks';
+import { startSeededApp } from '@/test/support/seeded-app';
+
+const TRACKS = [
+	{ title: 'Night Bus', artist: 'Halden', album: 'Pinewood' },
+	{ title: 'Carrier Wave', artist: 'Vektor Park', album: 'Night Signal' },
+	{ title: 'Café Azul', artist: 'Río Sereno', album: 'Verano' },
+];
+
+async function searchFor(text: string, seeds: readonly TrackSeed[] = TRACKS) {
+	const app = await startSeededApp(seeds);
+	await renderApp(app);
+	await fireEventAsync.press(await screen.findByRole('tab', { name: 'Search' }));
+	await fireEventAsync.changeText(await screen.findByLabelText('Search your music'), text);
+	return app;
+}
+
+describe('Search', () => {
+	it('groups the results by category, omitting empty ones', async () => {
+		await searchFor('night');
+
+		await screen.findByText('Night Bus');
+		expect(screen.getAllByRole('header').map(({ props }) => props.children)).toEqual([
+			'Search',
+			'Songs',
+			'Albums',
+		]);
+	});
+
+	it('matches words in any order, ignoring case and accents', async () => {
+		await searchFor('RIO cafe');
+
+		expect(await screen.findByTestId('track-row')).toHaveTextContent(/Café Azul/);
+	});
+
+	it('shows one category when its chip is selected', async () => {
+		await searchFor('night');
+
+		await fireEventAsync.press(screen.getByRole('button', { name: 'Albums' }));
+
+		expect(await screen.findByTestId('collection-row')).toHaveTextContent(/Night Signal/);
+		expect(screen.queryByText('Night Bus')).not.toBeOnTheScreen();
+	});
+
+	it('lists every match of a group on See all', async () => {
+		await searchFor(
+			'etude',
+			Array.from({ length: 6 }, (_, index) => ({ title: `Étude ${index + 1}` }))
+		);
+
+		await fireEventAsync.press(await screen.findByLabelText('See all: Songs'));
+
+		expect(await screen.findByText('Étude 6')).toBeOnTheScreen();
+	});
+
+	it('queues the matching tracks and starts at the pressed one', async () => {
+		const { services } = await searchFor('night');
+
+		await fireEventAsync.press(await screen.findByText('Carrier Wave'));
+
+		await screen.findByLabelText(/^Carrier Wave, .*current song/);
+		expect(services.playback.store.getState().itemCount).toBe(2);
+	});
+
+	it('names the query when nothing matches', async () => {
+		await searchFor('%');
+
+		expect(await screen.findByText('Nothing in this library matches “%”.')).toBeOnTheScreen();
+	});
+
+	it('shows suggestions for a blank query', async () => {
+		await searchFor('  ');
+
+		expect(await screen.findByText('Your artists')).toBeOnTheScreen();
+	});
+});
