@@ -25,7 +25,7 @@ interface MoveAction {
 	readonly toIndex: number;
 }
 
-function getMoveActions(index: number, itemCount: number): MoveAction[] {
+export function getMoveActions(index: number, itemCount: number): MoveAction[] {
 	return [
 		{ name: 'moveUp', label: 'Move up', toIndex: index - 1 },
 		{ name: 'moveDown', label: 'Move down', toIndex: index + 1 },
