@@ -9,7 +9,7 @@ import { toPlaylistCollection, type Playlist } from '@/src/domain/playlists/play
 import { useCollectionDetails } from '@/src/hooks/browse/use-collection-details';
 
 /** Reserves the subtitle's line, so that the title does not move when the summary loads. */
-const BLANK_SUBTITLE = '\u00A0';
+export const BLANK_SUBTITLE = '\u00A0';
 
 interface PlaylistRowProps extends Omit<ComponentProps<typeof ListRow>, 'title'> {
 	readonly playlist: Playlist;

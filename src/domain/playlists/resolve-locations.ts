@@ -9,7 +9,7 @@ import {
 import type { Playlist } from './playlist';
 
 const STREAM_URL_PATTERN = /^(https?|rtsp|mms):\/\//i;
-const FILE_URI_PATTERN = /^file:/i;
+const FILE_URI_PATTERN = /^file:(\/\/)?/i;
 /** Matches a leading slash, a drive letter or a URI scheme. */
 const ROOT_PATTERN = /^([a-z]+:)?\//i;
 const PERCENT_ESCAPES_PATTERN = /(?:%[0-9a-f]{2})+/gi;
@@ -66,9 +66,9 @@ function matchLocation(
 	location: string,
 	matchPath: PathMatcher<TrackLocation>
 ): PathMatch<TrackLocation> {
-	const literalPath = location.replace(QUOTED_PATH_PATTERN, '$1');
+	const literalPath = location.replace(QUOTED_PATH_PATTERN, '$1').replace(FILE_URI_PATTERN, '');
 	const decodedPath = literalPath.replace(PERCENT_ESCAPES_PATTERN, decodeEscapes);
-	const readings = FILE_URI_PATTERN.test(literalPath)
+	const readings = FILE_URI_PATTERN.test(location)
 		? [decodedPath, literalPath]
 		: [literalPath, decodedPath];
 

@@ -1,17 +1,29 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { getFailureReason } from '@/src/domain/files/failure-reason';
+import { formatCount } from '@/src/domain/format';
 import { logError } from '@/src/domain/log-error';
 import type { PlaylistImport } from '@/src/domain/playlists/resolve-locations';
 import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
-/** The data is null when the user cancelled the picker. */
-export function useImportPlaylist(): UseMutationResult<PlaylistImport | null, Error, void> {
+/** Calls `onFinished` unless there is an error or an unresolved entry for the caller to show. */
+export function useImportPlaylist(
+	onFinished: () => void
+): UseMutationResult<PlaylistImport | null, Error, void> {
 	const { playlists } = useServices();
+	const { showToast } = useToast();
 
 	return useMutation({
 		mutationFn: () => playlists.importPlaylist(),
+		onSuccess(result) {
+			if (result && result.unresolvedEntries.length > 0) return;
+			if (result?.playlist) {
+				const trackCountText = formatCount(result.trackIds.length, 'song');
+				showToast(`Imported “${result.playlist.name}” with ${trackCountText}`);
+			}
+			onFinished();
+		},
 		onError: (error) => logError('Playlist import failed', error),
 	});
 }

@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
+import type { SmartRule } from '@/src/domain/collection';
 import type { Playlist } from '@/src/domain/playlists/playlist';
 import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { TRACK_TOPICS } from '@/src/hooks/query-client';
 import { useServices } from '@/src/hooks/use-services';
 
 const PLAYLISTS_QUERY_KEY = ['playlists'];
@@ -14,6 +16,16 @@ export function usePlaylists(): UseQueryResult<Playlist[]> {
 		queryFn: () => playlists.getPlaylists(),
 		meta: { topics: ['playlists'] },
 	});
+}
+
+export function useSmartPlaylistTrackCount(smartRule: SmartRule): number | undefined {
+	const { catalog } = useServices();
+
+	return useQuery({
+		queryKey: ['smartPlaylistTrackCount', smartRule],
+		queryFn: () => catalog.countTracks({ kind: 'smartPlaylist', smartRule }),
+		meta: { topics: TRACK_TOPICS },
+	}).data;
 }
 
 /** Returns a function that shows the new order at once, and the stored order if saving fails. */
