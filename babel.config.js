@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+	presets: ['babel-preset-expo'],
+	// music-metadata loads its tag writers with `import()`, which Jest's module system rejects.
+	env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};

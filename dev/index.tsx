@@ -12,10 +12,13 @@ import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-met
 
 import { installBackButton } from './browser/back-button';
 import { createBrowserAudioEngine } from './browser/browser-audio-engine';
+import { createBrowserCredentialStore } from './browser/browser-credential-store';
 import { createBrowserFilePicker } from './browser/browser-file-picker';
 import { createBrowserFileStorage } from './browser/browser-file-storage';
 import { createBrowserImageProcessor } from './browser/browser-image-processor';
 import { createBrowserStoragePermissions } from './browser/browser-storage-permissions';
+import { createCannedArtSource } from './browser/canned-art-source';
+import { createCannedLockerClient } from './browser/canned-locker-client';
 import { PREVIEW_FONTS } from './browser/preview-fonts';
 import { previewOptions } from './browser/preview-options';
 import { acquireTabLock } from './browser/tab-lock';
@@ -33,6 +36,9 @@ const services = createServices({
 	audioEngine: createBrowserAudioEngine(),
 	audioEffects: createRecordingAudioEffects({ isSupported: previewOptions.areEffectsSupported }),
 	networkMonitor: createFakeNetworkMonitor(previewOptions.isOffline ? 'offline' : 'wifi'),
+	artSource: createCannedArtSource(),
+	lockerClient: createCannedLockerClient(),
+	credentialStore: createBrowserCredentialStore(),
 });
 
 installBackButton();

@@ -7,7 +7,10 @@ import { createMemoryStateStorage } from '@/dev/fakes/memory-state-storage';
 import { createRecordingAudioEffects } from '@/dev/fakes/recording-audio-effects';
 import type { Adapters } from '@/src/application/adapters';
 import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
+import { createFakeArtSource } from '@/test/fakes/fake-art-source';
 import { createFakeAudioEngine } from '@/test/fakes/fake-audio-engine';
+import { createFakeCredentialStore } from '@/test/fakes/fake-credential-store';
+import { createFakeLockerClient } from '@/test/fakes/fake-locker-client';
 
 import type { HostVolume } from './host-volumes';
 import { createNodeDatabase } from './node-database';
@@ -23,6 +26,8 @@ export interface NodeAdapters extends Adapters {
 	readonly audioEngine: ReturnType<typeof createFakeAudioEngine>;
 	readonly audioEffects: ReturnType<typeof createRecordingAudioEffects>;
 	readonly networkMonitor: ReturnType<typeof createFakeNetworkMonitor>;
+	readonly artSource: ReturnType<typeof createFakeArtSource>;
+	readonly lockerClient: ReturnType<typeof createFakeLockerClient>;
 }
 
 export function getDatabasePath(dataDirectory: string): string {
@@ -45,5 +50,8 @@ export function createNodeAdapters(
 		audioEngine: createFakeAudioEngine(),
 		audioEffects: createRecordingAudioEffects({ isSupported: true }),
 		networkMonitor: createFakeNetworkMonitor(),
+		artSource: createFakeArtSource(),
+		lockerClient: createFakeLockerClient(),
+		credentialStore: createFakeCredentialStore(),
 	};
 }

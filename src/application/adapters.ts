@@ -2,11 +2,14 @@ import type { StateStorage } from 'zustand/middleware';
 
 import type { Database } from '@/src/database/database';
 
+import type { ArtSource } from './ports/art-source';
 import type { AudioEffects } from './ports/audio-effects';
 import type { AudioEngine } from './ports/audio-engine';
+import type { CredentialStore } from './ports/credential-store';
 import type { FilePicker } from './ports/file-picker';
 import type { FileStorage } from './ports/file-storage';
 import type { ImageProcessor } from './ports/image-processor';
+import type { LockerClient } from './ports/locker-client';
 import type { NetworkMonitor } from './ports/network-monitor';
 import type { StoragePermissions } from './ports/storage-permissions';
 import type { TagStore } from './ports/tag-store';
@@ -23,4 +26,7 @@ export interface Adapters {
 	readonly audioEngine: AudioEngine;
 	readonly audioEffects: AudioEffects;
 	readonly networkMonitor: NetworkMonitor;
+	readonly artSource: ArtSource;
+	readonly lockerClient: LockerClient;
+	readonly credentialStore: CredentialStore;
 }

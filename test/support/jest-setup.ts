@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { runCleanupTasks } from './cleanup';
@@ -21,6 +22,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 	__esModule: true,
 }));
 
+jest.mock('expo-haptics', () => ({
+	...jest.requireActual('expo-haptics'),
+	performAndroidHapticsAsync: jest.fn(),
+}));
+
 // Jest has no layout engine, so FlashList is given a phone's viewport and a fixed row height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	const viewport = { x: 0, y: 0, width: 390, height: 844 };
@@ -30,6 +36,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 		measureFirstChildLayout: () => viewport,
 		measureItemLayout: () => ({ ...viewport, height: 68 }),
 	};
+});
+
+// The query cache's garbage collection timers would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+	clearTimeout,
+	setInterval,
+	clearInterval,
 });
 
 configure({ asyncUtilTimeout: 20_000 });

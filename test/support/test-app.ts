@@ -13,13 +13,12 @@ export type TestApp = ReturnType<typeof createTestApp>;
  * database connection and replaces the adapters in `device.adapters` that hold no persistent state.
  */
 export function createTestApp(device = createTestDevice(), overrides: Partial<Adapters> = {}) {
-	const { database, stateStorage, storage, permissions, filePicker, networkMonitor } =
-		device.adapters;
-	database.close();
-	const adapters = {
-		...createNodeAdapters(device.rootDirectory, device.volumes),
-		...{ stateStorage, storage, permissions, filePicker, networkMonitor },
-	};
+	device.adapters.database.close();
+	const { database, audioEngine, audioEffects } = createNodeAdapters(
+		device.rootDirectory,
+		device.volumes
+	);
+	const adapters = { ...device.adapters, database, audioEngine, audioEffects };
 	device.adapters = adapters;
 	addCleanupTask(() => adapters.database.close());
 
