@@ -1,0 +1,116 @@
+import fs from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { describe, expect, it, vi } from 'vitest';
+
+import {
+	advanceModifiedTime,
+	createRatedTrackFixture,
+	getTrackByPath,
+	MUSIC_PATH,
+	UNTAGGED_FIXTURE,
+} from '@/test/support/scan-fixture';
+import { scanDirectories, startTestApp } from '@/test/support/test-app';
+import { readFixture } from '@/test/support/test-device';
+
+const IMAGE_FIXTURE = 'directory-art/Folder.JPG';
+const TRACK_PATH = `${MUSIC_PATH}/rain.mp3`;
+
+describe('art found by a scan', () => {
+	it('prefers the embedded cover to directory art', async () => {
+		const app = await startTestApp();
+		app.device.addFixture('formats/tone.mp3', TRACK_PATH);
+		app.device.addFixture(IMAGE_FIXTURE, `${MUSIC_PATH}/folder.jpg`);
+
+		await scanDirectories(app, [MUSIC_PATH]);
+
+		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({ artSource: 'embedded' });
+	});
+
+	it.each([
+		['Cover.PNG', 'directory'],
+		['folder.jpeg', 'directory'],
+		['back.jpg', 'none'],
+	])('gives artSource for a later %s as %s on a rescan', async (fileName, artSource) => {
+		const app = await startTestApp();
+		app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
+		await scanDirectories(app, [MUSIC_PATH]);
+		app.device.addFixture(IMAGE_FIXTURE, `${MUSIC_PATH}/${fileName}`);
+
+		await app.services.scan.scanLibrary();
+
+		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({ artSource });
+	});
+
+	it('skips an undecodable image for the next candidate', async () => {
+		const app = await startTestApp();
+		app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
+		app.device.addFile(`${MUSIC_PATH}/folder.jpg`, 'This is not an image.');
+		app.device.addFixture(IMAGE_FIXTURE, `${MUSIC_PATH}/cover.jpg`);
+
+		await scanDirectories(app, [MUSIC_PATH]);
+
+		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({ artSource: 'directory' });
+	});
+
+	it('stores a cover that nine files share once', async () => {
+		const app = await startTestApp();
+		app.device.addFixture('formats', MUSIC_PATH);
+		const saveThumbnail = vi.spyOn(app.device.adapters.imageProcessor, 'saveThumbnail');
+
+		await scanDirectories(app, [MUSIC_PATH]);
+
+		expect(saveThumbnail).toHaveBeenCalledTimes(1);
+	});
+
+	it('keeps fetched art when a file without art is read again', async () => {
+		const app = await startTestApp();
+		app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
+		await scanDirectories(app, [MUSIC_PATH]);
+		await app.sql.runTransaction((transaction) =>
+			transaction.runStatement(
+				`UPDATE tracks SET art_path = 'file:///fetched.jpg', art_source = 'fetched'`
+			)
+		);
+		advanceModifiedTime(app.device, TRACK_PATH);
+
+		await app.services.scan.scanLibrary();
+
+		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({
+			artPath: 'file:///fetched.jpg',
+			artSource: 'fetched',
+		});
+	});
+});
+
+describe('stored images', () => {
+	it('are deleted with the last track that references them', async () => {
+		const { app, trackPath } = await createRatedTrackFixture();
+		const { artPath } = (await getTrackByPath(app, trackPath))!;
+		fs.rmSync(app.device.getHostPath(trackPath));
+
+		await app.services.scan.scanLibrary();
+
+		expect(fs.existsSync(fileURLToPath(artPath!))).toBe(false);
+	});
+
+	it('survive a cleanup that runs before their first reference is written', async () => {
+		const { artwork } = (await startTestApp()).services;
+		const artPath = await artwork.storeImage(readFixture(IMAGE_FIXTURE));
+
+		await artwork.deleteUnreferencedImages();
+
+		expect(fs.existsSync(fileURLToPath(artPath))).toBe(true);
+	});
+
+	it('have their seed colour extracted once', async () => {
+		const { services, device } = await startTestApp();
+		const artPath = await services.artwork.storeImage(readFixture(IMAGE_FIXTURE));
+		vi.spyOn(device.adapters.imageProcessor, 'extractSeedColor').mockResolvedValueOnce(
+			'#112233'
+		);
+		await services.artwork.getSeedColor(artPath);
+
+		expect(await services.artwork.getSeedColor(artPath)).toBe('#112233');
+	});
+});
