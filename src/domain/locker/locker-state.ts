@@ -5,6 +5,8 @@ import type { LockerCredential } from './locker-credential';
 export interface CloudAccount {
 	readonly status: 'disconnected' | 'connected' | 'failed';
 	readonly lastSyncAt: number | null;
+	/** The number of tracks listed at `lastSyncAt`. */
+	readonly trackCount: number;
 }
 
 export type LockerIdentity = Omit<LockerCredential, 'password'>;
@@ -23,19 +25,15 @@ export type SyncProgress =
 export interface LockerState extends CloudAccount {
 	/** Null when no credential is stored. */
 	readonly identity: LockerIdentity | null;
-	readonly trackCount: number;
 	readonly syncProgress: SyncProgress | null;
 	/** Why the last sync stopped. */
 	readonly syncFailure: LockerFailure | null;
 }
 
-export const DISCONNECTED_STATE: LockerState = {
+export const DISCONNECTED_ACCOUNT: CloudAccount = {
 	status: 'disconnected',
 	lastSyncAt: null,
-	identity: null,
 	trackCount: 0,
-	syncProgress: null,
-	syncFailure: null,
 };
 
 export function getLockerFailure(error: unknown): LockerFailure {

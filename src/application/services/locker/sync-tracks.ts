@@ -1,0 +1,90 @@
+import {
+	countPendingTracks,
+	hideUnlistedTracks,
+	indexPendingTracks,
+	stageLockerTracks,
+} from '@/src/database/locker/locker-track-repository';
+import { getLockerFailure } from '@/src/domain/locker/locker-state';
+import { getLockerUri, type LockerTrack } from '@/src/domain/locker/locker-track';
+import { logError } from '@/src/domain/log-error';
+import { throwIfCancelled } from '@/src/domain/network-error';
+
+import { assertOnline } from './assert-online';
+import { saveAccount } from './locker-account';
+import type { SyncContext } from './locker-context';
+import { syncCovers } from './sync-covers';
+
+const INDEX_BATCH_SIZE = 500;
+
+/** Reports its progress and its failure through the store. */
+export async function runSync(context: SyncContext): Promise<void> {
+	const { store } = context;
+	store.setState({ syncProgress: { phase: 'listing', completedCount: 0 }, syncFailure: null });
+	try {
+		await assertOnline(context.networkMonitor);
+		await applyListing(context, await stageListing(context));
+		await syncCovers(context);
+	} catch (error) {
+		await handleSyncError(context, error);
+	} finally {
+		store.setState({ syncProgress: null });
+	}
+}
+
+/** Resolves with the URI of every owned track. A failure here leaves the visible list unchanged. */
+async function stageListing({
+	sql,
+	store,
+	lockerClient,
+	session,
+	signal,
+}: SyncContext): Promise<string[]> {
+	const listedUris = new Set<string>();
+	const stagePage = async (tracks: readonly LockerTrack[]): Promise<void> => {
+		const ownedTracks = tracks.filter((track) => !track.isSubscription);
+		await sql.runTransaction((transaction) =>
+			stageLockerTracks(transaction, session.accountId, ownedTracks)
+		);
+		for (const { remoteId } of ownedTracks)
+			listedUris.add(getLockerUri(session.accountId, remoteId));
+		store.setState({ syncProgress: { phase: 'listing', completedCount: listedUris.size } });
+	};
+	await lockerClient.listTracks(session, stagePage, signal);
+	return [...listedUris];
+}
+
+async function applyListing(context: SyncContext, listedUris: readonly string[]): Promise<void> {
+	const hiddenCount = await context.sql.runTransaction((transaction) =>
+		hideUnlistedTracks(transaction, listedUris)
+	);
+	if (hiddenCount > 0) await context.changes.publish('trackVisibility');
+	await indexStagedTracks(context);
+	await saveAccount(context, {
+		status: 'connected',
+		lastSyncAt: Date.now(),
+		trackCount: listedUris.length,
+	});
+}
+
+async function indexStagedTracks({ sql, store, changes, signal }: SyncContext): Promise<void> {
+	const totalCount = await countPendingTracks(sql);
+	const addedAt = Date.now();
+	for (let completedCount = 0; completedCount < totalCount; completedCount += INDEX_BATCH_SIZE) {
+		throwIfCancelled(signal);
+		store.setState({ syncProgress: { phase: 'indexing', completedCount, totalCount } });
+		await sql.runTransaction((transaction) =>
+			indexPendingTracks(transaction, INDEX_BATCH_SIZE, addedAt)
+		);
+		await changes.publish('tracks');
+	}
+	// Indexing also makes a hidden track available again.
+	if (totalCount > 0) await changes.publish('trackVisibility');
+}
+
+async function handleSyncError(context: SyncContext, error: unknown): Promise<void> {
+	if (context.signal.aborted) return;
+	const syncFailure = getLockerFailure(error);
+	context.store.setState({ syncFailure });
+	if (syncFailure === 'storage') logError('Storing the locker listing failed', error);
+	if (syncFailure === 'rejected') await saveAccount(context, { status: 'failed' });
+}

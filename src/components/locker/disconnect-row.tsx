@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
+import { SettingsRow } from '@/src/components/ui/settings-row';
+import { useLockerActions } from '@/src/hooks/locker/use-locker';
+
+export function DisconnectRow(): ReactElement {
+	const { disconnect } = useLockerActions();
+	const [isConfirming, setIsConfirming] = useState(false);
+
+	const handleConfirm = (): void => {
+		setIsConfirming(false);
+		disconnect();
+	};
+
+	return (
+		<>
+			<SettingsRow
+				icon="logout"
+				title="Disconnect"
+				subtitle="Erase your sign-in from this device"
+				trailing={null}
+				isDestructive
+				onPress={() => setIsConfirming(true)}
+			/>
+			<ConfirmDialog
+				isVisible={isConfirming}
+				title="Disconnect your locker?"
+				message="Your sign-in is erased from this device and your locker songs are hidden. Their ratings and playlist entries are kept, and come back when you connect with the same address and user name."
+				confirmLabel="Disconnect"
+				isDestructive
+				onConfirm={handleConfirm}
+				onDismiss={() => setIsConfirming(false)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,129 @@
+import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
+import { WITH_RECORDS } from '@/src/database/tracks/track-columns';
+import { setTracksAvailable, upsertTracks } from '@/src/database/tracks/track-index-repository';
+import {
+	createCloudTrackRecord,
+	getLockerUri,
+	type LockerTrack,
+} from '@/src/domain/locker/locker-track';
+
+/** Servers give each track its own `coverId`; the tracks of one album share a `coverKey`. */
+export interface PendingCover {
+	readonly coverKey: string;
+	readonly coverId: string;
+}
+
+/** Records the new and changed elements of `tracks` as pending. No view changes. */
+export async function stageLockerTracks(
+	transaction: SqlTransaction,
+	accountId: string,
+	tracks: readonly LockerTrack[]
+): Promise<void> {
+	const rows = tracks.map((track) => [
+		getLockerUri(accountId, track.remoteId),
+		track,
+		track.coverId,
+		track.albumId ?? track.coverId,
+	]);
+	await transaction.runStatement(
+		`${WITH_RECORDS}
+		REPLACE INTO locker_tracks
+			(uri, track_json, cover_id, cover_key, is_index_pending, is_cover_pending)
+		SELECT value ->> 0, value -> 1, value ->> 2, value ->> 3, 1, value ->> 2 IS NOT NULL
+		FROM records WHERE NOT EXISTS (
+			SELECT 1 FROM locker_tracks WHERE uri = value ->> 0 AND track_json = value -> 1
+		)`,
+		[JSON.stringify(rows)]
+	);
+}
+
+export async function countPendingTracks(sql: SqlReader): Promise<number> {
+	const row = await sql.getRow<{ trackCount: number }>(
+		'SELECT count(*) AS trackCount FROM locker_tracks WHERE is_index_pending = 1'
+	);
+	return row?.trackCount ?? 0;
+}
+
+/** Copies up to `limit` pending tracks into `tracks`. */
+export async function indexPendingTracks(
+	transaction: SqlTransaction,
+	limit: number,
+	addedAt: number
+): Promise<void> {
+	const rows = await transaction.getRows<{ uri: string; trackJson: string }>(
+		'SELECT uri, track_json AS trackJson FROM locker_tracks WHERE is_index_pending = 1 LIMIT ?',
+		[limit]
+	);
+	const records = rows.map(({ uri, trackJson }) =>
+		createCloudTrackRecord(uri, JSON.parse(trackJson))
+	);
+	await upsertTracks(transaction, records, addedAt);
+	await transaction.runStatement(
+		'UPDATE locker_tracks SET is_index_pending = 0 WHERE uri IN (SELECT value FROM json_each(?))',
+		[JSON.stringify(rows.map(({ uri }) => uri))]
+	);
+}
+
+/** Resolves with the number of tracks that became unavailable. */
+export function hideUnlistedTracks(
+	transaction: SqlTransaction,
+	listedUris: readonly string[]
+): Promise<number> {
+	return hideTracks(
+		transaction,
+		'uri NOT IN (SELECT value FROM json_each(?))',
+		JSON.stringify(listedUris)
+	);
+}
+
+export async function hideOtherAccountTracks(
+	transaction: SqlTransaction,
+	accountId: string
+): Promise<void> {
+	await hideTracks(transaction, 'instr(uri, ?) <> 1', getLockerUri(accountId, ''));
+}
+
+export function getPendingCovers(sql: SqlReader): Promise<PendingCover[]> {
+	return sql.getRows(
+		`SELECT cover_key AS coverKey, min(cover_id) AS coverId FROM locker_tracks
+		WHERE is_cover_pending = 1 GROUP BY cover_key`
+	);
+}
+
+/** A null `artPath` means that the server has no image, and leaves each track's art as it is. */
+export async function resolvePendingCover(
+	transaction: SqlTransaction,
+	coverKey: string,
+	artPath: string | null
+): Promise<void> {
+	const condition = 'cover_key = ? AND is_cover_pending = 1';
+	if (artPath !== null) {
+		await transaction.runStatement(
+			`UPDATE tracks SET art_path = ?, art_source = 'fetched'
+			WHERE uri IN (SELECT uri FROM locker_tracks WHERE ${condition})`,
+			[artPath, coverKey]
+		);
+	}
+	await transaction.runStatement(
+		`UPDATE locker_tracks SET is_cover_pending = 0 WHERE ${condition}`,
+		[coverKey]
+	);
+}
+
+/** The rows in `tracks` stay, so ratings and playlist entries return if a URI is listed again. */
+async function hideTracks(
+	transaction: SqlTransaction,
+	condition: string,
+	parameter: string
+): Promise<number> {
+	const rows = await transaction.getRows<{ uri: string }>(
+		`SELECT uri FROM locker_tracks WHERE ${condition}`,
+		[parameter]
+	);
+	const uris = rows.map(({ uri }) => uri);
+	await transaction.runStatement(
+		'DELETE FROM locker_tracks WHERE uri IN (SELECT value FROM json_each(?))',
+		[JSON.stringify(uris)]
+	);
+	return setTracksAvailable(transaction, uris, false);
+}
