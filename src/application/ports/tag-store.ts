@@ -6,7 +6,7 @@ import type { RandomAccessFile } from './file-storage';
 export interface FileMetadata {
 	readonly tags: FileTags;
 	readonly cover: CoverImage | null;
-	/** True when the audio is absent or ends before the length that the file declares. */
+	/** True when the file has no audio or the parser noticed that it is truncated. */
 	readonly isDamaged: boolean;
 }
 

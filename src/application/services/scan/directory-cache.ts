@@ -14,7 +14,7 @@ import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** What one scan learns about each directory, so that it asks storage only once. */
 export interface DirectoryCache {
-	isOnMountedVolume(path: string): boolean;
+	isOnMountedVolume(directoryPath: string): boolean;
 	/** Resolves with true for an audio file that no dot name and no `.nomedia` file hides. */
 	isScannableFile(path: string): Promise<boolean>;
 	/** Stores the directory's cover image and resolves with its `artPath`, or with null. */
@@ -26,11 +26,11 @@ export async function createDirectoryCache(
 ): Promise<DirectoryCache> {
 	const volumes = await dependencies.storage.getVolumes();
 
-	function isOnMountedVolume(path: string): boolean {
-		return volumes.some(
-			({ rootPath, isMounted }) => isMounted && isWithinDirectory(path, rootPath)
-		);
-	}
+	const isOnMountedVolume = memoizeByKey((directoryPath) =>
+		volumes.some(
+			({ rootPath, isMounted }) => isMounted && isWithinDirectory(directoryPath, rootPath)
+		)
+	);
 
 	const isUnderNoMedia = memoizeByKey(async (directoryPath): Promise<boolean> => {
 		if (!isOnMountedVolume(directoryPath)) return false;

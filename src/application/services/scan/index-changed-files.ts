@@ -6,32 +6,39 @@ import { insertMoveCandidates } from '@/src/database/tracks/moved-track-reposito
 import { getIndexedPaths } from '@/src/database/tracks/scan-repository';
 import { upsertTracks } from '@/src/database/tracks/track-index-repository';
 import { logError } from '@/src/domain/log-error';
-import { StorageError } from '@/src/domain/storage';
+import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
 
 import { createUnreadableResult, readTrack, type TrackReadResult } from './read-track';
 import type { ScanPass } from './scan-pass';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
-export const SCAN_BATCH_SIZE = 100;
+const SCAN_BATCH_SIZE = 100;
 
 /** Lets native image work overlap tag parsing. Each read holds one cover in memory. */
 const MAX_CONCURRENT_READS = 4;
 
-/** Reads `files` and commits them in batches, so an interrupted scan keeps what it has read. */
+const FATAL_ERROR_CODES: readonly StorageErrorCode[] = ['diskFull', 'volumeUnmounted'];
+
+/**
+ * Reads `files` and commits them in batches, so an interrupted scan keeps what it has read.
+ * Resolves with the number of new files that were unreadable.
+ */
 export async function indexChangedFiles(
 	pass: ScanPass,
 	files: readonly MediaFile[]
-): Promise<void> {
+): Promise<number> {
 	pass.reporter.reportPendingFiles(files.length);
+	let unreadNewFileCount = 0;
 	for (let offset = 0; offset < files.length && !pass.isCancelled(); offset += SCAN_BATCH_SIZE) {
 		await pass.storageMutex.runExclusive(async () => {
 			const results = await readBatch(pass, files.slice(offset, offset + SCAN_BATCH_SIZE));
 			if (results.some(({ problem }) => problem === 'unreadable'))
 				await pass.requireReadAccess();
-			await commitBatch(pass, results);
+			unreadNewFileCount += await commitBatch(pass, results);
 		});
 		pass.reporter.reportBatchCommitted();
 	}
+	return unreadNewFileCount;
 }
 
 async function readBatch(pass: ScanPass, files: readonly MediaFile[]): Promise<TrackReadResult[]> {
@@ -52,28 +59,30 @@ async function readFile(pass: ScanPass, file: MediaFile): Promise<TrackReadResul
 	return result;
 }
 
-/** Returns null for a file that has disappeared since it was listed. */
+/** Returns null for a file that has disappeared, and rethrows an error that ends the scan. */
 function recoverFromReadError(file: MediaFile, error: unknown): TrackReadResult | null {
-	if (!(error instanceof StorageError) || error.code === 'diskFull') throw error;
-	if (error.code === 'notFound' || error.code === 'volumeUnmounted') return null;
+	if (!(error instanceof StorageError) || FATAL_ERROR_CODES.includes(error.code)) throw error;
+	if (error.code === 'notFound') return null;
 	logError(`Reading failed for path ${file.path}`, error);
 	return createUnreadableResult(file);
 }
 
+/** Resolves with the number of new files in `results` that were unreadable. */
 async function commitBatch(
 	{ sql, reporter }: ScanPass,
 	results: readonly TrackReadResult[]
-): Promise<void> {
+): Promise<number> {
 	const indexedPaths = await getIndexedPaths(
 		sql,
 		results.map(({ record }) => record.uri)
 	);
 	// An existing track keeps its tags while its file is unreadable.
-	const records = results
-		.filter(({ record, problem }) => problem !== 'unreadable' || !indexedPaths.has(record.uri))
-		.map(({ record }) => record);
-	if (records.length === 0) return;
+	const savedResults = results.filter(
+		({ record, problem }) => problem !== 'unreadable' || !indexedPaths.has(record.uri)
+	);
+	if (savedResults.length === 0) return 0;
 
+	const records = savedResults.map(({ record }) => record);
 	const paths = records.map((record) => record.uri);
 	const newPaths = paths.filter((path) => !indexedPaths.has(path));
 	await sql.runTransaction(async (transaction) => {
@@ -88,4 +97,5 @@ async function commitBatch(
 	await reporter.reportChange('tracks');
 	// New tags can move a track into or out of a blacklisted artist or album.
 	if (updatedCount > 0) await reporter.reportChange('trackVisibility');
+	return savedResults.filter(({ problem }) => problem === 'unreadable').length;
 }

@@ -43,9 +43,7 @@ export async function planScan(
 		unlocatedPaths: [],
 	};
 
-	const unmatchedFiles = new Map<string, MediaFile>();
-	for (const file of mediaFiles) unmatchedFiles.set(getPathKey(file.path), file);
-
+	const unmatchedFiles = getMountedFilesByPathKey(pass, mediaFiles);
 	let comparedCount = 0;
 	for (const indexedFile of await getIndexedFiles(pass.sql)) {
 		comparedCount += 1;
@@ -64,6 +62,16 @@ export async function planScan(
 		if (await pass.directoryCache.isScannableFile(file.path)) plan.changedFiles.push(file);
 	}
 	return plan;
+}
+
+function getMountedFilesByPathKey(
+	{ directoryCache }: ScanPass,
+	mediaFiles: readonly MediaFile[]
+): Map<string, MediaFile> {
+	const mountedFiles = mediaFiles.filter(({ path }) =>
+		directoryCache.isOnMountedVolume(getParentPath(path))
+	);
+	return new Map(mountedFiles.map((file) => [getPathKey(file.path), file]));
 }
 
 function compareFile(plan: ScanPlan, indexedFile: IndexedFile, file: MediaFile): void {

@@ -1,4 +1,5 @@
 import { logError } from '@/src/domain/log-error';
+import { getParentPath } from '@/src/domain/path';
 
 import type { ScanPass } from './scan-pass';
 import { yieldToEventLoop } from './yield-to-event-loop';
@@ -12,7 +13,7 @@ export async function probeFile(
 	{ sql, storage, directoryCache }: ScanPass,
 	path: string
 ): Promise<FileProbe> {
-	if (!directoryCache.isOnMountedVolume(path)) return { status: 'unmounted' };
+	if (!directoryCache.isOnMountedVolume(getParentPath(path))) return { status: 'unmounted' };
 	await yieldToEventLoop(sql);
 	try {
 		const fileInfo = await storage.getFileInfo(path);

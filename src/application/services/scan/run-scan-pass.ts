@@ -24,10 +24,13 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	const plan = await planScan(pass, mediaFiles);
 	await updateAvailability(pass, plan);
 
-	await indexChangedFiles(pass, plan.changedFiles);
+	const unreadNewFileCount = await indexChangedFiles(pass, plan.changedFiles);
 	if (pass.isCancelled()) return 'cancelled';
 
-	await resolveMissingTracks(pass, plan.unlocatedPaths);
+	// A new file that was not read may be a missing track that moved, so the next scan decides.
+	if (unreadNewFileCount > 0) await hideTracks(pass, plan.unlocatedPaths);
+	else await resolveMissingTracks(pass, plan.unlocatedPaths);
+
 	await addNewDirectoryArt(pass);
 	await pass.storageMutex.runExclusive(() => pass.artwork.deleteUnreferencedImages());
 	await pass.sql.runTransaction((transaction) => updateLastScannedAt(transaction, Date.now()));
@@ -57,6 +60,13 @@ async function updateAvailability({ sql, reporter }: ScanPass, plan: ScanPlan): 
 		return plan.caseRenames.length + restoredCount + hiddenCount + membershipCount;
 	});
 	if (changedRowCount > 0) await reporter.reportChange('tracks', 'trackVisibility');
+}
+
+async function hideTracks({ sql, reporter }: ScanPass, paths: readonly string[]): Promise<void> {
+	const hiddenCount = await sql.runTransaction((transaction) =>
+		setTracksAvailable(transaction, paths, false)
+	);
+	if (hiddenCount > 0) await reporter.reportChange('trackVisibility');
 }
 
 async function addNewDirectoryArt(pass: ScanPass): Promise<void> {
