@@ -1,0 +1,13 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export async function pressByRole(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
+	await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+/** Ticks `directoryName` in the picker, saves, and opens the Library once the scan has ended. */
+export async function scanDirectoryFromPicker(directoryName: string) {
+	await pressByRole('checkbox', new RegExp(`^${directoryName},`));
+	await pressByRole('button', 'Save');
+	await screen.findByText('Your music is ready');
+	await pressByRole('button', 'Go to Library');
+}
