@@ -108,12 +108,7 @@ const styles = StyleSheet.create({
 		width: SPACING.sm,
 		borderRadius: RADIUS.full,
 	},
-	thumbRow: {
-		flexDirection: 'row',
-		alignItems: 'center',
-		justifyContent: 'flex-end',
-		pointerEvents: 'box-none',
-	},
+	thumbRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end' },
 	handle: {
 		width: HANDLE_WIDTH,
 		height: HANDLE_HEIGHT,
