@@ -8,7 +8,12 @@ import { FilesScreen } from '@/app/screens/files-screen';
 import { HomeScreen } from '@/app/screens/home-screen';
 import { LibraryScreen } from '@/app/screens/library-screen';
 import { SearchScreen } from '@/app/screens/search-screen';
-import { DETAIL_PANE_MARGIN, LIST_PANE_WIDTH, BOTTOM_BAR_HEIGHT } from '@/lib/theme/layout';
+import {
+	BOTTOM_BAR_HEIGHT,
+	COMPACT_BOTTOM_BAR_HEIGHT,
+	DETAIL_PANE_MARGIN,
+	LIST_PANE_WIDTH,
+} from '@/lib/theme/layout';
 import { FloatingMiniPlayer } from '@/src/components/shell/floating-mini-player';
 import { TabBar, type TabBarItem } from '@/src/components/shell/tab-bar';
 import type { IconName } from '@/src/components/ui/icon';
@@ -80,8 +85,9 @@ function TabScene({ tabName, children }: TabSceneProps): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
-	const { hasRail } = useWindowClass();
-	useToastOffset(hasRail ? DETAIL_PANE_MARGIN : BOTTOM_BAR_HEIGHT);
+	const { hasRail, isCompactHeight } = useWindowClass();
+	const bottomBarHeight = isCompactHeight ? COMPACT_BOTTOM_BAR_HEIGHT : BOTTOM_BAR_HEIGHT;
+	useToastOffset(hasRail ? DETAIL_PANE_MARGIN : bottomBarHeight);
 
 	return (
 		<Tab.Navigator
@@ -91,7 +97,7 @@ export function TabNavigator(): ReactElement {
 			screenLayout={({ route, children }) => (
 				<TabScene tabName={route.name}>{children}</TabScene>
 			)}
-			tabBar={(props) => <TabBar items={getTabBarItems(props)} isRail={hasRail} />}
+			tabBar={(props) => <TabBar items={getTabBarItems(props)} />}
 		>
 			<Tab.Screen name="Home" component={HomeScreen} />
 			<Tab.Screen name="Library" component={LibraryScreen} />

@@ -7,17 +7,14 @@ import { Screen } from '@/src/components/ui/screen';
 import { TabHeader } from '@/src/components/ui/tab-header';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
-/** In a shorter window, such as a phone in landscape, the results need the header's space. */
-const MIN_HEADER_WINDOW_HEIGHT = 480;
-
 export function SearchScreen(): ReactElement {
-	const hasHeader = useWindowClass().height >= MIN_HEADER_WINDOW_HEIGHT;
+	const { isCompactHeight } = useWindowClass();
 	const [text, setText] = useState('');
 	const query = text.trim();
 
 	return (
 		<Screen isWidthLimited>
-			{hasHeader && <TabHeader title="Search" />}
+			{!isCompactHeight && <TabHeader title="Search" />}
 			<SearchField text={text} onChangeText={setText} />
 			{query === '' ? (
 				<SearchSuggestions />

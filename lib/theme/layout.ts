@@ -6,6 +6,7 @@ export const COMPACT_ROW_HEIGHT = 56;
 export const THUMBNAIL_SIZE = 48;
 export const HEADER_HEIGHT = 56;
 export const BOTTOM_BAR_HEIGHT = 80;
+export const COMPACT_BOTTOM_BAR_HEIGHT = 48;
 export const MINI_PLAYER_HEIGHT = 64;
 export const MINI_PLAYER_MARGIN = SPACING.sm;
 
@@ -18,6 +19,7 @@ export const MAX_DIALOG_WIDTH = 440;
 
 export const TWO_PANE_MIN_WIDTH = 600;
 export const RAIL_MIN_WIDTH = 840;
+export const REGULAR_MIN_HEIGHT = 480;
 
 export const LIST_PANE_WIDTH = '46%';
 /** The gap to the right of and below the detail pane, in addition to the safe area insets. */

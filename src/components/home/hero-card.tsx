@@ -92,7 +92,7 @@ function HeroCardContent({
 			<Touchable
 				accessibilityLabel={playAction.label}
 				onPress={playAction.onPress}
-				style={styles.playButton}
+				style={[styles.playButton, isTwoPane && styles.widePlayButton]}
 			>
 				<Scallop size={PLAY_BUTTON_SIZE} color={colors.primary}>
 					<Icon name={playAction.icon} size={32} color="onPrimary" />
@@ -134,4 +134,5 @@ const styles = StyleSheet.create({
 		bottom: CARD_PADDING,
 		borderRadius: RADIUS.full,
 	},
+	widePlayButton: { right: SPACING.xl, bottom: '50%', marginBottom: -PLAY_BUTTON_SIZE / 2 },
 });

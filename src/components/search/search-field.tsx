@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { SPACING } from '@/lib/theme/spacing';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 
@@ -14,12 +15,15 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElement {
+	const { colors } = useAppTheme();
+	const inputRef = useRef<TextInput>(null);
 	const navigation = useAppNavigation();
 
 	useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
 	return (
 		<Searchbar
+			ref={inputRef}
 			accessibilityLabel="Search your music"
 			clearAccessibilityLabel="Clear search"
 			placeholder="Songs, albums, artists"
@@ -30,6 +34,9 @@ export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElem
 			maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 			value={text}
 			onChangeText={onChangeText}
+			onIconPress={() => inputRef.current?.focus()}
+			placeholderTextColor={colors.onSurfaceVariant}
+			inputStyle={{ color: colors.onSurface }}
 			style={styles.field}
 		/>
 	);

@@ -3,12 +3,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BOTTOM_BAR_HEIGHT, HEADER_HEIGHT } from '@/lib/theme/layout';
+import { BOTTOM_BAR_HEIGHT, COMPACT_BOTTOM_BAR_HEIGHT, HEADER_HEIGHT } from '@/lib/theme/layout';
 import { TIMING } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 import { AppText } from '@/src/components/ui/app-text';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
@@ -67,17 +68,16 @@ function TabButton({
 
 interface TabBarProps {
 	readonly items: readonly TabBarItem[];
-	readonly isRail: boolean;
 }
 
-export function TabBar({ items, isRail }: TabBarProps): ReactElement {
+export function TabBar({ items }: TabBarProps): ReactElement {
 	const { colors } = useAppTheme();
 	const insets = useSafeAreaInsets();
-	const barStyle = isRail
-		? [
-				styles.rail,
-				{ paddingTop: insets.top + HEADER_HEIGHT, backgroundColor: colors.background },
-			]
+	const { hasRail, isCompactHeight } = useWindowClass();
+	const railPaddingTop = insets.top + (isCompactHeight ? 0 : HEADER_HEIGHT);
+	const bottomButtonStyle = [styles.bottomBarButton, isCompactHeight && styles.compactButton];
+	const barStyle = hasRail
+		? [styles.rail, { paddingTop: railPaddingTop, backgroundColor: colors.background }]
 		: [
 				styles.bottomBar,
 				{ paddingRight: insets.right, backgroundColor: colors.surfaceContainer },
@@ -92,7 +92,7 @@ export function TabBar({ items, isRail }: TabBarProps): ReactElement {
 				<TabButton
 					key={item.label}
 					{...item}
-					style={isRail ? styles.railButton : styles.bottomBarButton}
+					style={hasRail ? styles.railButton : bottomButtonStyle}
 				/>
 			))}
 		</View>
@@ -102,6 +102,7 @@ export function TabBar({ items, isRail }: TabBarProps): ReactElement {
 const styles = StyleSheet.create({
 	bottomBar: { flexDirection: 'row' },
 	bottomBarButton: { flex: 1, height: BOTTOM_BAR_HEIGHT },
+	compactButton: { height: COMPACT_BOTTOM_BAR_HEIGHT, flexDirection: 'row', gap: SPACING.sm },
 	rail: { gap: SPACING.xs },
 	railButton: { width: RAIL_WIDTH, paddingVertical: SPACING.sm },
 	button: {

@@ -4,6 +4,9 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 
+/** Keeps `primary` text at WCAG AA over the strongest part of the light gradient. */
+const LIGHT_OPACITY = 0.6;
+
 interface TintedBackdropProps {
 	readonly height?: DimensionValue;
 }
@@ -15,7 +18,7 @@ export function TintedBackdrop({ height = '60%' }: TintedBackdropProps): ReactEl
 	const tintColor = dark ? colors.primaryContainer : colors.inversePrimary;
 
 	return (
-		<View aria-hidden style={[styles.backdrop, { height }]}>
+		<View aria-hidden style={[styles.backdrop, { height, opacity: dark ? 1 : LIGHT_OPACITY }]}>
 			<Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
 				<Defs>
 					<RadialGradient

@@ -73,17 +73,20 @@ interface DialogProps extends DialogSurfaceProps {
 	readonly isVisible: boolean;
 	/** Without it, Back and the scrim do not close the dialog. */
 	readonly onDismiss?: () => void;
+	/** Set to false where an accidental press outside the dialog would discard input. */
+	readonly isScrimPressable?: boolean;
 }
 
 export function Dialog({
 	isVisible,
 	onDismiss,
+	isScrimPressable,
 	...surfaceProps
 }: DialogProps): ReactElement | null {
 	if (!isVisible) return null;
 
 	return (
-		<Overlay onDismiss={onDismiss}>
+		<Overlay onDismiss={onDismiss} isScrimPressable={isScrimPressable}>
 			<DialogSurface {...surfaceProps} />
 		</Overlay>
 	);

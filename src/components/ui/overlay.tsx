@@ -37,10 +37,15 @@ export function OverlayHost({ children }: OverlayHostProps): ReactElement {
 interface OverlayProps {
 	/** Called on Back and on a press of the scrim. Without it both are ignored. */
 	readonly onDismiss?: () => void;
+	readonly isScrimPressable?: boolean;
 	readonly children: ReactNode;
 }
 
-function OverlayLayer({ onDismiss, children }: OverlayProps): ReactElement {
+function OverlayLayer({
+	onDismiss,
+	isScrimPressable = true,
+	children,
+}: OverlayProps): ReactElement {
 	const { colors } = useAppTheme();
 	const overlayId = useId();
 	const isCovered = useOverlayStack(({ ids }) => ids.slice(0, -1).includes(overlayId));
@@ -55,7 +60,7 @@ function OverlayLayer({ onDismiss, children }: OverlayProps): ReactElement {
 				exiting={FadeOut.duration(DURATION_MS.short)}
 				style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
 			>
-				{onDismiss && (
+				{onDismiss && isScrimPressable && (
 					<Pressable
 						accessibilityRole="button"
 						accessibilityLabel="Dismiss"

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		paddingHorizontal: SPACING.xs,
 	},
-	title: { flex: 1 },
-	leadingTitle: { paddingLeft: SPACING.md },
+	title: { flex: 1, marginHorizontal: SPACING.xs },
+	leadingTitle: { paddingLeft: SPACING.sm },
 });

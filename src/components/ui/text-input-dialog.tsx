@@ -88,6 +88,7 @@ export function TextInputDialog({
 	return (
 		<Dialog
 			isVisible={isVisible}
+			isScrimPressable={false}
 			title={title}
 			message={message}
 			onDismiss={formProps.onDismiss}
