@@ -19,12 +19,13 @@ interface ConnectedViewProps {
 
 export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 	const { syncTracks } = useLockerActions();
-	const { identity, lastSyncAt, syncProgress, syncFailure } = state;
+	const { identity, lastSyncAt, syncProgress, syncFailure, isOffline } = state;
+	const isRetryVisible = isOffline || syncFailure !== null;
 
 	return (
 		<>
 			<LockerHero {...getHeroProps(state)}>
-				{syncFailure && <Button label="Retry" icon="refresh" onPress={syncTracks} />}
+				{isRetryVisible && <Button label="Retry" icon="refresh" onPress={syncTracks} />}
 			</LockerHero>
 			<SettingsGroup>
 				{identity && (
@@ -35,7 +36,7 @@ export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 					/>
 				)}
 				<SyncRow
-					title={syncProgress ? 'Syncing' : 'Sync now'}
+					title="Sync now"
 					idleText={formatLastSync(lastSyncAt)}
 					progress={syncProgress}
 				/>
@@ -46,8 +47,9 @@ export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 	);
 }
 
-function getHeroProps({ syncFailure, lastSyncAt, trackCount }: LockerState): LockerHeroProps {
-	if (syncFailure === 'offline') {
+function getHeroProps(state: LockerState): LockerHeroProps {
+	const { isOffline, syncFailure } = state;
+	if (isOffline) {
 		return {
 			icon: 'cloud-off-outline',
 			title: "You're offline",
@@ -62,17 +64,15 @@ function getHeroProps({ syncFailure, lastSyncAt, trackCount }: LockerState): Loc
 			isError: true,
 		};
 	}
-	return {
-		icon: 'cloud-check-outline',
-		title: 'Connected',
-		message:
-			lastSyncAt === null
-				? 'Your songs are on their way. You can keep listening.'
-				: describeTrackCount(trackCount),
-	};
+	return { icon: 'cloud-check-outline', title: 'Connected', message: describeContents(state) };
 }
 
-function describeTrackCount(trackCount: number): string {
+function describeContents({ lastSyncAt, syncProgress, trackCount }: LockerState): string {
+	if (lastSyncAt === null) {
+		return syncProgress
+			? 'Your songs are on their way. You can keep listening.'
+			: 'Sync to add your songs.';
+	}
 	return trackCount === 0
 		? 'Your locker is empty. Add music to it, then sync.'
 		: `${formatCount(trackCount, 'song')} in your library, marked with a cloud.`;

@@ -14,17 +14,17 @@ interface SyncRowProps {
 }
 
 export function SyncRow({ title, idleText, progress }: SyncRowProps): ReactElement {
-	const { syncTracks } = useLockerActions();
+	const { syncTracks, cancelSync } = useLockerActions();
 	const hasTotal = progress !== null && progress.phase !== 'listing';
 	const fraction = hasTotal ? progress.completedCount / progress.totalCount : undefined;
 
 	return (
 		<SettingsRow
-			icon="sync"
-			title={title}
+			icon={progress ? 'stop' : 'sync'}
+			title={progress ? 'Stop syncing' : title}
 			subtitle={progress ? formatSyncProgress(progress) : idleText}
 			trailing={null}
-			onPress={progress ? undefined : syncTracks}
+			onPress={progress ? cancelSync : syncTracks}
 		>
 			{progress && <ProgressBar progress={fraction} accessibilityLabel="Sync progress" />}
 		</SettingsRow>

@@ -25,6 +25,7 @@ export type SyncProgress =
 export interface LockerState extends CloudAccount {
 	/** Null when no credential is stored. */
 	readonly identity: LockerIdentity | null;
+	readonly isOffline: boolean;
 	readonly syncProgress: SyncProgress | null;
 	/** Why the last sync stopped. */
 	readonly syncFailure: LockerFailure | null;
@@ -34,6 +35,14 @@ export const DISCONNECTED_ACCOUNT: CloudAccount = {
 	status: 'disconnected',
 	lastSyncAt: null,
 	trackCount: 0,
+};
+
+export const INITIAL_LOCKER_STATE: LockerState = {
+	...DISCONNECTED_ACCOUNT,
+	identity: null,
+	isOffline: false,
+	syncProgress: null,
+	syncFailure: null,
 };
 
 export function getLockerFailure(error: unknown): LockerFailure {

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ConnectionType } from '@/src/application/ports/network-monitor';
 import type { LockerCredential, LockerSession } from '@/src/domain/locker/locker-credential';
-import { DISCONNECTED_ACCOUNT, type LockerState } from '@/src/domain/locker/locker-state';
+import { INITIAL_LOCKER_STATE, type LockerState } from '@/src/domain/locker/locker-state';
 import { getRemoteId } from '@/src/domain/locker/locker-track';
 import { logError } from '@/src/domain/log-error';
 import { isNetworkError } from '@/src/domain/network-error';
@@ -26,6 +26,7 @@ export interface LockerService {
 	disconnect(): Promise<void>;
 	/** Joins a running sync. Never rejects: see `syncFailure`. */
 	syncTracks(): Promise<void>;
+	cancelSync(): void;
 	/** Makes no request. Rejects when `trackUri` is not a track of the current account. */
 	getStreamUrl(trackUri: string): Promise<string>;
 }
@@ -37,12 +38,7 @@ interface ActiveSync {
 
 export function createLockerService(dependencies: LockerDependencies): LockerService {
 	const { lockerClient, networkMonitor } = dependencies;
-	const store = createStore<LockerState>(() => ({
-		...DISCONNECTED_ACCOUNT,
-		identity: null,
-		syncProgress: null,
-		syncFailure: null,
-	}));
+	const store = createStore<LockerState>(() => INITIAL_LOCKER_STATE);
 	const context: LockerContext = { ...dependencies, store };
 	// Held by a sync and by an account change, so a sync never writes under another account.
 	const accountMutex = new Mutex();
@@ -65,8 +61,12 @@ export function createLockerService(dependencies: LockerDependencies): LockerSer
 		return completion;
 	}
 
-	function changeAccount(applyChange: () => Promise<void>): Promise<void> {
+	function cancelSync(): void {
 		activeSync?.controller.abort();
+	}
+
+	function changeAccount(applyChange: () => Promise<void>): Promise<void> {
+		cancelSync();
 		return accountMutex.runExclusive(applyChange);
 	}
 
@@ -77,10 +77,14 @@ export function createLockerService(dependencies: LockerDependencies): LockerSer
 	return {
 		store,
 		syncTracks,
+		cancelSync,
 		async start() {
 			session = await restoreAccount(context);
-			if (session) syncIfDue(await networkMonitor.getConnectionType());
+			const initialConnectionType = await networkMonitor.getConnectionType();
+			store.setState({ isOffline: initialConnectionType === 'offline' });
+			syncIfDue(initialConnectionType);
 			networkMonitor.subscribe((connectionType) => {
+				store.setState({ isOffline: connectionType === 'offline' });
 				if (store.getState().syncFailure) syncIfDue(connectionType);
 			});
 		},
