@@ -1,0 +1,125 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { StorageError } from '@/src/domain/storage';
+import { longPressButton, openTab, pressButton } from '@/test/screens/browse/browse-fixture';
+import {
+	createPlaylistFixture,
+	createTitledSeeds,
+	getPlaylistContents,
+	setPickedText,
+} from '@/test/support/playlist-fixture';
+import { renderApp } from '@/test/support/render-app';
+import { startSeededApp } from '@/test/support/seeded-app';
+
+async function renderPlaylistsTab() {
+	const app = await createPlaylistFixture();
+	await renderApp(app);
+	await openTab('Playlists');
+	await screen.findByText('4 songs · 12 min');
+	return app;
+}
+
+async function choosePlaylistAction(label: string) {
+	await longPressButton(/^Night drive/);
+	await pressButton(label);
+}
+
+describe('Playlists tab', () => {
+	it('creates the first playlist from the empty state', async () => {
+		await renderApp(await startSeededApp(createTitledSeeds('A')));
+		await openTab('Playlists');
+
+		await pressButton('Create playlist');
+		await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Practice');
+		await pressButton('Create');
+
+		expect(await screen.findByRole('button', { name: /^Practice/ })).toBeOnTheScreen();
+	});
+
+	it("updates a smart playlist's count after a rating", async () => {
+		const { services, getEntry } = await renderPlaylistsTab();
+
+		await act(() => services.catalog.setRating(getEntry('A').track.id, 4));
+
+		expect(await screen.findByText('1 song')).toBeOnTheScreen();
+	});
+
+	it('shows why a name is refused', async () => {
+		await renderPlaylistsTab();
+		await choosePlaylistAction('Rename playlist');
+
+		await fireEventAsync.changeText(screen.getByLabelText('Name'), 'x'.repeat(81));
+		await pressButton('Rename');
+
+		expect(await screen.findByText('Use 80 characters or fewer')).toBeOnTheScreen();
+	});
+
+	it('renames a playlist', async () => {
+		await renderPlaylistsTab();
+		await choosePlaylistAction('Rename playlist');
+
+		await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Day drive');
+		await pressButton('Rename');
+
+		expect(await screen.findByText('Day drive')).toBeOnTheScreen();
+	});
+
+	it('deletes a playlist after confirmation', async () => {
+		await renderPlaylistsTab();
+		await choosePlaylistAction('Delete playlist');
+
+		await pressButton('Delete playlist');
+
+		expect(await screen.findByText('No playlists yet')).toBeOnTheScreen();
+	});
+
+	it('moves a playlist with a TalkBack action', async () => {
+		const app = await renderPlaylistsTab();
+		await act(() => app.playlists.createPlaylist('Practice'));
+		await pressButton('Reorder playlists');
+
+		await fireEventAsync(screen.getByText('Practice'), 'accessibilityAction', {
+			nativeEvent: { actionName: 'moveUp' },
+		});
+
+		expect(await getPlaylistContents(app)).toMatchObject([
+			{ name: 'Practice' },
+			{ name: 'Night drive' },
+		]);
+	});
+});
+
+describe('playlist files', () => {
+	it('names the exported file', async () => {
+		await renderPlaylistsTab();
+
+		await choosePlaylistAction('Export playlist');
+
+		expect(await screen.findByText('Saved “Night drive.m3u8”')).toBeOnTheScreen();
+	});
+
+	it('shows why an export failed', async () => {
+		const { device } = await renderPlaylistsTab();
+		device.adapters.filePicker.saveTextFile = () =>
+			Promise.reject(new StorageError('diskFull', '/'));
+
+		await choosePlaylistAction('Export playlist');
+
+		expect(
+			await screen.findByText("Couldn't export the playlist. There is not enough free space.")
+		).toBeOnTheScreen();
+	});
+
+	it.each([
+		['confirms a complete import', 'A.mp3\nB.mp3', 'Imported “Road trip” with 2 songs'],
+		['lists an entry that matched no track', 'A.mp3\nOld/deleted.mp3', 'Old/deleted.mp3'],
+		['says when nothing matched', 'deleted.mp3', 'No songs matched'],
+		['shows why a file is refused', '', "This file doesn't list any songs."],
+	])('%s', async (_description, fileText, expectedText) => {
+		setPickedText(await renderPlaylistsTab(), fileText, 'Road trip.m3u');
+
+		await pressButton('Import playlist');
+
+		expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+	});
+});
