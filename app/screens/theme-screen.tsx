@@ -46,5 +46,10 @@ export function ThemeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	picker: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+	picker: {
+		gap: SPACING.lg,
+		paddingHorizontal: SPACING.md,
+		paddingTop: SPACING.sm,
+		paddingBottom: SPACING.lg,
+	},
 });

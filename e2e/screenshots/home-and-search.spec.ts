@@ -42,3 +42,11 @@ test('Search', async ({ page, preview }) => {
 	await expect(page.getByText('No results')).toBeVisible();
 	await captureScreen(page, 'search-empty', ALL_VARIANTS);
 });
+
+test('Home without music', async ({ page, preview }) => {
+	await preview.launchApp({ access: 'denied' });
+	await page.getByRole('button', { name: 'Not now' }).click();
+	await page.getByRole('tab', { name: 'Home' }).click();
+	await expect(page.getByRole('button', { name: 'Grant access' })).toBeVisible();
+	await captureScreen(page, 'home-empty', ALL_VARIANTS);
+});

@@ -14,6 +14,7 @@ const SURFACE_ROLES: ColorRole[] = [
 	'surfaceContainer',
 	'surfaceContainerHigh',
 	'surfaceContainerHighest',
+	'primaryContainer',
 ];
 const SURFACE_TEXT_ROLES: ColorRole[] = [
 	'onSurface',

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { formatCollectionSubtitle, formatTrackSubtitle } from '@/src/domain/browse/item-subtitle';
+import { formatCollectionSubtitle } from '@/src/domain/browse/item-subtitle';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import type { PlayerTrack } from '@/src/domain/playback/player-state';
-import { UNKNOWN_ALBUM } from '@/src/domain/track';
+import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '@/src/domain/track';
 import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import { useOpenCollection } from '@/src/hooks/browse/use-open-collection';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
@@ -22,7 +22,7 @@ function ResumeCard({ track }: { readonly track: PlayerTrack }): ReactElement {
 		<HeroCard
 			caption={isPlaying ? 'Now playing' : 'Continue listening'}
 			title={track.title}
-			subtitle={formatTrackSubtitle(track)}
+			subtitle={track.artist ?? UNKNOWN_ARTIST}
 			artPath={track.artPath}
 			albumName={track.album ?? UNKNOWN_ALBUM}
 			playAction={{

@@ -7,6 +7,7 @@ import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { Artwork } from '@/src/components/ui/artwork';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
+import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
 import type { HomeSections } from '@/src/domain/catalog/home-sections';
 import { formatCount } from '@/src/domain/format';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
@@ -45,12 +46,7 @@ export function ShuffleAllCard({ sections }: ShuffleAllCardProps): ReactElement 
 			subtitle={formatCount(sections.trackCount, 'song')}
 			leading={<IconBadge icon="shuffle-variant" tone="primary" />}
 			trailing={covers}
-			onPress={() =>
-				playCollection(
-					{ collection: { kind: 'library' }, name: 'All songs' },
-					{ isShuffled: true }
-				)
-			}
+			onPress={() => playCollection(ALL_TRACKS, { isShuffled: true })}
 			style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
 		/>
 	);

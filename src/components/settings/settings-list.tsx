@@ -24,7 +24,7 @@ function LockScreenExtensionRow(): ReactElement {
 		<SettingsSwitchRow
 			icon="puzzle-outline"
 			title="Lock screen extension"
-			subtitle="Show the song in DashClock widgets"
+			subtitle="For DashClock widgets"
 			isOn={isEnabled}
 			onChange={(isOn) => updateSettings({ isLockScreenExtensionEnabled: isOn })}
 		/>
@@ -62,7 +62,7 @@ export function SettingsList(): ReactElement {
 				<SettingsRow
 					icon="backup-restore"
 					title="Backup"
-					subtitle="Save or restore playlists, ratings and settings"
+					subtitle="Playlists, ratings and settings"
 					onPress={() => navigation.navigate('Backup')}
 				/>
 				<SettingsRow

@@ -12,6 +12,7 @@ import { Icon } from '@/src/components/ui/icon';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
 import { Scallop } from '@/src/components/ui/scallop';
+import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { useHomeSections } from '@/src/hooks/home/use-home-sections';
 
 const PREVIEW_ROW_INDEXES = [0, 1];
@@ -23,9 +24,8 @@ interface ThemePreviewProps {
 /** A non-interactive sample of the active theme, with the user's covers when there are any. */
 export function ThemePreview({ colorName }: ThemePreviewProps): ReactElement {
 	const { colors } = useAppTheme();
-	const albums = useHomeSections().data?.suggestedAlbums.filter(
-		({ artPaths }) => artPaths.length > 0
-	);
+	const { data: sections, isPending } = useHomeSections();
+	const albums = sections?.suggestedAlbums.filter(({ artPaths }) => artPaths.length > 0);
 
 	return (
 		<View
@@ -36,6 +36,7 @@ export function ThemePreview({ colorName }: ThemePreviewProps): ReactElement {
 		>
 			<View aria-hidden>
 				{PREVIEW_ROW_INDEXES.map((index) => {
+					if (isPending) return <ListSkeleton key={index} rowCount={1} />;
 					const album = albums?.[index];
 					const artPath = album?.artPaths[0];
 					return (

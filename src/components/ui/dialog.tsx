@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
 		flexShrink: 1,
 		width: '100%',
 		maxWidth: MAX_DIALOG_WIDTH,
-		paddingBottom: SPACING.lg,
+		paddingBottom: SPACING.xl,
 		borderRadius: RADIUS.sheet,
 		overflow: 'hidden',
 	},
@@ -117,6 +117,5 @@ const styles = StyleSheet.create({
 		flexWrap: 'wrap',
 		justifyContent: 'flex-end',
 		columnGap: SPACING.sm,
-		marginRight: -SPACING.sm,
 	},
 });

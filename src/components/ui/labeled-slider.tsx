@@ -60,7 +60,7 @@ export function LabeledSlider({
 			</View>
 			<Slider
 				accessibilityLabel={label}
-				aria-valuetext={valueText}
+				accessibilityValue={{ text: valueText }}
 				disabled={isDisabled}
 				value={value}
 				minimumValue={minimumValue}

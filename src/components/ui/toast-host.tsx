@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,7 +29,11 @@ export function ToastHost(): ReactElement {
 	const { colors } = useAppTheme();
 	const { toast, bottomOffset } = useToastState();
 	const { dismissToast } = useToast();
-	const bottom = useSafeAreaInsets().bottom + BASE_BOTTOM_OFFSET + bottomOffset;
+	const keyboard = useKeyboardState();
+	const insets = useSafeAreaInsets();
+	const bottom = keyboard.isVisible
+		? keyboard.height + SPACING.sm
+		: insets.bottom + BASE_BOTTOM_OFFSET + bottomOffset;
 
 	useEffect(() => {
 		if (!toast) return undefined;
