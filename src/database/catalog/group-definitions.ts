@@ -26,7 +26,8 @@ export const GROUP_DEFINITIONS: Readonly<Record<GroupKind, GroupDefinition>> = {
 		tables: `track_artists INDEXED BY track_artists_by_artist
 			CROSS JOIN catalog_tracks AS item ON item.id = track_artists.track_id`,
 		keyColumn: 'track_artists.artist_key',
-		trackOrder: ALBUM_ORDER,
+		// The artist's own albums precede guest appearances.
+		trackOrder: `item.album_artist_key <> track_artists.artist_key, ${ALBUM_ORDER}`,
 		nameColumn: 'credit.name',
 		sortKeyColumn: 'credit.sort_key',
 	},

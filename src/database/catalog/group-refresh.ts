@@ -31,8 +31,8 @@ async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Pr
 	const isAlbum = kind === 'album';
 	const albumColumns = isAlbum
 		? `track.album_artist, iif(track.album_artist IS NULL, NULL, track.album_artist_sort_key),
-			totals.year`
-		: 'NULL, NULL, NULL';
+			totals.year, totals.rating`
+		: 'NULL, NULL, NULL, NULL';
 
 	await transaction.runStatement(
 		`WITH totals AS (
@@ -44,12 +44,12 @@ async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Pr
 			GROUP BY ${keyColumn}, item.library_id
 		)
 		INSERT INTO group_summaries (
-			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, added_at, rating,
+			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, rating, added_at,
 			track_count, album_count, duration_ms, art_paths
 		)
 		SELECT totals.library_id, ?, totals.key, ${nameColumn},
 			iif(${nameColumn} IS NULL, NULL, ${sortKeyColumn}), ${albumColumns}, totals.added_at,
-			totals.rating, totals.track_count, totals.album_count, totals.duration_ms,
+			totals.track_count, totals.album_count, totals.duration_ms,
 			(SELECT json_group_array(art_path) FROM (
 				SELECT DISTINCT item.art_path FROM ${groupTracks} AND item.art_path IS NOT NULL
 				ORDER BY ${trackOrder} LIMIT ?

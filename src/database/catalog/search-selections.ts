@@ -30,7 +30,7 @@ const SEARCH_SCOPES: Readonly<Record<SearchCategory, SearchScope>> = {
 	},
 	genres: { ...GROUP_COLUMNS, source: `${LIBRARY_GROUPS} AND item.kind = 'genre'` },
 	playlists: {
-		source: `playlists AS item WHERE item.kind = 'user'`,
+		source: 'playlists AS item WHERE TRUE',
 		sortKeyColumn: 'item.search_text',
 		idColumn: 'item.id',
 	},

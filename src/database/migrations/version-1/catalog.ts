@@ -70,9 +70,9 @@ const CATALOG_TRACKS_SCHEMA = `
 
 	CREATE INDEX catalog_tracks_by_play_count
 		ON catalog_tracks (library_id, play_count DESC, last_played_at DESC, id) WHERE play_count > 0;
-	CREATE INDEX catalog_tracks_by_top_rating
-		ON catalog_tracks (library_id, rating DESC, play_count DESC, title_sort_key, id)
-		WHERE rating >= 4;
+	CREATE INDEX catalog_tracks_by_top_rating ON catalog_tracks (
+		library_id, rating DESC, play_count DESC, title_sort_key, id, album_key, duration_ms
+	) WHERE rating >= 4;
 	CREATE INDEX catalog_tracks_by_last_played_at
 		ON catalog_tracks (library_id, last_played_at DESC, id) WHERE last_played_at IS NOT NULL;
 
@@ -85,7 +85,7 @@ const CATALOG_TRACKS_SCHEMA = `
 /**
  * One row for each album, artist, album artist, genre and directory of each library. Triggers only
  * record a changed group in `stale_groups`; the next read of its kind recomputes it, so a bulk write
- * aggregates nothing.
+ * aggregates nothing. Only albums have an artist, a year and a rating.
  */
 const GROUP_SUMMARIES_SCHEMA = `
 	CREATE TABLE group_summaries (
@@ -97,8 +97,8 @@ const GROUP_SUMMARIES_SCHEMA = `
 		artist TEXT,
 		artist_sort_key TEXT,
 		year INTEGER,
+		rating REAL,
 		added_at INTEGER NOT NULL,
-		rating REAL NOT NULL,
 		track_count INTEGER NOT NULL,
 		album_count INTEGER NOT NULL,
 		duration_ms INTEGER NOT NULL,

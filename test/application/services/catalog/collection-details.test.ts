@@ -45,6 +45,17 @@ describe('getCollectionDetails', () => {
 		expect(details?.artPaths).toEqual(['a.jpg', 'b.jpg', 'c.jpg', 'd.jpg']);
 	});
 
+	it("puts the art of an artist's own album before a guest appearance", async () => {
+		const { catalog } = await createCatalogFixture([
+			{ artist: 'Amber feat. Zed', artPath: 'guest.jpg' },
+			{ artist: 'Zed', artPath: 'own.jpg' },
+		]);
+
+		const details = await catalog.getCollectionDetails({ kind: 'artist', artistKey: 'zed' });
+
+		expect(details?.artPaths).toEqual(['own.jpg', 'guest.jpg']);
+	});
+
 	it('counts a repeated track of a playlist each time', async () => {
 		const { catalog, insertPlaylist } = await createCatalogFixture([
 			{ title: 'A', durationMs: 1000, artPath: 'a.jpg' },
