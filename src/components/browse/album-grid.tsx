@@ -12,10 +12,12 @@ import { AlbumCard } from './album-card';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 160;
+const CELL_PADDING = SPACING.md / 2;
+const CONTENT_PADDING = SPACING.lg - CELL_PADDING;
 
 type AlbumGridProps = Pick<
 	PagedListProps<CollectionSummary>,
-	'list' | 'emptyState' | 'sectionSource'
+	'list' | 'emptyState' | 'sectionSource' | 'header' | 'topInset'
 >;
 
 function renderAlbum(album: CollectionSummary): ReactElement {
@@ -26,7 +28,7 @@ function renderAlbum(album: CollectionSummary): ReactElement {
 	);
 }
 
-export function AlbumGrid(listProps: AlbumGridProps): ReactElement {
+export function AlbumGrid({ header, ...listProps }: AlbumGridProps): ReactElement {
 	const [width, handleLayout] = useLayoutWidth(MIN_COLUMN_COUNT * MIN_COLUMN_WIDTH);
 	const columnCount = Math.max(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT);
 
@@ -34,6 +36,7 @@ export function AlbumGrid(listProps: AlbumGridProps): ReactElement {
 		<View onLayout={handleLayout} style={styles.container}>
 			<PagedList
 				{...listProps}
+				header={<View style={styles.header}>{header}</View>}
 				columnCount={columnCount}
 				renderItem={renderAlbum}
 				placeholder={<CardPlaceholder style={styles.cell} />}
@@ -46,6 +49,7 @@ export function AlbumGrid(listProps: AlbumGridProps): ReactElement {
 
 const styles = StyleSheet.create({
 	container: { flex: 1 },
-	content: { paddingHorizontal: SPACING.lg - SPACING.md / 2 },
-	cell: { padding: SPACING.md / 2 },
+	content: { paddingHorizontal: CONTENT_PADDING },
+	header: { marginHorizontal: -CONTENT_PADDING },
+	cell: { padding: CELL_PADDING },
 });

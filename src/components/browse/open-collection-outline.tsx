@@ -32,5 +32,5 @@ export function OpenCollectionOutline({
 }
 
 const styles = StyleSheet.create({
-	outline: { position: 'absolute', borderWidth: 2.5, pointerEvents: 'none' },
+	outline: { position: 'absolute', borderWidth: 3, pointerEvents: 'none' },
 });

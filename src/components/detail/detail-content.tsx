@@ -7,7 +7,8 @@ import { TintedBackdrop } from '@/src/components/shell/tinted-backdrop';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { isArtistCollection } from '@/src/domain/browse/collection-identity';
 import type { CollectionDetails } from '@/src/domain/catalog/collection-summary';
-import { useTrackList } from '@/src/hooks/browse/use-catalog-lists';
+import type { TrackSummary } from '@/src/domain/track';
+import type { PagedItems } from '@/src/hooks/browse/use-paged-list';
 import { SelectionContext, useSelection } from '@/src/hooks/browse/use-selection';
 import { useTrackSelectionSource } from '@/src/hooks/browse/use-selection-sources';
 import { usePrioritizedArtFetch } from '@/src/hooks/use-prioritized-art-fetch';
@@ -21,14 +22,19 @@ import { EmptyPlaylistState } from './empty-playlist-state';
 
 interface DetailContentProps {
 	readonly details: CollectionDetails;
+	readonly tracks: PagedItems<TrackSummary>;
 	readonly layout: DetailLayout;
 	readonly onBack?: () => void;
 }
 
-export function DetailContent({ details, layout, onBack }: DetailContentProps): ReactElement {
+export function DetailContent({
+	details,
+	tracks,
+	layout,
+	onBack,
+}: DetailContentProps): ReactElement {
 	const { collection, name } = details;
 	const { collapseOffset, paddingHorizontal, topBarHeight } = layout;
-	const tracks = useTrackList(collection);
 	const selection = useSelection(useTrackSelectionSource(collection));
 	const scrollOffset = useSharedValue(0);
 	usePrioritizedArtFetch(collection.kind === 'album' ? collection.albumKey : null);
@@ -50,7 +56,7 @@ export function DetailContent({ details, layout, onBack }: DetailContentProps): 
 	);
 	const emptyState = (
 		<View style={[styles.emptyState, { paddingTop: topBarHeight }]}>
-			<EmptyPlaylistState collection={collection} name={name} />
+			{details.trackCount === 0 && <EmptyPlaylistState collection={collection} name={name} />}
 		</View>
 	);
 

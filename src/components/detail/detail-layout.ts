@@ -23,14 +23,14 @@ export interface DetailLayout {
 interface DetailViewport {
 	readonly width: number;
 	readonly height: number;
-	readonly topInset: number;
-	readonly hasBackButton: boolean;
+	readonly topInset?: number;
+	readonly hasBackButton?: boolean;
 }
 
 export function getDetailLayout({
 	width,
 	height,
-	topInset,
+	topInset = 0,
 	hasBackButton,
 }: DetailViewport): DetailLayout {
 	const isWide = width >= MIN_WIDE_WIDTH;

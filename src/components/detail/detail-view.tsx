@@ -5,6 +5,7 @@ import { ArtworkThemeProvider } from '@/src/components/shell/artwork-theme-provi
 import { ErrorState } from '@/src/components/ui/error-state';
 import { ScreenHeader } from '@/src/components/ui/screen-header';
 import type { CollectionRef } from '@/src/domain/collection';
+import { useTrackList } from '@/src/hooks/browse/use-catalog-lists';
 import { useCollectionDetails } from '@/src/hooks/browse/use-collection-details';
 import { CurrentCollectionContext } from '@/src/hooks/browse/use-open-collection';
 import { useSuccessorAlbum } from '@/src/hooks/browse/use-successor-album';
@@ -38,6 +39,7 @@ export function DetailView({
 }: DetailViewProps): ReactElement {
 	const { height } = useWindowClass();
 	const { data: details, error, refetch } = useCollectionDetails(collection);
+	const tracks = useTrackList(collection);
 	const successor = useSuccessorAlbum(collection, details === null);
 	const layout = getDetailLayout({ width, height, topInset, hasBackButton: Boolean(onBack) });
 
@@ -47,7 +49,11 @@ export function DetailView({
 	}, [successor]);
 
 	const renderContent = (): ReactElement => {
-		if (details) return <DetailContent details={details} layout={layout} onBack={onBack} />;
+		if (details) {
+			return (
+				<DetailContent details={details} tracks={tracks} layout={layout} onBack={onBack} />
+			);
+		}
 		if (details === undefined && !error) return <DetailSkeleton layout={layout} />;
 		return (
 			<View style={[styles.fallback, { paddingTop: topInset }]}>

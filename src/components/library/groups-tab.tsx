@@ -8,7 +8,7 @@ import type { GroupList } from '@/src/domain/catalog/library-list';
 import { useGroupList } from '@/src/hooks/browse/use-catalog-lists';
 import { useSortOrder } from '@/src/hooks/browse/use-sort-order';
 
-import { ListToolbar } from './list-toolbar';
+import { LIST_TOOLBAR_HEIGHT, ListToolbar, ListToolbarSkeleton } from './list-toolbar';
 
 export function GroupsTab({ list }: { readonly list: GroupList }): ReactElement {
 	const [sortOrder] = useSortOrder(list);
@@ -16,12 +16,14 @@ export function GroupsTab({ list }: { readonly list: GroupList }): ReactElement 
 	const listProps = {
 		list: groups,
 		sectionSource: { list, sortOrder },
+		header: <ListToolbar list={list} itemCount={groups.itemCount ?? 0} />,
+		topInset: LIST_TOOLBAR_HEIGHT,
 		emptyState: <EmptyLibraryState />,
 	};
 
 	return (
 		<>
-			<ListToolbar list={list} itemCount={groups.itemCount} />
+			{groups.isLoading && <ListToolbarSkeleton />}
 			{list === 'albums' ? (
 				<AlbumGrid {...listProps} />
 			) : (

@@ -6,8 +6,9 @@ import { DETAIL_PANE_MARGIN } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { getDetailLayout } from '@/src/components/detail/detail-layout';
+import { DetailSkeleton } from '@/src/components/detail/detail-skeleton';
 import { DetailView } from '@/src/components/detail/detail-view';
-import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { serializeCollection } from '@/src/domain/browse/collection-identity';
 import type { DetailPaneState } from '@/src/hooks/browse/use-detail-pane';
 import { useLayoutWidth } from '@/src/hooks/browse/use-layout-width';
@@ -22,7 +23,8 @@ function PaneSurface({ children }: PropsWithChildren): ReactElement {
 
 export function LibraryDetailPane({ pane }: { readonly pane: DetailPaneState }): ReactElement {
 	const { collection, hasPreviousCollection, pushCollection, replaceCollection } = pane;
-	const [width, handleLayout] = useLayoutWidth(useWindowClass().width / 2);
+	const { width: windowWidth, height } = useWindowClass();
+	const [width, handleLayout] = useLayoutWidth(windowWidth / 2);
 	const marginBottom = useSafeAreaInsets().bottom + DETAIL_PANE_MARGIN;
 	const handleBack = (): void => replaceCollection(null);
 	useBackHandler(hasPreviousCollection, handleBack);
@@ -41,7 +43,7 @@ export function LibraryDetailPane({ pane }: { readonly pane: DetailPaneState }):
 					/>
 				) : (
 					<PaneSurface>
-						<ListSkeleton />
+						<DetailSkeleton layout={getDetailLayout({ width, height })} />
 					</PaneSurface>
 				)}
 			</OpenInPaneContext>

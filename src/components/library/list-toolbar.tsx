@@ -13,6 +13,8 @@ import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
 
 import { SortSheet } from './sort-sheet';
 
+export const LIST_TOOLBAR_HEIGHT = TOUCH_TARGET_SIZE + SPACING.xs;
+
 const ITEM_NOUNS: Readonly<Record<LibraryList, string>> = {
 	tracks: 'song',
 	albums: 'album',
@@ -24,22 +26,12 @@ const ITEM_NOUNS: Readonly<Record<LibraryList, string>> = {
 
 interface ListToolbarProps {
 	readonly list: LibraryList;
-	/** Undefined while the list is loading. */
-	readonly itemCount: number | undefined;
+	readonly itemCount: number;
 }
 
-export function ListToolbar({ list, itemCount }: ListToolbarProps): ReactElement | null {
+export function ListToolbar({ list, itemCount }: ListToolbarProps): ReactElement {
 	const { playCollection } = usePlayActions();
 	const [isSortSheetVisible, setIsSortSheetVisible] = useState(false);
-
-	if (itemCount === 0) return null;
-	if (itemCount === undefined) {
-		return (
-			<View style={styles.toolbar}>
-				<SkeletonBlock width="24%" height={SPACING.md} />
-			</View>
-		);
-	}
 
 	return (
 		<View style={styles.toolbar}>
@@ -65,12 +57,20 @@ export function ListToolbar({ list, itemCount }: ListToolbarProps): ReactElement
 	);
 }
 
+export function ListToolbarSkeleton(): ReactElement {
+	return (
+		<View style={styles.toolbar}>
+			<SkeletonBlock width="24%" height={SPACING.md} />
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
 	toolbar: {
-		minHeight: TOUCH_TARGET_SIZE,
+		minHeight: LIST_TOOLBAR_HEIGHT,
 		flexDirection: 'row',
 		alignItems: 'center',
-		marginTop: SPACING.xs,
+		paddingTop: SPACING.xs,
 		paddingLeft: SPACING.lg,
 		paddingRight: SPACING.xs,
 	},

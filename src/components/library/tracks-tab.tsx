@@ -6,7 +6,7 @@ import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
 import { useTrackList } from '@/src/hooks/browse/use-catalog-lists';
 import { useSortOrder } from '@/src/hooks/browse/use-sort-order';
 
-import { ListToolbar } from './list-toolbar';
+import { LIST_TOOLBAR_HEIGHT, ListToolbar, ListToolbarSkeleton } from './list-toolbar';
 
 export function TracksTab(): ReactElement {
 	const [sortOrder] = useSortOrder('tracks');
@@ -14,13 +14,15 @@ export function TracksTab(): ReactElement {
 
 	return (
 		<>
-			<ListToolbar list="tracks" itemCount={tracks.itemCount} />
+			{tracks.isLoading && <ListToolbarSkeleton />}
 			<TrackList
 				testID="library-track-list"
 				list={tracks}
 				source={ALL_TRACKS}
 				sortOrder={sortOrder}
 				sectionSource={{ list: 'tracks', sortOrder }}
+				header={<ListToolbar list="tracks" itemCount={tracks.itemCount ?? 0} />}
+				topInset={LIST_TOOLBAR_HEIGHT}
 				emptyState={<EmptyLibraryState />}
 			/>
 		</>

@@ -29,7 +29,7 @@ export interface PagedListProps<Item> extends PagedCellProps<Item> {
 	readonly header?: ReactElement;
 	readonly columnCount?: number;
 	readonly contentStyle?: ViewStyle;
-	/** The height of a bar that is drawn over the top of the list. */
+	/** Keeps the fast scroller below the controls at the top of the list. */
 	readonly topInset?: number;
 	/** Gives the fast scroller its label. */
 	readonly sectionSource?: SectionSource;

@@ -35,7 +35,7 @@ export function SectionBubble({ source, index }: SectionBubbleProps): ReactEleme
 			style={[styles.bubble, { backgroundColor: colors.primary }]}
 		>
 			<AppText
-				variant="headlineMedium"
+				variant="emphasisMedium"
 				color="onPrimary"
 				numberOfLines={1}
 				maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}

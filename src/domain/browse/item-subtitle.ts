@@ -2,13 +2,11 @@ import type { CollectionSummary } from '@/src/domain/catalog/collection-summary'
 import { formatCount, formatTotalDuration, joinDetails } from '@/src/domain/format';
 import { getParentPath } from '@/src/domain/path';
 import { UNKNOWN_ARTIST, type TrackSummary } from '@/src/domain/track';
-
-/** Matches Android's mount points, such as /storage/emulated/0 and /storage/1A2B-3C4D. */
-const VOLUME_ROOT_PATTERN = /^\/storage\/(emulated\/)?[^/]+\/?/;
+import { removeVolumeRoot } from '@/src/domain/volume-path';
 
 /** Returns the parent of `path` relative to its volume, which is empty at the top level. */
 export function formatDirectoryLocation(path: string): string {
-	return getParentPath(path.replace(VOLUME_ROOT_PATTERN, ''));
+	return getParentPath(removeVolumeRoot(path)).slice(1);
 }
 
 export function formatTrackSubtitle({ artist, album }: TrackSummary): string {

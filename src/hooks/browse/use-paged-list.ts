@@ -29,6 +29,7 @@ export interface PagedItems<Item> {
 	readonly sourceKey: string;
 	/** Undefined until the first page has loaded. */
 	readonly itemCount: number | undefined;
+	readonly isLoading: boolean;
 	readonly error: Error | null;
 	/** Returns undefined while the page that holds `index` is not loaded. */
 	readonly getItem: (index: number) => Item | undefined;
@@ -84,6 +85,7 @@ export function usePagedList<Item>({
 	return {
 		sourceKey: hashKey(queryKey),
 		itemCount,
+		isLoading: headQuery.isPending,
 		error: queries.find((query) => query.error)?.error ?? null,
 		getItem: (index) => pages.get(getPageIndex(index))?.[index % PAGE_SIZE],
 		setVisibleRange,

@@ -1,0 +1,75 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/support/render-app';
+import { startSeededApp } from '@/test/support/seeded-app';
+
+import { getTrackTitles, openTab, pressButton, renderLibrary, TRACK_SEEDS } from './browse-fixture';
+
+async function renderPlaylist(seedIndexes: number[]) {
+	const app = await startSeededApp(TRACK_SEEDS);
+	const trackIds = seedIndexes.map((index) => app.trackIds[index]!);
+	const playlist = await app.services.playlists.createPlaylist('Road trip', {
+		kind: 'tracks',
+		trackIds,
+	});
+	await renderApp(app);
+	await openTab('Playlists');
+	await pressButton(/^Road trip/);
+	await screen.findByRole('header', { name: 'Road trip' });
+	return { ...app, playlist };
+}
+
+describe('Playlist detail screen', () => {
+	it('keeps the order and duplicates of the entries', async () => {
+		await renderPlaylist([3, 0, 3]);
+
+		expect(getTrackTitles()).toEqual(['Cherry Soda', 'Vacancy', 'Cherry Soda']);
+	});
+
+	it('describes Delete playlist and Delete file differently', async () => {
+		await renderPlaylist([0]);
+
+		await pressButton('More options');
+
+		expect(await screen.findByLabelText('Delete playlist')).toHaveTextContent(
+			/The songs stay on your device/
+		);
+		expect(screen.getByLabelText('Delete file')).toHaveTextContent(
+			/Deletes these songs from your device/
+		);
+	});
+
+	it('offers only playlist actions for an empty playlist', async () => {
+		await renderPlaylist([]);
+
+		await pressButton('More options');
+
+		await screen.findByText('Delete playlist');
+		expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+			'Dismiss',
+			'Edit playlist',
+			'Rename playlist',
+			'Export playlist',
+			'Delete playlist',
+		]);
+	});
+
+	it('reports that the playlist was deleted', async () => {
+		const { services, playlist } = await renderPlaylist([0]);
+
+		await act(() => services.playlists.deletePlaylist(playlist.id));
+
+		expect(await screen.findByText('Playlist deleted')).toBeOnTheScreen();
+	});
+
+	it('explains the rule of an empty smart playlist', async () => {
+		await renderLibrary();
+		await openTab('Playlists');
+
+		await pressButton(/^Top rated/);
+
+		expect(
+			await screen.findByText('Songs you rate 4 stars or more will appear here.')
+		).toBeOnTheScreen();
+	});
+});
