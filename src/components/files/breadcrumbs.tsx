@@ -28,6 +28,7 @@ export function Breadcrumbs({ location, trailing, onNavigate }: BreadcrumbsProps
 	const paths = listPathsFromRoot(rootPath, location.path).filter(
 		(path) => path !== volume.rootPath
 	);
+	const isBelowVolumeRoot = rootPath === volume.rootPath && paths.length > 0;
 	const handleResize = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
 
 	return (
@@ -43,8 +44,14 @@ export function Breadcrumbs({ location, trailing, onNavigate }: BreadcrumbsProps
 				<Chip
 					icon={getVolumeIcon(volume)}
 					label={volume.name}
-					accessibilityLabel={`${volume.name}, show library folders`}
-					onPress={() => onNavigate(null)}
+					accessibilityLabel={
+						isBelowVolumeRoot
+							? `Go to ${volume.name}`
+							: `${volume.name}, show library folders`
+					}
+					onPress={() =>
+						onNavigate(isBelowVolumeRoot ? { ...location, path: rootPath } : null)
+					}
 				/>
 				{paths.map((path) => (
 					<Fragment key={path}>

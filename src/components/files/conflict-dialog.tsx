@@ -12,8 +12,8 @@ import { Icon } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
 import { formatFileDetails } from '@/src/domain/files/file-entry';
 import type { ConflictResolution, NameConflict } from '@/src/domain/files/file-operation';
-import { formatCount } from '@/src/domain/format';
-import { getFileName, getParentPath } from '@/src/domain/path';
+import { formatNumber } from '@/src/domain/format';
+import { getFileName } from '@/src/domain/path';
 import type { FileInfo } from '@/src/domain/storage';
 
 interface FileVersionProps {
@@ -39,7 +39,6 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 	const { colors } = useAppTheme();
 	const [isAppliedToAll, setIsAppliedToAll] = useState(false);
 	const { source, existing, remainingCount } = conflict;
-	const directoryName = getFileName(getParentPath(existing.path));
 	const handleAction = (action: ConflictResolution['action']): void =>
 		onResolve({ action, isAppliedToAll });
 
@@ -47,7 +46,7 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 		<Dialog
 			isVisible
 			title="Replace this file?"
-			message={`“${directoryName}” already has a file named “${getFileName(existing.path)}”.`}
+			message={`A file named “${getFileName(existing.path)}” is already there.`}
 			onDismiss={() => handleAction('cancel')}
 			actions={
 				<>
@@ -79,7 +78,7 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 					/>
 					<AppText
 						style={styles.checkboxLabel}
-					>{`Apply to all ${formatCount(remainingCount + 1, 'file')}`}</AppText>
+					>{`Apply to all (${formatNumber(remainingCount + 1)})`}</AppText>
 				</Touchable>
 			)}
 		</Dialog>
@@ -96,6 +95,8 @@ const styles = StyleSheet.create({
 	},
 	checkbox: {
 		minHeight: TOUCH_TARGET_SIZE,
+		paddingHorizontal: SPACING.md,
+		borderRadius: RADIUS.card,
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.md,

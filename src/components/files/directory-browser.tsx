@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
 import { EmptyState } from '@/src/components/ui/empty-state';
@@ -29,6 +29,7 @@ interface DirectoryBrowserProps extends Pick<WriteAccessControls, 'ensureWriteAc
 	readonly location: FileLocation;
 	readonly previousPath: string | null;
 	readonly bottomPadding: number;
+	readonly pasteActions: ReactNode;
 	readonly onNavigate: (location: FileLocation | null) => void;
 	readonly onClipboardChange: (contents: ClipboardContents) => void;
 }
@@ -38,6 +39,7 @@ export function DirectoryBrowser({
 	location,
 	previousPath,
 	bottomPadding,
+	pasteActions,
 	ensureWriteAccess,
 	onNavigate,
 	onClipboardChange,
@@ -114,6 +116,7 @@ export function DirectoryBrowser({
 				location={location}
 				entries={entries}
 				selection={selection}
+				pasteActions={pasteActions}
 				onNavigate={onNavigate}
 				onCommand={handleCommand}
 				onClipboardChange={onClipboardChange}

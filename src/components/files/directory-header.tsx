@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { IconButton } from '@/src/components/ui/icon-button';
 import { ScreenHeader } from '@/src/components/ui/screen-header';
@@ -19,6 +19,7 @@ interface DirectoryHeaderProps {
 	readonly location: FileLocation;
 	readonly entries: readonly FileEntry[];
 	readonly selection: EntrySelection;
+	readonly pasteActions: ReactNode;
 	readonly onNavigate: (location: FileLocation | null) => void;
 	readonly onCommand: (command: EntryCommand) => void;
 	readonly onClipboardChange: (contents: ClipboardContents) => void;
@@ -33,6 +34,7 @@ export function DirectoryHeader(props: DirectoryHeaderProps): ReactElement {
 }
 
 function BrowsingHeader({
+	pasteActions,
 	location,
 	entries,
 	selection,
@@ -62,7 +64,7 @@ function BrowsingHeader({
 				onNavigate={() => onNavigate(getParentLocation(location))}
 				actions={actions}
 			/>
-			<Breadcrumbs location={location} onNavigate={onNavigate} />
+			<Breadcrumbs location={location} onNavigate={onNavigate} trailing={pasteActions} />
 		</>
 	);
 }
@@ -101,7 +103,7 @@ function SelectingHeader({
 			/>
 			<IconButton
 				icon="trash-can-outline"
-				accessibilityLabel="Delete"
+				accessibilityLabel="Delete selected"
 				isDisabled={isEmpty}
 				onPress={() => onCommand({ kind: 'delete', paths })}
 			/>

@@ -11,20 +11,24 @@ import { useFileClipboard } from '@/src/hooks/files/use-file-clipboard';
 import { useFileRefreshOnFocus, useFileRoots } from '@/src/hooks/files/use-file-queries';
 import { useWriteAccess } from '@/src/hooks/files/use-write-access';
 import { usePlayerState } from '@/src/hooks/player/use-player-state';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { DirectoryBrowser } from './directory-browser';
 import { FileOperationDialog } from './file-operation-dialog';
-import { PASTE_BAR_HEIGHT, PasteBar } from './paste-bar';
+import { InlinePasteActions, PASTE_BAR_HEIGHT, PasteBar } from './paste-bar';
 import { RootList } from './root-list';
 import { WriteAccessDialog } from './write-access-dialog';
 
+const PASTE_BAR_MIN_WINDOW_HEIGHT = 480;
+
 export function FileManager(): ReactElement {
 	const insets = useSafeAreaInsets();
+	const { height, isLandscape } = useWindowClass();
 	const hasMiniPlayer = usePlayerState(({ currentTrack }) => currentTrack !== null);
 	const hasReadAccess = useReadStatus() === 'granted';
 	const rootsQuery = useFileRoots();
 	const writeAccess = useWriteAccess();
-	const clipboard = useFileClipboard(writeAccess);
+	const { contents, pasteState, setContents, pasteInto } = useFileClipboard(writeAccess);
 	const [openedLocation, setOpenedLocation] = useState<FileLocation | null>(null);
 	const [previousPath, setPreviousPath] = useState<string | null>(null);
 	useFileRefreshOnFocus();
@@ -34,8 +38,16 @@ export function FileManager(): ReactElement {
 		({ path, volume }) => volume && path === openedLocation?.rootPath
 	);
 	const location = hasReadAccess && isRootAvailable ? openedLocation : null;
+	const handlePaste = location && ((): void => void pasteInto(location.path));
+	const handleCancel = (): void => setContents(null);
+	const isPasteInline =
+		handlePaste !== null && isLandscape && height < PASTE_BAR_MIN_WINDOW_HEIGHT;
+	const pasteActions = contents && isPasteInline && (
+		<InlinePasteActions contents={contents} onPaste={handlePaste} onCancel={handleCancel} />
+	);
+	const hasPasteBar = contents !== null && !isPasteInline;
 	const bottomPadding =
-		insets.bottom + LIST_BOTTOM_PADDING + (clipboard.contents ? PASTE_BAR_HEIGHT : 0);
+		insets.bottom + LIST_BOTTOM_PADDING + (hasPasteBar ? PASTE_BAR_HEIGHT : 0);
 	const pasteBarOffset =
 		insets.bottom + (hasMiniPlayer ? MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN : 0);
 
@@ -52,9 +64,10 @@ export function FileManager(): ReactElement {
 					location={location}
 					previousPath={previousPath}
 					bottomPadding={bottomPadding}
+					pasteActions={pasteActions}
 					ensureWriteAccess={writeAccess.ensureWriteAccess}
 					onNavigate={handleNavigate}
-					onClipboardChange={clipboard.setContents}
+					onClipboardChange={setContents}
 				/>
 			) : (
 				<>
@@ -70,15 +83,15 @@ export function FileManager(): ReactElement {
 					)}
 				</>
 			)}
-			{clipboard.contents && (
+			{hasPasteBar && (
 				<PasteBar
-					contents={clipboard.contents}
+					contents={contents}
 					bottomOffset={pasteBarOffset}
-					onPaste={location && (() => void clipboard.pasteInto(location.path))}
-					onCancel={() => clipboard.setContents(null)}
+					onPaste={handlePaste}
+					onCancel={handleCancel}
 				/>
 			)}
-			<FileOperationDialog state={clipboard.pasteState} />
+			<FileOperationDialog state={pasteState} />
 			<WriteAccessDialog prompt={writeAccess.prompt} />
 		</>
 	);

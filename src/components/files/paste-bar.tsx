@@ -64,6 +64,30 @@ export function PasteBar({
 	);
 }
 
+interface InlinePasteActionsProps {
+	readonly contents: ClipboardContents;
+	readonly onPaste: () => void;
+	readonly onCancel: () => void;
+}
+
+/** Replaces the bar in a short window, where the bar would cover the list. */
+export function InlinePasteActions({
+	contents: { mode, entries },
+	onPaste,
+	onCancel,
+}: InlinePasteActionsProps): ReactElement {
+	return (
+		<>
+			<Button
+				icon="content-paste"
+				label={`Paste ${formatCount(entries.length, 'item')}`}
+				onPress={onPaste}
+			/>
+			<IconButton icon="close" accessibilityLabel={`Cancel ${mode}`} onPress={onCancel} />
+		</>
+	);
+}
+
 const styles = StyleSheet.create({
 	bar: {
 		position: 'absolute',

@@ -11,7 +11,7 @@ import { ListRow } from '@/src/components/ui/list-row';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
-import { getLocationName, type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
+import { type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import { getFileName, getParentPath } from '@/src/domain/path';
 import { useEntryCount } from '@/src/hooks/files/use-file-queries';
@@ -43,7 +43,7 @@ function RootRow({ root: { path, volume }, onNavigate }: RootRowProps): ReactEle
 	const relativeParentPath = getParentPath(path).slice(volume.rootPath.length + 1);
 	return (
 		<ListRow
-			title={getLocationName(location)}
+			title={path === volume.rootPath ? 'All folders' : getFileName(path)}
 			subtitle={joinDetails([
 				entryCount === undefined ? 'Folder' : formatCount(entryCount, 'item'),
 				relativeParentPath && `in ${relativeParentPath}`,

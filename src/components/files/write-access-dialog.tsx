@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
-import { getFileName } from '@/src/domain/path';
 import type { WriteAccessPrompt } from '@/src/hooks/files/use-write-access';
 
 interface WriteAccessDialogProps {
@@ -10,7 +9,7 @@ interface WriteAccessDialogProps {
 
 export function WriteAccessDialog({ prompt }: WriteAccessDialogProps): ReactElement | null {
 	if (!prompt) return null;
-	const name = getFileName(prompt.directoryPath);
+	const name = prompt.directoryName;
 	const message = prompt.isRetry
 		? `Spindle still has no access. On the next screen, open “${name}” or a folder that contains it, then tap “Use this folder”.`
 		: 'Spindle needs this to edit tags, manage files and find covers in this folder. On the next screen, tap “Use this folder”.';

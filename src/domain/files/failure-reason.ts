@@ -1,4 +1,5 @@
 import { getFileName } from '@/src/domain/path';
+import { isDiskFullError } from '@/src/domain/scan/disk-full-error';
 import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
 
 import type { FileFailure } from './file-operation';
@@ -24,6 +25,7 @@ export class FileValidationError extends Error {
 export function getFailureReason(error: unknown): string {
 	if (error instanceof StorageError) return STORAGE_ERROR_REASONS[error.code];
 	if (error instanceof FileValidationError) return error.message;
+	if (isDiskFullError(error)) return STORAGE_ERROR_REASONS.diskFull;
 	return 'Something went wrong. Try again.';
 }
 

@@ -5,8 +5,8 @@ import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
 export interface WriteAccessPrompt {
-	readonly directoryPath: string;
-	/** True after the system picker closed without granting `directoryPath`. */
+	readonly directoryName: string;
+	/** True after the system picker closed without granting the directory. */
 	readonly isRetry: boolean;
 	readonly respond: (isAccepted: boolean) => void;
 }
@@ -33,8 +33,9 @@ export function useWriteAccess(): WriteAccessControls {
 				for (;;) {
 					const directoryPath = await files.findUngrantedDirectory(directoryPaths);
 					if (directoryPath === null) return true;
+					const directoryName = await files.getDirectoryName(directoryPath);
 					const isAccepted = await new Promise<boolean>((respond) =>
-						setPrompt({ directoryPath, isRetry, respond })
+						setPrompt({ directoryName, isRetry, respond })
 					);
 					setPrompt(null);
 					if (!isAccepted) return false;

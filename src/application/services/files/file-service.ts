@@ -26,6 +26,8 @@ export interface FileService {
 	/** Omits dot files. */
 	listDirectory(path: string): Promise<DirectoryListing>;
 	countEntries(directoryPath: string): Promise<number>;
+	/** Returns the volume's name for a volume's root. */
+	getDirectoryName(directoryPath: string): Promise<string>;
 	createDirectory(parentPath: string, name: string): Promise<void>;
 	renameEntry(path: string, newName: string): Promise<void>;
 	pasteFiles(
@@ -65,6 +67,10 @@ export function createFileService(dependencies: FileServiceDependencies): FileSe
 		listRoots: () => listRoots(storage, getRootPaths()),
 		listDirectory: (path) => getDirectoryListing(dependencies, path),
 		countEntries: async (path) => (await listVisibleChildren(storage, path)).length,
+		async getDirectoryName(path) {
+			const volumes = await storage.getVolumes();
+			return volumes.find(({ rootPath }) => rootPath === path)?.name ?? getFileName(path);
+		},
 
 		async createDirectory(parentPath, name) {
 			requireValidName(name);
