@@ -2,7 +2,6 @@ import fs from 'node:fs';
 
 import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import type { FileClipboard, PasteOptions } from '@/src/domain/files/file-operation';
-import { isSupportedAudioPath } from '@/src/domain/audio-format';
 
 import { scanDirectories, startTestApp, type TestApp } from './test-app';
 
@@ -12,12 +11,12 @@ export function toMusicPath(relativePath: string) {
 	return `${MUSIC_PATH}/${relativePath}`;
 }
 
-/** Maps each path below Music to an audio file's title or another file's text, and scans Music. */
+/** Maps each path below Music to an MP3's title or another file's text, and scans Music. */
 export async function startAppWithFiles(files: Record<string, string>) {
 	const app = await startTestApp();
 	for (const [relativePath, text] of Object.entries(files)) {
 		const path = toMusicPath(relativePath);
-		if (isSupportedAudioPath(path)) await app.device.addTaggedFile(path, { title: text });
+		if (path.endsWith('.mp3')) await app.device.addTaggedFile(path, { title: text });
 		else app.device.addFile(path, text);
 	}
 	await scanDirectories(app, [MUSIC_PATH]);

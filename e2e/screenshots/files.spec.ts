@@ -1,0 +1,59 @@
+import { cpSync } from 'node:fs';
+
+import { SD_CARD_ROOT } from '@/dev/volume-roots';
+
+import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
+import { completeFirstRun } from '../support/complete-first-run';
+import { getButton, pressButtons } from '../support/player-actions';
+import { test } from '../support/preview-test';
+
+test('Files', async ({ page, preview }) => {
+	const directoryPath = preview.getHostPath(`${SD_CARD_ROOT}/FLAC`);
+	cpSync(`${directoryPath}/Unsorted`, directoryPath, { recursive: true });
+	await completeFirstRun(page, preview);
+	await page.getByRole('tab', { name: 'Files' }).click();
+	await captureScreen(page, 'files-roots');
+
+	const fileRows = getButton(page, /[KkM]B · /);
+	await pressButtons(page, /^All folders 2/, /^FLAC/);
+	await fileRows.first().click();
+	await captureScreen(page, 'files-directory', ALL_VARIANTS);
+
+	await pressButtons(page, 'Select', /^Unsorted/);
+	await fileRows.nth(0).click();
+	await fileRows.nth(1).click();
+	await captureScreen(page, 'files-selection', ALL_VARIANTS);
+
+	await pressButtons(page, 'Delete selected');
+	await captureScreen(page, 'files-delete');
+
+	await pressButtons(page, 'Cancel', 'Cut', /^Unsorted/);
+	await captureScreen(page, 'files-paste', ALL_VARIANTS);
+
+	await pressButtons(page, 'Paste');
+	await page.getByRole('checkbox').click();
+	await captureScreen(page, 'files-conflict', ALL_VARIANTS);
+
+	await pressButtons(page, 'Replace');
+	await page.getByText("Couldn't move 1 item").waitFor();
+	await captureScreen(page, 'files-report');
+
+	await pressButtons(page, 'OK', 'New folder');
+	await page.getByRole('textbox', { name: 'Name' }).fill('AC/DC');
+	await pressButtons(page, 'Create');
+	await captureScreen(page, 'files-new-directory');
+
+	await page.getByRole('textbox', { name: 'Name' }).fill('Demos');
+	await pressButtons(page, 'Create', /^Demos/);
+	await captureScreen(page, 'files-empty');
+});
+
+test('Files without a tree grant', async ({ page, preview }) => {
+	await completeFirstRun(page, preview, { writeAccess: 'absent' });
+	await page.getByRole('tab', { name: 'Files' }).click();
+	await pressButtons(page, /^All folders 4/, /^Music/);
+	await captureScreen(page, 'files-no-access');
+
+	await pressButtons(page, /^Allow access/);
+	await captureScreen(page, 'files-access-prompt');
+});
