@@ -1,7 +1,8 @@
 import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 import type { TrackFingerprint, TrackMove } from '@/src/domain/scan/moved-tracks';
 
-import { relocateTrack } from './track-index-repository';
+import { WITH_RECORDS } from './track-columns';
+import { relocateTracks } from './track-index-repository';
 
 const SELECT_FINGERPRINTS = `
 	SELECT uri, duration_ms AS durationMs, json_array(
@@ -11,7 +12,13 @@ const SELECT_FINGERPRINTS = `
 	FROM tracks`;
 
 const IS_CANDIDATE = 'id IN (SELECT track_id FROM move_candidates)';
-const SELECT_ID_BY_URI = '(SELECT id FROM tracks WHERE uri = ?)';
+
+const WITH_MOVES = `${WITH_RECORDS},
+	moves AS MATERIALIZED (
+		SELECT older.id AS old_id, newer.id AS new_id FROM records
+		CROSS JOIN tracks AS older ON older.uri = value ->> 'oldPath'
+		CROSS JOIN tracks AS newer ON newer.uri = value ->> 'newPath'
+	)`;
 
 export async function insertMoveCandidates(
 	transaction: SqlTransaction,
@@ -52,30 +59,33 @@ export async function getPossibleMoveSources(sql: SqlReader): Promise<string[]> 
 }
 
 /**
- * Replaces the track at `newPath` with the one at `oldPath`. The user may have rated, played or
- * listed the newer track since it was added, so its data is merged first.
+ * Replaces the track at each `newPath` with the one at its `oldPath`. The user may have rated,
+ * played or listed the newer track since it was added, so its data is merged first.
  */
-export async function mergeMovedTrack(
+export async function mergeMovedTracks(
 	transaction: SqlTransaction,
-	{ oldPath, newPath }: TrackMove
+	moves: readonly TrackMove[]
 ): Promise<void> {
+	const parameters = [JSON.stringify(moves)];
 	for (const tableName of ['playlist_entries', 'eq_profiles']) {
 		await transaction.runStatement(
-			`UPDATE OR IGNORE ${tableName} SET track_id = ${SELECT_ID_BY_URI}
-			WHERE track_id = ${SELECT_ID_BY_URI}`,
-			[oldPath, newPath]
+			`${WITH_MOVES}
+			UPDATE OR IGNORE ${tableName} SET track_id = old_id FROM moves WHERE track_id = new_id`,
+			parameters
 		);
 	}
 	await transaction.runStatement(
-		`UPDATE tracks SET
+		`${WITH_MOVES}
+		UPDATE tracks SET
 			rating = iif(newer.rating > 0, newer.rating, tracks.rating),
 			play_count = tracks.play_count + newer.play_count,
 			last_played_at = coalesce(newer.last_played_at, tracks.last_played_at),
 			file_modified_at = newer.file_modified_at,
 			art_path = coalesce(newer.art_path, tracks.art_path),
 			art_source = iif(newer.art_path IS NULL, tracks.art_source, newer.art_source)
-		FROM tracks AS newer WHERE tracks.uri = ? AND newer.uri = ?`,
-		[oldPath, newPath]
+		FROM (SELECT old_id, tracks.* FROM moves CROSS JOIN tracks ON id = new_id) AS newer
+		WHERE tracks.id = newer.old_id`,
+		parameters
 	);
-	await relocateTrack(transaction, oldPath, newPath);
+	await relocateTracks(transaction, moves);
 }

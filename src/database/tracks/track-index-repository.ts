@@ -1,6 +1,7 @@
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import type { SqlTransaction } from '@/src/database/sql-client';
 import { createId } from '@/src/domain/id';
+import type { TrackMove } from '@/src/domain/scan/moved-tracks';
 import {
 	getLocationFields,
 	getTrackSearchText,
@@ -14,6 +15,7 @@ import {
 	type AlbumGroup,
 } from './compilation-repository';
 import { getColumnName, updateTrackFields, WITH_RECORDS, type TrackField } from './track-columns';
+import { replaceArtistsAndLyrics } from './track-details-repository';
 
 const LOCATION_FIELDS = [
 	'directoryPath',
@@ -76,6 +78,7 @@ const UPSERT_TRACKS = `${WITH_RECORDS}
 
 interface RelocatedTrack extends AlbumGroup, Omit<SearchedFields, 'title'> {
 	readonly id: string;
+	readonly newPath: string;
 	readonly taggedTitle: string | null;
 }
 
@@ -97,34 +100,47 @@ export async function upsertTracks(
 		JSON.stringify(distinctRecords.map((record) => ({ id: createId(), ...record }))),
 		addedAt,
 	]);
-	await deleteArtistsAndLyrics(transaction, uris);
-	await insertArtists(transaction, distinctRecords);
-	await insertLyrics(transaction, distinctRecords);
+	await replaceArtistsAndLyrics(transaction, distinctRecords);
 	await updateInferredAlbumArtists(transaction, [...previousGroups, ...distinctRecords]);
 }
 
 /** Gives the track at `oldPath` a new path, replacing any track at `newPath`. */
-export async function relocateTrack(
+export function relocateTrack(
 	transaction: SqlTransaction,
 	oldPath: string,
 	newPath: string
 ): Promise<void> {
-	const track = await transaction.getRow<RelocatedTrack>(
-		`SELECT id, iif(is_title_inferred, NULL, title) AS taggedTitle, artist, album,
-			album_artist AS albumArtist, directory_path AS directoryPath, album_title_key AS albumTitleKey
-		FROM tracks WHERE uri = ?`,
-		[oldPath]
-	);
-	if (!track || oldPath === newPath) return;
+	return relocateTracks(transaction, [{ oldPath, newPath }]);
+}
 
-	const location = getLocationFields({ uri: newPath, source: 'local' }, track.taggedTitle);
-	const searchText = getTrackSearchText({ ...track, title: location.title });
-	const relocatedTrack = { ...track, ...location, searchText };
-	await deleteTracks(transaction, [newPath]);
-	await updateTrackFields(transaction, ['uri', ...LOCATION_FIELDS], [relocatedTrack]);
-	await setTracksAvailable(transaction, [newPath], true);
-	await syncLibraryMembership(transaction, [newPath]);
-	await updateInferredAlbumArtists(transaction, [track, relocatedTrack]);
+/** Applies `relocateTrack` in bulk. No move's `newPath` may be another move's `oldPath`. */
+export async function relocateTracks(
+	transaction: SqlTransaction,
+	moves: readonly TrackMove[]
+): Promise<void> {
+	const tracks = await transaction.getRows<RelocatedTrack>(
+		`${WITH_RECORDS}
+		SELECT id, value ->> 'newPath' AS newPath, iif(is_title_inferred, NULL, title) AS taggedTitle,
+			artist, album, album_artist AS albumArtist,
+			directory_path AS directoryPath, album_title_key AS albumTitleKey
+		FROM records CROSS JOIN tracks ON uri = value ->> 'oldPath' WHERE uri <> newPath`,
+		[JSON.stringify(moves)]
+	);
+	if (tracks.length === 0) return;
+
+	const newPaths = tracks.map((track) => track.newPath);
+	const relocatedTracks = tracks.map((track) => {
+		const location = getLocationFields(
+			{ uri: track.newPath, source: 'local' },
+			track.taggedTitle
+		);
+		return { ...track, ...location, searchText: getTrackSearchText({ ...track, ...location }) };
+	});
+	await deleteTracks(transaction, newPaths);
+	await updateTrackFields(transaction, ['uri', ...LOCATION_FIELDS], relocatedTracks);
+	await setTracksAvailable(transaction, newPaths, true);
+	await syncLibraryMembership(transaction, newPaths);
+	await updateInferredAlbumArtists(transaction, [...tracks, ...relocatedTracks]);
 }
 
 /** Deletes the tracks at `uris` with their playlist entries and equalizer profiles. */
@@ -156,55 +172,4 @@ export function setTracksAvailable(
 
 function getOverwriteAssignment(field: TrackField): string {
 	return `${getColumnName(field)} = excluded.${getColumnName(field)}`;
-}
-
-async function deleteArtistsAndLyrics(
-	transaction: SqlTransaction,
-	uris: readonly string[]
-): Promise<void> {
-	for (const tableName of ['track_artists', 'track_lyrics']) {
-		await transaction.runStatement(
-			`DELETE FROM ${tableName} WHERE track_id IN (
-				SELECT id FROM tracks WHERE uri IN (SELECT value FROM json_each(?))
-			)`,
-			[JSON.stringify(uris)]
-		);
-	}
-}
-
-async function insertArtists(
-	transaction: SqlTransaction,
-	records: readonly TrackRecord[]
-): Promise<void> {
-	const rows = records.flatMap(({ uri, artists }) =>
-		artists.map((artist, position) => [
-			uri,
-			position,
-			artist.artistKey,
-			artist.name,
-			artist.sortKey,
-		])
-	);
-	await transaction.runStatement(
-		`${WITH_RECORDS}
-		INSERT INTO track_artists (track_id, position, artist_key, name, sort_key)
-		SELECT id, value ->> 1, value ->> 2, value ->> 3, value ->> 4
-		FROM records CROSS JOIN tracks ON uri = value ->> 0`,
-		[JSON.stringify(rows)]
-	);
-}
-
-async function insertLyrics(
-	transaction: SqlTransaction,
-	records: readonly TrackRecord[]
-): Promise<void> {
-	const rows = records
-		.filter((record) => record.embeddedLyrics !== null)
-		.map((record) => [record.uri, record.embeddedLyrics]);
-	await transaction.runStatement(
-		`${WITH_RECORDS}
-		INSERT INTO track_lyrics (track_id, embedded_lyrics)
-		SELECT id, value ->> 1 FROM records CROSS JOIN tracks ON uri = value ->> 0`,
-		[JSON.stringify(rows)]
-	);
 }

@@ -1,5 +1,3 @@
-import { Semaphore } from 'async-mutex';
-
 import type { MediaFile } from '@/src/application/ports/file-storage';
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import { insertMoveCandidates } from '@/src/database/tracks/moved-track-repository';
@@ -14,8 +12,8 @@ import { yieldToEventLoop } from './yield-to-event-loop';
 
 const SCAN_BATCH_SIZE = 100;
 
-/** Lets native image work overlap tag parsing. Each read holds one cover in memory. */
-const MAX_CONCURRENT_READS = 4;
+/** Each reader holds one cover in memory. */
+const READER_COUNT = 4;
 
 const FATAL_ERROR_CODES: readonly StorageErrorCode[] = ['diskFull', 'volumeUnmounted'];
 
@@ -41,22 +39,32 @@ export async function indexChangedFiles(
 	return unreadNewFileCount;
 }
 
+/**
+ * Gives each reader a contiguous slice, and so different albums: while one reader waits for its
+ * album's thumbnail, the others keep parsing.
+ */
 async function readBatch(pass: ScanPass, files: readonly MediaFile[]): Promise<TrackReadResult[]> {
-	const semaphore = new Semaphore(MAX_CONCURRENT_READS);
-	const pendingReads = files.map((file) => semaphore.runExclusive(() => readFile(pass, file)));
-	// After a rejection, the other reads must still end before the storage mutex is released.
-	await Promise.allSettled(pendingReads);
-	return (await Promise.all(pendingReads)).filter((result) => result !== null);
+	const sliceLength = Math.ceil(files.length / READER_COUNT);
+	const pendingSlices = Array.from({ length: READER_COUNT }, (_, index) =>
+		readFiles(pass, files.slice(index * sliceLength, (index + 1) * sliceLength))
+	);
+	// After a rejection, the other readers must still end before the storage mutex is released.
+	await Promise.allSettled(pendingSlices);
+	return (await Promise.all(pendingSlices)).flat();
 }
 
-async function readFile(pass: ScanPass, file: MediaFile): Promise<TrackReadResult | null> {
-	if (pass.isCancelled()) return null;
-	await yieldToEventLoop(pass.sql);
-	const result = await readTrack(pass, pass.directoryCache, file).catch((error: unknown) =>
-		recoverFromReadError(file, error)
-	);
-	pass.reporter.reportFileRead(file.path, result?.problem ?? null);
-	return result;
+async function readFiles(pass: ScanPass, files: readonly MediaFile[]): Promise<TrackReadResult[]> {
+	const results: TrackReadResult[] = [];
+	for (const file of files) {
+		if (pass.isCancelled()) break;
+		await yieldToEventLoop(pass.sql);
+		const result = await readTrack(pass, pass.directoryCache, file).catch((error: unknown) =>
+			recoverFromReadError(file, error)
+		);
+		if (result) results.push(result);
+		pass.reporter.reportFileRead(file.path, result?.problem ?? null);
+	}
+	return results;
 }
 
 /** Returns null for a file that has disappeared, and rethrows an error that ends the scan. */

@@ -5,7 +5,7 @@ import {
 	getCandidateFingerprints,
 	getFingerprints,
 	getPossibleMoveSources,
-	mergeMovedTrack,
+	mergeMovedTracks,
 } from '@/src/database/tracks/moved-track-repository';
 import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import { isWithinDirectory } from '@/src/domain/path';
@@ -77,7 +77,7 @@ async function relinkOrDeleteTracks(
 	const newTracks = candidates.filter(({ uri }) => !missingPathSet.has(uri));
 	const moves = matchMovedTracks(missingTracks, newTracks);
 
-	for (const move of moves) await mergeMovedTrack(transaction, move);
+	await mergeMovedTracks(transaction, moves);
 	await deleteTracks(transaction, missingPaths);
 	return { movedCount: moves.length, removedCount: missingTracks.length - moves.length };
 }

@@ -6,7 +6,7 @@ import {
 	markLocalTracksUnavailable,
 	updateDirectoryArt,
 } from '@/src/database/tracks/scan-repository';
-import { relocateTrack, setTracksAvailable } from '@/src/database/tracks/track-index-repository';
+import { relocateTracks, setTracksAvailable } from '@/src/database/tracks/track-index-repository';
 
 import { createDirectoryCache } from './directory-cache';
 import { indexChangedFiles } from './index-changed-files';
@@ -51,9 +51,7 @@ async function listMediaFiles(options: PassOptions): Promise<MediaFile[]> {
 
 async function updateAvailability({ sql, reporter }: ScanPass, plan: ScanPlan): Promise<void> {
 	const changedRowCount = await sql.runTransaction(async (transaction) => {
-		for (const { oldPath, newPath } of plan.caseRenames) {
-			await relocateTrack(transaction, oldPath, newPath);
-		}
+		await relocateTracks(transaction, plan.caseRenames);
 		const restoredCount = await setTracksAvailable(transaction, plan.restoredPaths, true);
 		const hiddenCount = await setTracksAvailable(transaction, plan.unavailablePaths, false);
 		const membershipCount = await syncLibraryMembership(transaction);
