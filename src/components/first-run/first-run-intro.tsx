@@ -9,7 +9,7 @@ import { IconBadge } from '@/src/components/ui/icon-badge';
 import { CoverFan } from './cover-fan';
 import { IllustratedLayout } from './illustrated-layout';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.36;
+const CONTENT_HEIGHT = 500;
 
 const SAMPLE_COVERS = [
 	require('@/assets/first-run/low-sun.jpg'),
@@ -38,7 +38,7 @@ interface FirstRunIntroProps {
 export function FirstRunIntro({ onGrant, onDecline }: FirstRunIntroProps): ReactElement {
 	return (
 		<IllustratedLayout
-			illustrationHeightRatio={ILLUSTRATION_HEIGHT_RATIO}
+			contentHeight={CONTENT_HEIGHT}
 			renderIllustration={(size) => <CoverFan size={size} sources={SAMPLE_COVERS} />}
 			actions={
 				<>

@@ -7,14 +7,15 @@ import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const MAX_COLUMN_WIDTH = 480;
 const MAX_LANDSCAPE_COLUMN_HEIGHT = 560;
+const MIN_ILLUSTRATION_SIZE = 112;
 const MAX_ILLUSTRATION_SIZE = 420;
 const PORTRAIT_WIDTH_RATIO = 0.78;
 const LANDSCAPE_WIDTH_RATIO = 0.34;
 
 interface IllustratedLayoutProps {
 	readonly renderIllustration: (size: number) => ReactNode;
-	/** The largest share of a portrait window's height that the illustration takes. */
-	readonly illustrationHeightRatio: number;
+	/** The usual height of `children` and `actions`; in portrait, the illustration gets the rest. */
+	readonly contentHeight: number;
 	readonly children: ReactNode;
 	/** Stays on screen while `children` scroll. */
 	readonly actions: ReactNode;
@@ -23,14 +24,18 @@ interface IllustratedLayoutProps {
 /** An illustration above the content, or beside it in landscape. */
 export function IllustratedLayout({
 	renderIllustration,
-	illustrationHeightRatio,
+	contentHeight,
 	children,
 	actions,
 }: IllustratedLayoutProps): ReactElement {
 	const { width, height, isLandscape } = useWindowClass();
 	const availableSize = isLandscape
 		? width * LANDSCAPE_WIDTH_RATIO
-		: Math.min(width * PORTRAIT_WIDTH_RATIO, height * illustrationHeightRatio);
+		: Math.min(
+				width * PORTRAIT_WIDTH_RATIO,
+				Math.max(height - contentHeight, MIN_ILLUSTRATION_SIZE)
+			);
+	const isShortWindow = height < MAX_LANDSCAPE_COLUMN_HEIGHT;
 	const illustration = (
 		<View style={styles.illustration}>
 			{renderIllustration(Math.min(availableSize, MAX_ILLUSTRATION_SIZE))}
@@ -46,7 +51,7 @@ export function IllustratedLayout({
 						{!isLandscape && illustration}
 						{children}
 					</ScrollView>
-					<View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+					<View style={[styles.actions, isShortWindow && styles.actionRow]}>
 						{actions}
 					</View>
 				</View>
@@ -68,5 +73,5 @@ const styles = StyleSheet.create({
 		paddingTop: SPACING.sm,
 		paddingBottom: SPACING.lg,
 	},
-	landscapeActions: { flexDirection: 'row', flexWrap: 'wrap' },
+	actionRow: { flexDirection: 'row', flexWrap: 'wrap' },
 });

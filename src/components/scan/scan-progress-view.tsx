@@ -17,7 +17,7 @@ import { ScanHeadline } from './scan-headline';
 import { ScanProblems } from './scan-problems';
 import { SpinningRecord } from './spinning-record';
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.26;
+const CONTENT_HEIGHT = 630;
 
 export function ScanProgressView(): ReactElement {
 	const navigation = useAppNavigation();
@@ -52,7 +52,7 @@ export function ScanProgressView(): ReactElement {
 
 	return (
 		<IllustratedLayout
-			illustrationHeightRatio={ILLUSTRATION_HEIGHT_RATIO}
+			contentHeight={CONTENT_HEIGHT}
 			renderIllustration={renderIllustration}
 			actions={
 				<>
