@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ListRenderItem } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
@@ -47,6 +47,7 @@ export function WindowList<Item>({
 	);
 
 	const lastIndex = offset + items.length - 1;
+	const initialScrollIndex = Math.max(0, Math.min(anchorIndex, lastIndex) - offset);
 	const hasEarlierItems = offset > 0;
 	const hasLaterItems = offset + WINDOW_SIZE < itemCount;
 	const rowHeights = items.map(
@@ -101,7 +102,7 @@ export function WindowList<Item>({
 				length: rowHeights[index] ?? 0,
 				offset: rowOffsets[index] ?? 0,
 			})}
-			initialScrollIndex={Math.max(0, Math.min(anchorIndex, lastIndex) - offset)}
+			initialScrollIndex={initialScrollIndex}
 			windowSize={MOUNTED_VIEWPORT_COUNT}
 			panGesture={dragGesture}
 			cellAnimations={DRAGGED_CELL_STYLE}
@@ -109,7 +110,12 @@ export function WindowList<Item>({
 			onReorder={handleReorder}
 			ListHeaderComponent={hasEarlierItems ? earlierButton : null}
 			ListFooterComponent={hasLaterItems ? laterButton : null}
-			contentContainerStyle={{ paddingBottom }}
+			contentContainerStyle={[{ paddingBottom }, initialScrollIndex > 0 && styles.scrollable]}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	// FlatList renders the rows before `initialScrollIndex` only after its first scroll event.
+	scrollable: { minHeight: '101%' },
+});
