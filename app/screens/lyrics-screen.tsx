@@ -4,7 +4,5 @@ import { LyricsView } from '@/src/components/lyrics/lyrics-view';
 import { CurrentTrackScreen } from '@/src/components/player/current-track-screen';
 
 export function LyricsScreen(): ReactElement {
-	return (
-		<CurrentTrackScreen isWidthLimited renderTrack={(track) => <LyricsView track={track} />} />
-	);
+	return <CurrentTrackScreen renderTrack={(track) => <LyricsView track={track} />} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
+import { CoverArt } from '@/src/components/player/now-playing/cover-art';
 import { TrackLabel } from '@/src/components/player/track-label';
 import { TransportButtons } from '@/src/components/player/transport-buttons';
 import { ScreenHeader } from '@/src/components/ui/screen-header';
@@ -16,33 +17,58 @@ interface LyricsViewProps {
 
 export function LyricsView({ track }: LyricsViewProps): ReactElement {
 	const { isLandscape } = useWindowClass();
+
+	const header = (
+		<ScreenHeader navigationIcon="down">
+			<TrackLabel track={track} />
+		</ScreenHeader>
+	);
+	const content = (
+		<View style={styles.content}>
+			<LyricsContent key={track.uri} track={track} />
+		</View>
+	);
 	const transport = (
-		<View style={[styles.transport, !isLandscape && styles.bottomTransport]}>
+		<View style={styles.transport}>
 			<TransportButtons isCompact />
 		</View>
 	);
 
+	if (!isLandscape) {
+		return (
+			<>
+				{header}
+				{content}
+				{transport}
+			</>
+		);
+	}
+
 	return (
-		<>
-			<ScreenHeader navigationIcon="down" actions={isLandscape && transport}>
-				<TrackLabel track={track} />
-			</ScreenHeader>
-			<View style={styles.content}>
-				<LyricsContent key={track.uri} track={track} />
+		<View style={styles.columns}>
+			<View style={styles.playerColumn}>
+				{header}
+				<View style={styles.cover}>
+					<CoverArt track={track} />
+				</View>
+				{transport}
 			</View>
-			{!isLandscape && transport}
-		</>
+			{content}
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: { flex: 1 },
+	columns: { flex: 1, flexDirection: 'row' },
+	playerColumn: { width: '40%' },
+	cover: { flex: 1, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+	content: { flex: 1, paddingTop: SPACING.sm },
 	transport: {
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: SPACING.xl,
-		paddingTop: SPACING.sm,
+		paddingTop: SPACING.lg,
+		paddingBottom: SPACING.xl,
 	},
-	bottomTransport: { paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
 });

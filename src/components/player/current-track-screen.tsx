@@ -13,22 +13,18 @@ import { NothingPlayingState } from './nothing-playing-state';
 const ALL_EDGES: readonly Edge[] = ['top', 'right', 'bottom', 'left'];
 
 interface CurrentTrackScreenProps {
-	readonly isWidthLimited?: boolean;
 	readonly renderTrack: (track: PlayerTrack) => ReactNode;
 }
 
 /** A screen about the current track, in the colors of its cover. */
-export function CurrentTrackScreen({
-	isWidthLimited,
-	renderTrack,
-}: CurrentTrackScreenProps): ReactElement {
+export function CurrentTrackScreen({ renderTrack }: CurrentTrackScreenProps): ReactElement {
 	const track = useCurrentTrack();
 
 	return (
 		<ArtworkThemeProvider artPath={track?.artPath}>
 			<Screen
 				edges={ALL_EDGES}
-				isWidthLimited={isWidthLimited}
+
 				backdrop={<TintedBackdrop height="75%" />}
 			>
 				{track ? (

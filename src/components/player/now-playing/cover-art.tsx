@@ -18,7 +18,7 @@ const PAUSED_SCALE = 0.94;
 interface CoverArtProps {
 	readonly track: PlayerTrack;
 	/** Drawn over the bottom of the cover. */
-	readonly children: ReactNode;
+	readonly children?: ReactNode;
 }
 
 /** The largest square cover that fits the space left by its siblings. Swiping it skips. */
