@@ -11,7 +11,7 @@ import { useSetting, useUpdateSettings } from '@/src/hooks/use-settings';
 import { formatSpeed } from './player-labels';
 
 const SPEED_STEP = 0.05;
-const SPEED_PRESETS = [0.5, 0.75, 1, 1.25, 1.5, 2];
+const SPEED_PRESETS = [0.75, 1, 1.25, 1.5, 2];
 
 interface SpeedSheetProps {
 	readonly isVisible: boolean;
@@ -55,5 +55,5 @@ export function SpeedSheet(sheetProps: SpeedSheetProps): ReactElement {
 
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-	presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+	presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -11,6 +11,7 @@ import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
 import { useSleepTimer } from '@/src/hooks/player/use-player-state';
 
 const DURATIONS_MIN = [5, 15, 30, 45, 60, 90];
+const MIN_BUTTON_WIDTH = 104;
 
 export function describeSleepTimer(timer: SleepTimer | null): string {
 	if (timer === null) return 'Off';
@@ -74,5 +75,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.sm,
 	},
-	duration: { flexGrow: 1, minWidth: '30%' },
+	duration: { flexGrow: 1, flexBasis: '30%', minWidth: MIN_BUTTON_WIDTH },
 });

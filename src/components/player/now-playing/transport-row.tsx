@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
-		marginHorizontal: -SPACING.md,
+		marginHorizontal: -SPACING.sm,
 	},
 });

@@ -24,6 +24,10 @@ interface SeekBarProps {
 	readonly onLongPress: () => void;
 }
 
+/**
+ * Belongs inside a ScrollView. There Android's slider waits for movement before it claims a touch,
+ * which leaves a still touch to the long press.
+ */
 export function SeekBar({ onLongPress }: SeekBarProps): ReactElement {
 	const { positionMs, durationMs } = useProgress((progress) => progress);
 	const getProgress = useGetProgress();

@@ -22,8 +22,8 @@ function createSeekHandlers(
 	{ onSeek, onLongPress }: SeekCallbacks,
 	setDragFraction: (fraction: number | null) => void
 ): SeekHandlers {
-	let isSliding = false;
-	let isSeekCancelled = false;
+	// A gesture callback captures variables by value, so the shared state has to be an object.
+	const touch = { isSliding: false, isSeekCancelled: false };
 
 	return {
 		longPressGesture: Gesture.LongPress()
@@ -31,25 +31,25 @@ function createSeekHandlers(
 			.runOnJS(true)
 			.onStart(() => {
 				// A slider that is already tracking this touch reports a completed slide when it ends.
-				isSeekCancelled = true;
+				touch.isSeekCancelled = true;
 				setDragFraction(null);
 				triggerLongPressHaptic();
 				onLongPress();
 			}),
 		sliderHandlers: {
 			onSlidingStart() {
-				isSliding = true;
-				isSeekCancelled = false;
+				touch.isSliding = true;
+				touch.isSeekCancelled = false;
 			},
 			onValueChange(fraction) {
 				// TalkBack and arrow keys change the value without a slide.
-				if (!isSliding) void onSeek(fraction);
-				else if (!isSeekCancelled) setDragFraction(fraction);
+				if (!touch.isSliding) void onSeek(fraction);
+				else if (!touch.isSeekCancelled) setDragFraction(fraction);
 			},
 			async onSlidingComplete(fraction) {
-				isSliding = false;
-				if (!isSeekCancelled) await onSeek(fraction);
-				if (!isSliding) setDragFraction(null);
+				touch.isSliding = false;
+				if (!touch.isSeekCancelled) await onSeek(fraction);
+				if (!touch.isSliding) setDragFraction(null);
 			},
 		},
 	};
