@@ -8,6 +8,7 @@ test('Settings, Theme and About', async ({ page, preview }) => {
 	await captureScreen(page, 'settings', ALL_VARIANTS);
 
 	await page.getByRole('button', { name: /^Theme/ }).click();
+	await expect(page.getByLabel('Preview of Cobalt').locator('img')).toHaveCount(2);
 	await captureScreen(page, 'theme', ALL_VARIANTS);
 	await page.getByRole('radio', { name: 'Jade' }).click();
 	await page.getByRole('button', { name: 'Back', exact: true }).click();

@@ -102,7 +102,7 @@ export function TabBar({ items }: TabBarProps): ReactElement {
 const styles = StyleSheet.create({
 	bottomBar: { flexDirection: 'row' },
 	bottomBarButton: { flex: 1, height: BOTTOM_BAR_HEIGHT },
-	compactButton: { height: COMPACT_BOTTOM_BAR_HEIGHT, flexDirection: 'row', gap: SPACING.sm },
+	compactButton: { height: COMPACT_BOTTOM_BAR_HEIGHT, flexDirection: 'row' },
 	rail: { gap: SPACING.xs },
 	railButton: { width: RAIL_WIDTH, paddingVertical: SPACING.sm },
 	button: {

@@ -6,7 +6,7 @@ const POINTS_PER_LOBE = 24;
 const LOBE_AMPLITUDE_RATIO = 0.055;
 
 /** Returns the SVG path of a circle with a sinusoidal edge that fits a square of `size`. */
-export function createScallopPath(size: number, lobeCount: number): string {
+function createScallopPath(size: number, lobeCount: number): string {
 	const center = size / 2;
 	const amplitude = center * LOBE_AMPLITUDE_RATIO;
 	const pointCount = lobeCount * POINTS_PER_LOBE;
