@@ -63,7 +63,14 @@ const INSERTED_FIELDS: readonly TrackField[] = [
 	'artSource',
 ];
 
-const IS_FETCHED_ART_KEPT = `art_source = 'fetched' AND excluded.art_source = 'none'`;
+// Fetched art belongs to one album. The record of an inferred compilation track has its first
+// artist's `album_key` until the compilation rule runs, so its artist is compared instead.
+const IS_FETCHED_ART_KEPT = `art_source = 'fetched' AND excluded.art_source = 'none' AND (
+	album_key = excluded.album_key OR (
+		is_album_artist_inferred AND excluded.is_album_artist_inferred
+		AND album_title_key = excluded.album_title_key AND artist IS excluded.artist
+	)
+)`;
 
 // "WHERE true" is SQLite's documented way to separate a SELECT from ON CONFLICT.
 const UPSERT_TRACKS = `${WITH_RECORDS}

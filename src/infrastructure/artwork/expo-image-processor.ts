@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { getColors } from 'react-native-image-colors';
 
 import type { ImageProcessor } from '@/src/application/ports/image-processor';
+import { encodeHex } from '@/src/domain/encode-hex';
 
 const ARTWORK_DIRECTORY_NAME = 'artwork';
 const JPEG_QUALITY = 0.85;
@@ -15,9 +16,7 @@ export function createExpoImageProcessor(): ImageProcessor {
 	return {
 		async computeDigest(bytes) {
 			const hash = await digest(CryptoDigestAlgorithm.SHA1, bytes as Uint8Array<ArrayBuffer>);
-			return Array.from(new Uint8Array(hash), (byte) =>
-				byte.toString(16).padStart(2, '0')
-			).join('');
+			return encodeHex(new Uint8Array(hash));
 		},
 		async saveThumbnail(bytes, fileName, maxSizePx) {
 			// Android may clear the cache directory, so only the temporary source goes there.

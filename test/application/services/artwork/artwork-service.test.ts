@@ -63,7 +63,10 @@ describe('art found by a scan', () => {
 		expect(saveThumbnail).toHaveBeenCalledTimes(1);
 	});
 
-	it('keeps fetched art when a file without art is read again', async () => {
+	it.each([
+		['keeps fetched art when the album is unchanged', UNTAGGED_FIXTURE, 'file:///fetched.jpg'],
+		['drops fetched art when the album has changed', 'symbols/0.mp3', null],
+	])('%s in a modified file', async (_description, fixturePath, expectedArtPath) => {
 		const app = await startTestApp();
 		app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
 		await scanDirectories(app, [MUSIC_PATH]);
@@ -72,14 +75,12 @@ describe('art found by a scan', () => {
 				`UPDATE tracks SET art_path = 'file:///fetched.jpg', art_source = 'fetched'`
 			)
 		);
+		app.device.addFixture(fixturePath, TRACK_PATH);
 		advanceModifiedTime(app.device, TRACK_PATH);
 
 		await app.services.scan.scanLibrary();
 
-		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({
-			artPath: 'file:///fetched.jpg',
-			artSource: 'fetched',
-		});
+		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({ artPath: expectedArtPath });
 	});
 });
 
