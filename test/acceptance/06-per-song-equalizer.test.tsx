@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+	dragSlider,
+	pressButton,
+	pressControl,
+	renderNowPlaying,
+} from '@/test/support/player-screens';
+
+async function renderWithTrackProfile() {
+	const app = await renderNowPlaying();
+	await pressButton('Equalizer');
+	await pressControl('switch', 'Equalizer');
+	await pressControl('radio', 'This song');
+	await dragSlider('63 Hz', 6);
+	await pressButton('Save');
+	await screen.findByText('Uses its own settings');
+	await pressButton('Back');
+	return app;
+}
+
+describe('per-song equalizer', () => {
+	it('plays another song flat', async () => {
+		const { effects } = await renderWithTrackProfile();
+
+		await pressButton('Next');
+
+		expect(effects.getAppliedSettings()?.bandsDb).toEqual([0, 0, 0, 0, 0, 0, 0]);
+	});
+
+	it('reloads +6 dB when the song plays again', async () => {
+		const { effects } = await renderWithTrackProfile();
+		await pressButton('Next');
+
+		await pressButton('Previous');
+
+		expect(effects.getAppliedSettings()?.bandsDb).toEqual([6, 0, 0, 0, 0, 0, 0]);
+	});
+
+	it('returns the song to the global settings', async () => {
+		const { effects } = await renderWithTrackProfile();
+		await pressButton('Equalizer');
+
+		await pressButton('Use global settings');
+
+		expect(await screen.findByText('Uses the global settings')).toBeOnTheScreen();
+		expect(effects.getAppliedSettings()?.bandsDb).toEqual([0, 0, 0, 0, 0, 0, 0]);
+	});
+});

@@ -1,0 +1,62 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { pressButton, renderNowPlaying } from '@/test/support/player-screens';
+
+type TestElement = typeof screen.root;
+
+const POSITION_REGIONS = ['seek-bar', 'progress-line'];
+
+/** Names the position-dependent region that contains `element`. */
+function getRegionName(element: TestElement | null): string {
+	if (element === null) return 'other';
+	const { testID } = element.props;
+	if (testID === 'lyric-line')
+		return `lyric-line ${within(element).getByRole('button').props.accessibilityLabel}`;
+	return POSITION_REGIONS.includes(testID) ? testID : getRegionName(element.parent);
+}
+
+function getHostElements(): TestElement[] {
+	return screen.UNSAFE_root.findAll((element: TestElement) => typeof element.type === 'string');
+}
+
+/** A host element receives a new props object exactly when its component renders again. */
+async function getRenderedRegions(update: () => Promise<void>) {
+	const previousProps = new Set(getHostElements().map((element) => element.props));
+	await update();
+	const renderedElements = getHostElements().filter(
+		(element) => !previousProps.has(element.props)
+	);
+	return [...new Set(renderedElements.map(getRegionName))].sort();
+}
+
+async function renderLyricsOverPlayer() {
+	const app = await renderNowPlaying({
+		seeds: [{ title: 'Alpha', lyrics: '[00:01]One\n[00:05]Two\n[00:09]Three' }],
+	});
+	await pressButton('Lyrics');
+	await app.advanceTime(4000);
+	await screen.findByRole('button', { name: 'One', selected: true });
+	return app;
+}
+
+describe('a position update', () => {
+	it('renders only the seek bar with its time labels and the progress line', async () => {
+		const { advanceTime } = await renderLyricsOverPlayer();
+
+		expect(await getRenderedRegions(() => advanceTime(250))).toEqual([
+			'progress-line',
+			'seek-bar',
+		]);
+	});
+
+	it('also renders the two lyric lines whose highlight changes', async () => {
+		const { advanceTime } = await renderLyricsOverPlayer();
+
+		expect(await getRenderedRegions(() => advanceTime(1000))).toEqual([
+			'lyric-line One',
+			'lyric-line Two',
+			'progress-line',
+			'seek-bar',
+		]);
+	});
+});
