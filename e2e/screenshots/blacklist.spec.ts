@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
+import { completeFirstRun } from '../support/complete-first-run';
+import { expect, test } from '../support/preview-test';
+
+async function chooseBlacklist(page: Page, tabName: string, itemName: string) {
+	await page.getByRole('tab', { name: tabName, exact: true }).click();
+	await page.getByRole('button', { name: new RegExp(`^${itemName}`) }).click({ delay: 800 });
+	await page.getByRole('button', { name: 'Blacklist' }).click();
+}
+
+test('Blacklist', async ({ page, preview }) => {
+	await completeFirstRun(page, preview);
+	await chooseBlacklist(page, 'Songs', 'Afterglow');
+	await chooseBlacklist(page, 'Albums', 'Confetti');
+	await chooseBlacklist(page, 'Artists', 'Halden');
+	await captureScreen(page, 'blacklist-undo', ['light']);
+
+	await chooseBlacklist(page, 'Genres', 'Jazz');
+	await captureScreen(page, 'blacklist-confirm', ['light', 'small']);
+	await page.getByRole('button', { name: 'Hide', exact: true }).click();
+
+	await page.getByRole('button', { name: 'Settings' }).click();
+	await page.getByRole('button', { name: /^Blacklist/ }).click();
+	await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 15_000 });
+	await captureScreen(page, 'blacklist', ALL_VARIANTS);
+
+	await page.getByRole('button', { name: 'Restore all', exact: true }).click();
+	await captureScreen(page, 'blacklist-restore-all', ['dark']);
+	await page.getByRole('button', { name: 'Restore', exact: true }).click();
+	await expect(page.getByRole('heading', { name: 'Nothing hidden' })).toBeVisible();
+	await captureScreen(page, 'blacklist-empty', ['light']);
+});
