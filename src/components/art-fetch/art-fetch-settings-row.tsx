@@ -41,5 +41,5 @@ export function ArtFetchSettingsRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	disclosure: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
+	disclosure: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

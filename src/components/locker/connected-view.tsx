@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/button';
+import { ScreenHero, type ScreenHeroProps } from '@/src/components/ui/screen-hero';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsRow } from '@/src/components/ui/settings-row';
 import { formatCount } from '@/src/domain/format';
@@ -8,7 +9,6 @@ import type { LockerState } from '@/src/domain/locker/locker-state';
 import { useLockerActions } from '@/src/hooks/locker/use-locker';
 
 import { DisconnectRow } from './disconnect-row';
-import { LockerHero, type LockerHeroProps } from './locker-hero';
 import { FAILURE_MESSAGES, formatLastSync } from './locker-messages';
 import { UnofficialWarning } from './locker-notice';
 import { SyncRow } from './sync-row';
@@ -24,9 +24,9 @@ export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 
 	return (
 		<>
-			<LockerHero {...getHeroProps(state)}>
+			<ScreenHero {...getHeroProps(state)}>
 				{isRetryVisible && <Button label="Retry" icon="refresh" onPress={syncTracks} />}
-			</LockerHero>
+			</ScreenHero>
 			<SettingsGroup>
 				{identity && (
 					<SettingsRow
@@ -47,7 +47,7 @@ export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 	);
 }
 
-function getHeroProps(state: LockerState): LockerHeroProps {
+function getHeroProps(state: LockerState): ScreenHeroProps {
 	const { isOffline, syncFailure } = state;
 	if (isOffline) {
 		return {

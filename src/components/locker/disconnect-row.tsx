@@ -7,19 +7,23 @@ import { useLockerActions } from '@/src/hooks/locker/use-locker';
 export function DisconnectRow(): ReactElement {
 	const { disconnect } = useLockerActions();
 	const [isConfirming, setIsConfirming] = useState(false);
+	const [isDisconnecting, setIsDisconnecting] = useState(false);
 
-	const handleConfirm = (): void => {
+	const handleConfirm = async (): Promise<void> => {
 		setIsConfirming(false);
-		disconnect();
+		setIsDisconnecting(true);
+		await disconnect();
+		setIsDisconnecting(false);
 	};
 
 	return (
 		<>
 			<SettingsRow
 				icon="logout"
-				title="Disconnect"
+				title={isDisconnecting ? 'Disconnecting…' : 'Disconnect'}
 				subtitle="Erase your sign-in from this device"
 				trailing={null}
+				isDisabled={isDisconnecting}
 				isDestructive
 				onPress={() => setIsConfirming(true)}
 			/>

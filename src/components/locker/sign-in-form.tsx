@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { Button } from '@/src/components/ui/button';
+import { DiscardGuard } from '@/src/components/ui/discard-guard';
 import { FormTextField } from '@/src/components/ui/form-text-field';
 import type { LockerIdentity } from '@/src/domain/locker/locker-state';
 import { useSignInForm } from '@/src/hooks/locker/use-sign-in-form';
@@ -15,7 +16,7 @@ interface SignInFormProps {
 }
 
 export function SignInForm({ identity }: SignInFormProps): ReactElement {
-	const { control, setFocus, isConnecting, failure, submitForm, cancelSignIn } =
+	const { control, setFocus, isDirty, isConnecting, failure, submitForm, cancelSignIn } =
 		useSignInForm(identity);
 	const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -76,6 +77,11 @@ export function SignInForm({ identity }: SignInFormProps): ReactElement {
 				/>
 				{isConnecting && <Button label="Cancel" variant="text" onPress={cancelSignIn} />}
 			</View>
+			<DiscardGuard
+				isEnabled={isDirty}
+				title="Leave without connecting?"
+				message="What you typed won't be saved."
+			/>
 		</>
 	);
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { ScreenHero } from '@/src/components/ui/screen-hero';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import type { LockerState } from '@/src/domain/locker/locker-state';
 
 import { DisconnectRow } from './disconnect-row';
-import { LockerHero } from './locker-hero';
 import { FAILURE_MESSAGES } from './locker-messages';
 import { UnofficialWarning } from './locker-notice';
 import { SignInForm } from './sign-in-form';
@@ -21,14 +21,14 @@ export function SignInView({ state }: SignInViewProps): ReactElement {
 	return (
 		<>
 			{hasLostAccess ? (
-				<LockerHero
+				<ScreenHero
 					icon="cloud-alert"
 					title="Sign in again"
-					message="Your locker songs are hidden until you do. Their ratings and playlist entries are safe."
+					message="Your saved sign-in no longer works, so your locker songs are hidden. Their ratings and playlist entries are safe."
 					isError
 				/>
 			) : (
-				<LockerHero
+				<ScreenHero
 					icon="cloud-outline"
 					title="Stream your own music"
 					message="Add the songs on your Subsonic-compatible server to your library."

@@ -8,7 +8,7 @@ import { useToast } from '@/src/hooks/use-toast';
 interface LockerActions {
 	readonly syncTracks: () => void;
 	readonly cancelSync: () => void;
-	readonly disconnect: () => void;
+	readonly disconnect: () => Promise<void>;
 }
 
 export function useLockerState(): LockerState {
@@ -29,7 +29,6 @@ export function useLockerActions(): LockerActions {
 	return {
 		syncTracks: () => void syncTracks(),
 		cancelSync: locker.cancelSync,
-		disconnect: () =>
-			void reportFailure(locker.disconnect(), "Couldn't disconnect. Try again."),
+		disconnect: () => reportFailure(locker.disconnect(), "Couldn't disconnect. Try again."),
 	};
 }

@@ -14,6 +14,7 @@ import {
 import { useServices } from '@/src/hooks/use-services';
 
 interface SignInForm extends Pick<UseFormReturn<LockerCredential>, 'control' | 'setFocus'> {
+	readonly isDirty: boolean;
 	readonly isConnecting: boolean;
 	readonly failure: LockerFailure | null;
 	readonly submitForm: () => void;
@@ -25,7 +26,7 @@ export function useSignInForm(identity: LockerIdentity | null): SignInForm {
 	const { locker } = useServices();
 	const [controller, setController] = useState<AbortController | null>(null);
 	const [failure, setFailure] = useState<LockerFailure | null>(null);
-	const { control, setFocus, handleSubmit } = useForm<LockerCredential>({
+	const { control, setFocus, handleSubmit, formState } = useForm<LockerCredential>({
 		resolver: zodResolver(lockerCredentialSchema),
 		mode: 'onTouched',
 		defaultValues: { serverUrl: '', username: '', password: '', ...identity },
@@ -49,6 +50,7 @@ export function useSignInForm(identity: LockerIdentity | null): SignInForm {
 	return {
 		control,
 		setFocus,
+		isDirty: formState.isDirty,
 		isConnecting: controller !== null,
 		failure,
 		submitForm: () => void handleSubmit(signIn)(),

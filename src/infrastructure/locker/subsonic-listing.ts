@@ -4,7 +4,7 @@ import type { TrackPageHandler } from '@/src/application/ports/locker-client';
 import type { LockerTrack } from '@/src/domain/locker/locker-track';
 
 import { callEndpoint, type SubsonicCaller } from './subsonic-request';
-import type { SubsonicAlbum, SubsonicSong } from './subsonic-schemas';
+import type { SubsonicAlbum, SubsonicTrack } from './subsonic-schemas';
 
 /** The protocol's maximum for `getAlbumList2`. */
 const PAGE_SIZE = 500;
@@ -14,20 +14,23 @@ export async function listSubsonicTracks(
 	onPage: TrackPageHandler
 ): Promise<void> {
 	const albumsById = await listAlbums(caller);
-	const handleSongs = (songs: readonly SubsonicSong[]): Promise<void> =>
+	const handleTracks = (tracks: readonly SubsonicTrack[]): Promise<void> =>
 		onPage(
-			songs
+			tracks
 				.filter(isAudio)
-				.map((song) => toLockerTrack(song, albumsById.get(song.albumId ?? '')))
+				.map((track) => toLockerTrack(track, albumsById.get(track.albumId ?? '')))
 		);
 
-	const songCount = await readPages((songOffset) => searchSongs(caller, songOffset), handleSongs);
-	if (songCount > 0) return;
+	const trackCount = await readPages(
+		(songOffset) => searchTracks(caller, songOffset),
+		handleTracks
+	);
+	if (trackCount > 0) return;
 
 	// Some servers match nothing for an empty query.
 	for (const id of albumsById.keys()) {
 		const { album } = await callEndpoint(caller, 'getAlbum', { id });
-		await handleSongs(album?.song ?? []);
+		await handleTracks(album?.song ?? []);
 	}
 }
 
@@ -45,7 +48,7 @@ async function listAlbums(caller: SubsonicCaller): Promise<Map<string, SubsonicA
 	return albumsById;
 }
 
-async function searchSongs(caller: SubsonicCaller, songOffset: number): Promise<SubsonicSong[]> {
+async function searchTracks(caller: SubsonicCaller, songOffset: number): Promise<SubsonicTrack[]> {
 	const parameters = {
 		query: '',
 		artistCount: 0,
@@ -77,33 +80,33 @@ async function readPages<Item extends { readonly id: string }>(
 	}
 }
 
-function isAudio(song: SubsonicSong): boolean {
-	return !song.isVideo && song.type !== 'video';
+function isAudio(track: SubsonicTrack): boolean {
+	return !track.isVideo && track.type !== 'video';
 }
 
 /** OpenSubsonic servers send "" or 0 for an absent value. */
-function toLockerTrack(song: SubsonicSong, album: SubsonicAlbum | undefined): LockerTrack {
+function toLockerTrack(track: SubsonicTrack, album: SubsonicAlbum | undefined): LockerTrack {
 	return {
-		remoteId: song.id,
-		albumId: song.albumId || null,
-		coverId: song.coverArt || null,
-		format: song.suffix?.toLowerCase() ?? '',
-		sizeBytes: Math.max(0, song.size ?? 0),
-		isSubscription: song.type === 'podcast',
+		remoteId: track.id,
+		albumId: track.albumId || null,
+		coverId: track.coverArt || null,
+		format: track.suffix?.toLowerCase() ?? '',
+		sizeBytes: Math.max(0, track.size ?? 0),
+		isSubscription: track.type === 'podcast',
 		tags: {
-			title: song.title ?? null,
-			artists: song.artist ? [song.artist] : [],
-			albumArtist: song.displayAlbumArtist || album?.artist || null,
-			album: song.album ?? null,
-			genre: song.genre ?? null,
-			year: song.year ?? null,
-			trackNumber: song.track ?? null,
-			discNumber: song.discNumber ?? null,
-			durationMs: Math.max(0, song.duration ?? 0) * millisecondsInSecond,
-			trackGainDb: song.replayGain?.trackGain ?? null,
-			trackPeak: song.replayGain?.trackPeak || null,
-			albumGainDb: song.replayGain?.albumGain ?? null,
-			albumPeak: song.replayGain?.albumPeak || null,
+			title: track.title ?? null,
+			artists: track.artist ? [track.artist] : [],
+			albumArtist: track.displayAlbumArtist || album?.artist || null,
+			album: track.album ?? null,
+			genre: track.genre ?? null,
+			year: track.year ?? null,
+			trackNumber: track.track ?? null,
+			discNumber: track.discNumber ?? null,
+			durationMs: Math.max(0, track.duration ?? 0) * millisecondsInSecond,
+			trackGainDb: track.replayGain?.trackGain ?? null,
+			trackPeak: track.replayGain?.trackPeak || null,
+			albumGainDb: track.replayGain?.albumGain ?? null,
+			albumPeak: track.replayGain?.albumPeak || null,
 		},
 	};
 }

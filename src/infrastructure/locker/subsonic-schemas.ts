@@ -12,7 +12,7 @@ function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> 
 	return z.preprocess((value) => [value ?? []].flat(), z.array(itemSchema)).default([]);
 }
 
-const songSchema = z.object({
+const trackSchema = z.object({
 	id: textSchema,
 	title: optionalTextSchema,
 	artist: optionalTextSchema,
@@ -40,20 +40,20 @@ const songSchema = z.object({
 });
 
 const albumSchema = z.object({ id: textSchema, artist: optionalTextSchema });
-const songListSchema = z.object({ song: createListSchema(songSchema) });
+const trackListSchema = z.object({ song: createListSchema(trackSchema) });
 
 const responseSchema = z.object({
 	status: z.enum(['ok', 'failed']),
 	error: z.object({ code: z.coerce.number() }).optional(),
 	albumList2: z.object({ album: createListSchema(albumSchema) }).optional(),
-	searchResult3: songListSchema.optional(),
-	album: songListSchema.optional(),
+	searchResult3: trackListSchema.optional(),
+	album: trackListSchema.optional(),
 });
 
 export const envelopeSchema = z
 	.object({ 'subsonic-response': responseSchema })
 	.transform((envelope) => envelope['subsonic-response']);
 
-export type SubsonicSong = z.infer<typeof songSchema>;
+export type SubsonicTrack = z.infer<typeof trackSchema>;
 export type SubsonicAlbum = z.infer<typeof albumSchema>;
 export type SubsonicResponse = z.infer<typeof responseSchema>;

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
-import { AppText } from '@/src/components/ui/app-text';
-import { Icon, type IconName } from '@/src/components/ui/icon';
-import { Scallop } from '@/src/components/ui/scallop';
+import { useWindowClass } from '@/src/hooks/use-window-class';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Scallop } from './scallop';
 
 const BADGE_SIZE = 96;
 const ICON_SIZE = 44;
+const MIN_WINDOW_HEIGHT_FOR_BADGE = 600;
 
-export interface LockerHeroProps {
+export interface ScreenHeroProps {
 	readonly icon: IconName;
 	readonly title: string;
 	readonly message: string;
@@ -18,27 +21,30 @@ export interface LockerHeroProps {
 	readonly children?: ReactNode;
 }
 
-export function LockerHero({
+export function ScreenHero({
 	icon,
 	title,
 	message,
 	isError,
 	children,
-}: LockerHeroProps): ReactElement {
+}: ScreenHeroProps): ReactElement {
 	const { colors } = useAppTheme();
+	const isBadgeVisible = useWindowClass().height >= MIN_WINDOW_HEIGHT_FOR_BADGE;
 
 	return (
 		<View style={styles.hero}>
-			<Scallop
-				size={BADGE_SIZE}
-				color={colors[isError ? 'errorContainer' : 'primaryContainer']}
-			>
-				<Icon
-					name={icon}
-					size={ICON_SIZE}
-					color={isError ? 'onErrorContainer' : 'onPrimaryContainer'}
-				/>
-			</Scallop>
+			{isBadgeVisible && (
+				<Scallop
+					size={BADGE_SIZE}
+					color={colors[isError ? 'errorContainer' : 'primaryContainer']}
+				>
+					<Icon
+						name={icon}
+						size={ICON_SIZE}
+						color={isError ? 'onErrorContainer' : 'onPrimaryContainer'}
+					/>
+				</Scallop>
+			)}
 			<View accessibilityLiveRegion="polite" style={styles.text}>
 				<AppText accessibilityRole="header" variant="headlineMedium" isCentered>
 					{title}
