@@ -24,7 +24,7 @@ vi.mock('expo-secure-store', () => ({
 	deleteItemAsync: async (key: string) => secureValues.delete(key),
 }));
 
-const SONGS = [
+const TRACKS = [
 	{ id: '1', title: 'Rain', coverArt: 'valid', duration: 60 },
 	{ id: '2', title: 'Sun', coverArt: 'failing', duration: 60 },
 ];
@@ -44,7 +44,7 @@ async function runLockerSession(authMethod: string) {
 			if (searchParams.get('id') === 'valid')
 				return sendBody(response, 'image/jpeg', COVER_BYTES);
 			if (searchParams.get('id') === 'failing') return sendSubsonicError(response, 0, search);
-			return sendSubsonicResult(response, { searchResult3: { song: SONGS } });
+			return sendSubsonicResult(response, { searchResult3: { song: TRACKS } });
 		}
 	);
 	const app = await startTestApp(undefined, {

@@ -28,13 +28,15 @@ async function startLocker(
 	return { credential, session, requests, getParameters };
 }
 
-/** Lists `songs` from a server that returns at most two in a page. */
-async function listSongs(songs: object[], albums: object[] = []) {
+/** Lists `tracks` from a server that returns at most two in a page. */
+async function listTracks(tracks: object[], albums: object[] = []) {
 	const { session } = await startLocker((response, { pathname, searchParams }) => {
 		if (pathname.includes('getAlbumList2'))
 			return sendSubsonicResult(response, { albumList2: { album: albums } });
-		const song = songs.slice(Number(searchParams.get('songOffset'))).slice(0, 2);
-		return sendSubsonicResult(response, { searchResult3: song.length > 0 ? { song } : {} });
+		const page = tracks.slice(Number(searchParams.get('songOffset'))).slice(0, 2);
+		return sendSubsonicResult(response, {
+			searchResult3: page.length > 0 ? { song: page } : {},
+		});
 	});
 	return (await listPages(client, session)).flat();
 }
@@ -119,13 +121,13 @@ describe('connect', () => {
 
 describe('listTracks', () => {
 	it('reads pages until the song key is absent', async () => {
-		const tracks = await listSongs([1, 2, 3, 4, 5].map((id) => ({ id })));
+		const tracks = await listTracks([1, 2, 3, 4, 5].map((id) => ({ id })));
 
 		expect(tracks.map(({ remoteId }) => remoteId)).toEqual(['1', '2', '3', '4', '5']);
 	});
 
-	it('converts a song, with the album artist of its album', async () => {
-		const song = {
+	it('converts a track, with the album artist of its album', async () => {
+		const subsonicTrack = {
 			id: 's',
 			title: 1979,
 			artist: 'Moss',
@@ -136,7 +138,7 @@ describe('listTracks', () => {
 			year: 'n/a',
 		};
 
-		const [track] = await listSongs([song], [{ id: 'a', artist: 'Various Artists' }]);
+		const [track] = await listTracks([subsonicTrack], [{ id: 'a', artist: 'Various Artists' }]);
 
 		expect(track).toMatchObject({
 			coverId: 'c',
@@ -153,7 +155,7 @@ describe('listTracks', () => {
 	});
 
 	it('marks podcasts as subscription items and drops video', async () => {
-		const tracks = await listSongs([
+		const tracks = await listTracks([
 			{ id: '1', isVideo: true },
 			{ id: '2', type: 'video' },
 			{ id: '3', type: 'podcast' },
@@ -176,8 +178,8 @@ describe('listTracks', () => {
 		]);
 	});
 
-	it('refuses a song without an id', async () => {
-		await expect(listSongs([{ title: 'Rain' }])).rejects.toMatchObject({
+	it('refuses a track without an id', async () => {
+		await expect(listTracks([{ title: 'Rain' }])).rejects.toMatchObject({
 			code: 'invalidResponse',
 		});
 	});

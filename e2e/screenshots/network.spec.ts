@@ -1,0 +1,41 @@
+import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
+import { completeFirstRun } from '../support/complete-first-run';
+import { openLocker, returnToLibrary, submitSignIn } from '../support/locker-actions';
+import { expect, test } from '../support/preview-test';
+
+test('Online locker and Fetch missing art', async ({ page, preview }) => {
+	await completeFirstRun(page, preview, { sdCard: 'ejected' });
+	await openLocker(page);
+	await captureScreen(page, 'locker-sign-in', ALL_VARIANTS);
+
+	await submitSignIn(page, { serverUrl: 'http://locker.example', password: '' });
+	await captureScreen(page, 'locker-invalid', ['light']);
+	await submitSignIn(page, { password: 'incorrect' });
+	await expect(page.getByText(/didn't accept/)).toBeVisible();
+	await captureScreen(page, 'locker-incorrect-password', ['light']);
+	await submitSignIn(page);
+	await expect(page.getByText(/^Last synced/)).toBeVisible();
+	await captureScreen(page, 'locker-connected', ALL_VARIANTS);
+	await returnToLibrary(page);
+	await captureScreen(page, 'locker-songs', ['light']);
+
+	await preview.launchApp({ network: 'offline' });
+	await openLocker(page);
+	await captureScreen(page, 'locker-offline', ['light']);
+
+	await preview.launchApp({ locker: 'timeout' });
+	await openLocker(page);
+	await expect(page.getByRole('heading', { name: "Couldn't sync" })).toBeVisible();
+	await captureScreen(page, 'locker-timeout', ['dark']);
+	await page.getByRole('button', { name: 'Retry' }).click();
+	await captureScreen(page, 'locker-syncing', ['light']);
+
+	await preview.launchApp({ locker: 'rejecting' });
+	await openLocker(page);
+	await expect(page.getByText('Sign in again')).toBeVisible();
+	await captureScreen(page, 'locker-rejected');
+
+	await page.getByRole('button', { name: 'Back', exact: true }).click();
+	await page.getByRole('button', { name: /^Fetch missing art/ }).click();
+	await captureScreen(page, 'art-fetch-options');
+});
