@@ -1,4 +1,8 @@
+import { rename } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
+
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 
 import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
@@ -80,4 +84,18 @@ test('Long-press sheet and selection', async ({ page, preview }) => {
 	await captureScreen(page, 'selection-albums');
 	await pressButtons(page, 'More options for selection');
 	await captureScreen(page, 'selection-sheet');
+});
+
+test('A long bidirectional name without artwork', async ({ page, preview }) => {
+	const directoryName =
+		'A year of unfinished piano sketches, تسجيلات البيانو القديمة, second edition';
+	await rename(
+		preview.getHostPath(`${INTERNAL_ROOT}/Recordings`),
+		preview.getHostPath(`${INTERNAL_ROOT}/${directoryName}`)
+	);
+	await completeFirstRun(page, preview);
+	await openTab(page, 'Folders');
+	await pressButtons(page, /^A year of/);
+	await expect(page.getByRole('heading', { name: directoryName })).toBeVisible();
+	await captureScreen(page, 'detail-long-name', ALL_VARIANTS);
 });

@@ -63,7 +63,7 @@ export function DetailContent({
 	return (
 		<SelectionContext value={selection}>
 			<Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
-				<TintedBackdrop />
+				<TintedBackdrop height={layout.backdropHeight} />
 			</Animated.View>
 			<DetailTopBar
 				summary={details}

@@ -24,7 +24,7 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 	const { collection, name } = summary;
 	const { isHorizontal, artworkSize, paddingTop } = layout;
 	const { playCollection } = usePlayActions();
-	const isLargeTitle = layout.isWide && name.length <= MAX_LARGE_TITLE_LENGTH;
+	const isLargeTitle = layout.hasLargeTitle && name.length <= MAX_LARGE_TITLE_LENGTH;
 	const handlePlay = (isShuffled: boolean): void =>
 		playCollection({ collection, name }, { isShuffled });
 
@@ -37,6 +37,7 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 					variant={isLargeTitle ? 'displayLarge' : 'displaySmall'}
 					isCentered={!isHorizontal}
 					numberOfLines={3}
+					style={isHorizontal && styles.titleBesideArtwork}
 					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 				>
 					{name}
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
 	},
 	artwork: { boxShadow: SHADOW.artwork },
 	textBesideArtwork: { flex: 1 },
+	titleBesideArtwork: { marginRight: SPACING.xxl },
 	textBelowArtwork: { alignSelf: 'stretch' },
 	buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.lg },
 	centeredButtons: { justifyContent: 'center' },

@@ -3,19 +3,21 @@ import { SPACING } from '@/lib/theme/spacing';
 
 const MAX_ARTWORK_SIZE = 216;
 const MAX_ARTWORK_WIDTH_RATIO = 0.54;
-const MAX_ARTWORK_HEIGHT_RATIO = 0.28;
+const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
 const MIN_WIDE_WIDTH = 560;
-const MIN_HORIZONTAL_WIDTH = 380;
+const MIN_HORIZONTAL_WIDTH = 400;
 const MAX_SHORT_HEIGHT = 480;
 
 export interface DetailLayout {
-	readonly isWide: boolean;
+	readonly hasLargeTitle: boolean;
 	/** True when the title is beside the artwork rather than below it. */
 	readonly isHorizontal: boolean;
 	readonly artworkSize: number;
 	readonly paddingTop: number;
 	readonly paddingHorizontal: number;
 	readonly topBarHeight: number;
+	/** The tint fades out above the Shuffle button, whose container has a similar color. */
+	readonly backdropHeight: number;
 	/** The scroll offset at which the header's title has passed under the top bar. */
 	readonly collapseOffset: number;
 }
@@ -34,7 +36,8 @@ export function getDetailLayout({
 	hasBackButton,
 }: DetailViewport): DetailLayout {
 	const isWide = width >= MIN_WIDE_WIDTH;
-	const isHorizontal = isWide || (height <= MAX_SHORT_HEIGHT && width >= MIN_HORIZONTAL_WIDTH);
+	const isShort = height <= MAX_SHORT_HEIGHT;
+	const isHorizontal = isWide || (isShort && width >= MIN_HORIZONTAL_WIDTH);
 	const artworkSize = Math.round(
 		Math.min(
 			MAX_ARTWORK_SIZE,
@@ -47,12 +50,13 @@ export function getDetailLayout({
 	const paddingBelowBar = isHorizontal ? topBarHeight : topBarHeight - SPACING.md;
 
 	return {
-		isWide,
+		hasLargeTitle: isWide && !isShort,
 		isHorizontal,
 		artworkSize,
 		paddingTop: hasBackButton ? paddingBelowBar : topInset + SPACING.xl + SPACING.xs,
 		paddingHorizontal: isWide ? Math.max((width - MAX_CONTENT_WIDTH) / 2, SPACING.md) : 0,
 		topBarHeight,
+		backdropHeight: topInset + (isHorizontal ? artworkSize : artworkSize * 2),
 		collapseOffset: isHorizontal ? artworkSize / 2 : artworkSize + SPACING.xl,
 	};
 }

@@ -24,7 +24,9 @@ export function ItemActionsHost({ request, onClose }: ItemActionsHostProps): Rea
 	const runCommand = (command: ImmediateCommand): void => {
 		switch (command.type) {
 			case 'play':
-				return request.onPlay ? request.onPlay() : playCollection(target);
+				return request.onPlay
+					? request.onPlay()
+					: playCollection(target, { isShuffled: false });
 			case 'playNext':
 				return playNext(target);
 			case 'addToQueue':

@@ -16,7 +16,7 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
 	const { playCollection } = usePlayActions();
 
 	const handlePlay = (): void => {
-		playCollection(toSelectedCollection(selection));
+		playCollection(toSelectedCollection(selection), { isShuffled: false });
 		clearSelection();
 	};
 	const handleOpenActions = (): void =>

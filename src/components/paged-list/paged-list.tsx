@@ -58,7 +58,8 @@ export function PagedList<Item>({
 
 	useEffect(() => {
 		listRef.current?.scrollToTop({ animated: false });
-	}, [list.sourceKey]);
+		scrollProgress.set(0);
+	}, [list.sourceKey, columnCount, scrollProgress]);
 
 	const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
 		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
