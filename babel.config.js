@@ -1,5 +1,5 @@
 module.exports = {
 	presets: ['babel-preset-expo'],
-	// music-metadata loads its tag writers with `import()`, which Jest's module system rejects.
+	// music-metadata loads its parsers and writers with `import()`, which Jest's module system rejects.
 	env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -22,8 +22,11 @@ import { createCannedLockerClient } from './browser/canned-locker-client';
 import { PREVIEW_FONTS } from './browser/preview-fonts';
 import { previewOptions } from './browser/preview-options';
 import { acquireTabLock } from './browser/tab-lock';
+import { createFakeLinkSource } from './fakes/fake-link-source';
 import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { createRecordingAudioEffects } from './fakes/recording-audio-effects';
+import { createRecordingLockScreenPublisher } from './fakes/recording-lock-screen-publisher';
+import { createRecordingWidgetPublisher } from './fakes/recording-widget-publisher';
 
 const services = createServices({
 	database: createExpoDatabase(),
@@ -39,6 +42,9 @@ const services = createServices({
 	artSource: createCannedArtSource(),
 	lockerClient: createCannedLockerClient(),
 	credentialStore: createBrowserCredentialStore(),
+	widgetPublisher: createRecordingWidgetPublisher(),
+	lockScreenPublisher: createRecordingLockScreenPublisher(),
+	linkSource: createFakeLinkSource(),
 });
 
 installBackButton();

@@ -1,10 +1,13 @@
 import path from 'node:path';
 
 import { createFakeFilePicker } from '@/dev/fakes/fake-file-picker';
+import { createFakeLinkSource } from '@/dev/fakes/fake-link-source';
 import { createFakeNetworkMonitor } from '@/dev/fakes/fake-network-monitor';
 import { createFakeStoragePermissions } from '@/dev/fakes/fake-storage-permissions';
 import { createMemoryStateStorage } from '@/dev/fakes/memory-state-storage';
 import { createRecordingAudioEffects } from '@/dev/fakes/recording-audio-effects';
+import { createRecordingLockScreenPublisher } from '@/dev/fakes/recording-lock-screen-publisher';
+import { createRecordingWidgetPublisher } from '@/dev/fakes/recording-widget-publisher';
 import type { Adapters } from '@/src/application/adapters';
 import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
 import { createFakeArtSource } from '@/test/fakes/fake-art-source';
@@ -28,6 +31,9 @@ export interface NodeAdapters extends Adapters {
 	readonly networkMonitor: ReturnType<typeof createFakeNetworkMonitor>;
 	readonly artSource: ReturnType<typeof createFakeArtSource>;
 	readonly lockerClient: ReturnType<typeof createFakeLockerClient>;
+	readonly widgetPublisher: ReturnType<typeof createRecordingWidgetPublisher>;
+	readonly lockScreenPublisher: ReturnType<typeof createRecordingLockScreenPublisher>;
+	readonly linkSource: ReturnType<typeof createFakeLinkSource>;
 }
 
 export function getDatabasePath(dataDirectory: string): string {
@@ -53,5 +59,8 @@ export function createNodeAdapters(
 		artSource: createFakeArtSource(),
 		lockerClient: createFakeLockerClient(),
 		credentialStore: createFakeCredentialStore(),
+		widgetPublisher: createRecordingWidgetPublisher(),
+		lockScreenPublisher: createRecordingLockScreenPublisher(),
+		linkSource: createFakeLinkSource(),
 	};
 }

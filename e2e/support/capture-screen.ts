@@ -21,10 +21,15 @@ export async function captureScreen(
 	name: string,
 	variantNames: VariantName[] = ['light', 'dark']
 ) {
+	// A phone has no pointer, so nothing may show a hover state.
+	await page.mouse.move(-1, -1);
 	for (const variantName of variantNames) {
 		await applyVariant(page, variantName);
 		await page.waitForTimeout(ANIMATION_SETTLE_MS);
-		await page.screenshot({ path: `screenshots/${name}-${variantName}.png` });
+		await page.screenshot({
+			path: `screenshots/${name}-${variantName}.png`,
+			animations: 'disabled',
+		});
 	}
 	await applyVariant(page, 'light');
 }

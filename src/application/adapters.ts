@@ -9,10 +9,13 @@ import type { CredentialStore } from './ports/credential-store';
 import type { FilePicker } from './ports/file-picker';
 import type { FileStorage } from './ports/file-storage';
 import type { ImageProcessor } from './ports/image-processor';
+import type { LinkSource } from './ports/link-source';
+import type { LockScreenPublisher } from './ports/lock-screen-publisher';
 import type { LockerClient } from './ports/locker-client';
 import type { NetworkMonitor } from './ports/network-monitor';
 import type { StoragePermissions } from './ports/storage-permissions';
 import type { TagStore } from './ports/tag-store';
+import type { WidgetPublisher } from './ports/widget-publisher';
 
 /** Everything that an entry point supplies to `createServices`. */
 export interface Adapters {
@@ -29,4 +32,7 @@ export interface Adapters {
 	readonly artSource: ArtSource;
 	readonly lockerClient: LockerClient;
 	readonly credentialStore: CredentialStore;
+	readonly widgetPublisher: WidgetPublisher;
+	readonly lockScreenPublisher: LockScreenPublisher;
+	readonly linkSource: LinkSource;
 }
