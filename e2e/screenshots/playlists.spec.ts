@@ -4,6 +4,7 @@ import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
 import { getButton, pressButtons } from '../support/player-actions';
 import {
+	closeDialog,
 	importPlaylist,
 	openPlaylistsTab,
 	pickTextFile,
@@ -26,12 +27,14 @@ test('playlists', async ({ page, preview }) => {
 	]);
 	await expect(page.getByText('Not in your library')).toBeVisible();
 	await captureScreen(page, 'playlist-import-result');
-	await pressButtons(page, 'OK', 'More options for Night drive', /^Add to playlist/);
+	await closeDialog(page, 'OK');
+	await pressButtons(page, 'More options for Night drive', /^Add to playlist/);
 	await captureScreen(page, 'add-to-playlist');
 	await pressButtons(page, /^Practice/);
 	await captureScreen(page, 'add-to-playlist-duplicates', ['light', 'small']);
 
-	await pressButtons(page, 'Cancel', 'Reorder playlists');
+	await closeDialog(page, 'Cancel');
+	await pressButtons(page, 'Reorder playlists');
 	await captureScreen(page, 'playlists-reorder');
 	await pressButtons(page, 'Done');
 	await captureScreen(page, 'playlists', ALL_VARIANTS);

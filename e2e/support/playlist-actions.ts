@@ -43,3 +43,9 @@ export function importPlaylist(page: Page, name: string, locations: string[]) {
 export function openPlaylistsTab(page: Page) {
 	return page.getByRole('tab', { name: 'Playlists' }).click();
 }
+
+/** Waits for the exit animation: Playwright retries a covered click by scrolling the tab pager. */
+export async function closeDialog(page: Page, buttonName: string) {
+	await pressButtons(page, buttonName);
+	await page.getByLabel('Dismiss').waitFor({ state: 'detached' });
+}

@@ -5,6 +5,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { AppText } from '@/src/components/ui/app-text';
 import { ProgressDialog } from '@/src/components/ui/progress-dialog';
 import { ScreenHeader } from '@/src/components/ui/screen-header';
+import { ScreenHero } from '@/src/components/ui/screen-hero';
 import { ScreenScrollView } from '@/src/components/ui/screen-scroll-view';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsRow } from '@/src/components/ui/settings-row';
@@ -12,7 +13,6 @@ import { MAX_BACKUP_SIZE_MB } from '@/src/domain/backup/backup-format';
 import { usePickBackup, useSaveBackup } from '@/src/hooks/backup/use-backup';
 
 import { BackupFailureDialog } from './backup-failure-dialog';
-import { BackupHero } from './backup-hero';
 import { RestoreView } from './restore-view';
 
 const FOOTNOTE = `Restoring merges with what is here and deletes nothing. A backup holds no music and no locker password, and can be up to ${MAX_BACKUP_SIZE_MB} MB.`;
@@ -38,10 +38,10 @@ export function BackupView(): ReactElement {
 		<>
 			<ScreenHeader title="Backup" />
 			<ScreenScrollView>
-				<BackupHero
+				<ScreenHero
 					icon="backup-restore"
 					title="Keep it all in one file"
-					subtitle="Your playlists, ratings, play counts, equalizer, blacklist, libraries and settings, ready for this phone or your next."
+					message="Your playlists, ratings, play counts, equalizer, blacklist, libraries and settings, ready for this phone or your next."
 				/>
 				<SettingsGroup>
 					<SettingsRow

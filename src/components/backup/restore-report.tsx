@@ -8,7 +8,7 @@ import type { RestorePlan } from '@/src/domain/backup/restore-plan';
 import { formatRelativeDateTime } from '@/src/domain/format';
 import { useAccessActions, useReadStatus } from '@/src/hooks/access/use-access';
 
-import { BackupHero } from './backup-hero';
+import { RestoreHeading } from './restore-heading';
 import { summarizeChanges, summarizePrivacyChanges, type SummaryRow } from './restore-summary';
 import { UnmatchedItemsGroup } from './unmatched-items-group';
 
@@ -50,7 +50,7 @@ export function RestoreReport({ file, plan, status }: RestoreReportProps): React
 
 	return (
 		<ScreenScrollView>
-			<BackupHero {...HEADLINES[status]} subtitle={subtitle} />
+			<RestoreHeading {...HEADLINES[status]} subtitle={subtitle} />
 			{readStatus !== 'granted' && status !== 'restored' && (
 				<SettingsGroup>
 					<SettingsRow

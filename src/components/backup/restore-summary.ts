@@ -56,7 +56,7 @@ export function summarizePrivacyChanges({ changedSettings }: RestorePlan): Summa
 	if (artFetch !== 'off') {
 		const networkText = artFetch === 'wifi' ? 'Wi-Fi' : 'Wi-Fi and mobile data';
 		rows.push({
-			icon: 'web',
+			icon: 'earth',
 			title: 'Turns on Fetch missing art',
 			subtitle: `Album and artist names are sent online to find covers, over ${networkText}.`,
 		});

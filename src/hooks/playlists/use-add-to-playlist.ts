@@ -29,6 +29,10 @@ export function useAddToPlaylist(collection: CollectionRef, onClose: () => void)
 
 	async function addTracks({ id, name }: Playlist, trackIds: readonly string[]): Promise<void> {
 		onClose();
+		if (trackIds.length === 0) {
+			showToast('There are no songs to add');
+			return;
+		}
 		const undoAddition = await reportFailure(
 			playlists.addTracks(id, trackIds),
 			FAILURE_MESSAGE
