@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/spacing';
+import { AppText } from '@/src/components/ui/app-text';
+import { Artwork } from '@/src/components/ui/artwork';
+import { Chip } from '@/src/components/ui/chip';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { formatCount, formatDuration, formatFileSize, joinDetails } from '@/src/domain/format';
+import { getExtension, getFileName } from '@/src/domain/path';
+import type { TagSelection } from '@/src/domain/tags/tag-selection';
+import type { CoverEdit } from '@/src/hooks/tags/use-cover-edit';
+
+export const COVER_SIZE = 120;
+const MIN_DETAILS_WIDTH = 148;
+
+interface CoverEditorProps {
+	readonly name: string;
+	readonly selection: TagSelection;
+	readonly coverEdit: CoverEdit;
+}
+
+export function CoverEditor({ name, selection, coverEdit }: CoverEditorProps): ReactElement {
+	const { fontScale } = useWindowDimensions();
+	const { cover, pickCover, removeCover, resetCover } = coverEdit;
+	const isEdited = cover !== undefined;
+	const coverUri = isEdited ? (cover?.uri ?? null) : selection.coverUri;
+	const title = selection.trackIds.length === 1 ? getFileName(selection.samplePath) : name;
+	const notice = formatNotice(selection, cover);
+
+	return (
+		<View style={styles.container}>
+			<Artwork artPath={coverUri} name={name} size={COVER_SIZE} />
+			<View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+				<AppText variant="titleMedium" numberOfLines={2}>
+					{title}
+				</AppText>
+				<AppText color="onSurfaceVariant">{formatFileDetails(selection)}</AppText>
+				{notice !== '' && (
+					<AppText accessibilityLiveRegion="polite" color="primary">
+						{notice}
+					</AppText>
+				)}
+				<View style={styles.actions}>
+					<Chip
+						icon="image-edit-outline"
+						label={coverUri ? 'Change cover' : 'Add cover'}
+						onPress={pickCover}
+					/>
+					{isEdited && (
+						<IconButton
+							icon="undo"
+							accessibilityLabel="Undo cover change"
+							onPress={resetCover}
+						/>
+					)}
+					{!isEdited && coverUri !== null && (
+						<IconButton
+							icon="trash-can-outline"
+							accessibilityLabel="Remove cover"
+							onPress={removeCover}
+						/>
+					)}
+				</View>
+			</View>
+		</View>
+	);
+}
+
+function formatFileDetails({ trackIds, samplePath, durationMs, sizeBytes }: TagSelection): string {
+	const details =
+		trackIds.length === 1
+			? [getExtension(samplePath).toUpperCase(), formatDuration(durationMs)]
+			: [formatCount(trackIds.length, 'song')];
+	return joinDetails([...details, formatFileSize(sizeBytes)]);
+}
+
+function formatNotice(selection: TagSelection, cover: CoverEdit['cover']): string {
+	const uneditableCount = selection.trackIds.length - selection.fileCount;
+	return joinDetails([
+		uneditableCount > 0 && `${formatCount(uneditableCount, 'song')} can't be modified`,
+		cover === undefined && selection.isCoverMixed && 'Mixed covers',
+		cover === null && 'Cover will be removed',
+	]);
+}
+
+const styles = StyleSheet.create({
+	container: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		gap: SPACING.lg,
+		marginBottom: SPACING.xs,
+	},
+	details: { flexGrow: 1, flexShrink: 1 },
+	actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});
