@@ -37,7 +37,7 @@ export function BackupView(): ReactElement {
 	return (
 		<>
 			<ScreenHeader title="Backup" />
-			<ScreenScrollView>
+			<ScreenScrollView contentContainerStyle={styles.content}>
 				<ScreenHero
 					icon="backup-restore"
 					title="Keep it all in one file"
@@ -78,5 +78,6 @@ export function BackupView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	footnote: { paddingHorizontal: SPACING.md + SPACING.lg, paddingTop: SPACING.lg },
+	content: { gap: SPACING.lg },
+	footnote: { paddingHorizontal: SPACING.md + SPACING.lg },
 });
