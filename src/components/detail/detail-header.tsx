@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
-import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
+import { BAR_MAX_FONT_SCALE, type TextVariant } from '@/lib/theme/typography';
 import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
 import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
@@ -14,6 +14,14 @@ import type { DetailLayout } from './detail-layout';
 import { DetailSubtitle } from './detail-subtitle';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
+const MAX_MEDIUM_TITLE_LENGTH = 40;
+
+function getTitleVariant(title: string, hasLargeTitle: boolean): TextVariant {
+	if (title.length > MAX_MEDIUM_TITLE_LENGTH) return 'headlineMedium';
+	return hasLargeTitle && title.length <= MAX_LARGE_TITLE_LENGTH
+		? 'displayLarge'
+		: 'displaySmall';
+}
 
 interface DetailHeaderProps {
 	readonly summary: CollectionSummary;
@@ -24,7 +32,6 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 	const { collection, name } = summary;
 	const { isHorizontal, artworkSize, paddingTop } = layout;
 	const { playCollection } = usePlayActions();
-	const isLargeTitle = layout.hasLargeTitle && name.length <= MAX_LARGE_TITLE_LENGTH;
 	const handlePlay = (isShuffled: boolean): void =>
 		playCollection({ collection, name }, { isShuffled });
 
@@ -34,7 +41,7 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 			<View style={isHorizontal ? styles.textBesideArtwork : styles.textBelowArtwork}>
 				<AppText
 					accessibilityRole="header"
-					variant={isLargeTitle ? 'displayLarge' : 'displaySmall'}
+					variant={getTitleVariant(name, layout.hasLargeTitle)}
 					isCentered={!isHorizontal}
 					numberOfLines={3}
 					style={isHorizontal && styles.titleBesideArtwork}
