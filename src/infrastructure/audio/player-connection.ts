@@ -70,7 +70,7 @@ function configureNotification(icon: number): Promise<void> {
 	];
 	return TrackPlayer.updateOptions({
 		icon,
-		// Capability.Stop is omitted: a remote stop empties ExoPlayer but not the library's own list.
+		// attachPlayer enables the Stop key. The button of Capability.Stop would empty ExoPlayer.
 		capabilities: [...buttons, Capability.SeekTo],
 		compactCapabilities: buttons,
 		android: {

@@ -8,6 +8,7 @@ const REMOTE_COMMANDS = [
 	[Event.RemotePause, 'pause'],
 	[Event.RemoteNext, 'next'],
 	[Event.RemotePrevious, 'previous'],
+	[Event.RemoteStop, 'stop'],
 ] as const;
 
 /** Reports notification, lock screen and headset controls for the lifetime of the process. */

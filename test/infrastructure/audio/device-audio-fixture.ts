@@ -28,6 +28,7 @@ vi.mock('react-native-track-player', () => ({
 		RemotePause: 'remote-pause',
 		RemoteNext: 'remote-next',
 		RemotePrevious: 'remote-previous',
+		RemoteStop: 'remote-stop',
 		RemoteSeek: 'remote-seek',
 	},
 }));

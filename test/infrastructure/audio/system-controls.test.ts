@@ -19,7 +19,7 @@ describe('remote controls', () => {
 		});
 	});
 
-	it.each(['play', 'pause', 'next', 'previous'])(
+	it.each(['play', 'pause', 'next', 'previous', 'stop'])(
 		'reports %s without acting on it',
 		async (command) => {
 			const { native, events } = await createPlayingFixture(createSource('second'));
