@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
@@ -11,8 +12,24 @@ const connection = {
 	getAllAsync: vi.fn(async () => [{ title: 'Rain' }]),
 };
 
+function recordConcurrency() {
+	const concurrency = { count: 0, maxCount: 0 };
+	async function runCall<Result>(result: Result) {
+		concurrency.count += 1;
+		concurrency.maxCount = Math.max(concurrency.maxCount, concurrency.count);
+		await setImmediate();
+		concurrency.count -= 1;
+		return result;
+	}
+	connection.execAsync.mockImplementation(() => runCall(undefined));
+	connection.runAsync.mockImplementation(() => runCall({ changes: 0, lastInsertRowId: 0 }));
+	connection.getAllAsync.mockImplementation(() => runCall([]));
+	return concurrency;
+}
+
 beforeEach(() => {
-	vi.mocked(openDatabaseAsync).mockReset().mockResolvedValue(connection);
+	vi.resetAllMocks();
+	vi.mocked(openDatabaseAsync).mockResolvedValue(connection);
 });
 
 describe('createExpoDatabase', () => {
@@ -36,6 +53,32 @@ describe('createExpoDatabase', () => {
 		await createExpoDatabase().getRows('SELECT ?, ?', ["it's", null]);
 
 		expect(connection.getAllAsync).toHaveBeenLastCalledWith('SELECT ?, ?', ["it's", null]);
+	});
+
+	it.each([
+		['SELECT title FROM tracks', 2],
+		['DELETE FROM tracks RETURNING id', 1],
+	])('runs a query and "%s" with at most %i in flight', async (sql, expectedCount) => {
+		const concurrency = recordConcurrency();
+		const database = createExpoDatabase();
+
+		await Promise.all([database.getRows('SELECT 1'), database.getRows(sql)]);
+
+		expect(concurrency.maxCount).toBe(expectedCount);
+	});
+
+	it('overlaps neither a statement nor a script with a query', async () => {
+		const concurrency = recordConcurrency();
+		const database = createExpoDatabase();
+
+		await Promise.all([
+			database.getRows('SELECT 1'),
+			database.runStatement('DELETE FROM tracks'),
+			database.getRows('SELECT 2'),
+			database.executeScript('COMMIT'),
+		]);
+
+		expect(concurrency.maxCount).toBe(1);
 	});
 
 	it('returns the number of changed rows', async () => {
