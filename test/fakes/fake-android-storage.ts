@@ -17,6 +17,10 @@ function createInitialState() {
 		pickedUri: null as string | null,
 		initialPickerUri: undefined as string | undefined,
 		syncedSizes: new Map<string, number>(),
+		/** The modification time of every entry. */
+		modifiedAt: 1500,
+		openDescriptors: new Map<number, Uint8Array>(),
+		lastDescriptorId: 0,
 	};
 }
 
@@ -55,7 +59,7 @@ function findEntry(path: string): NativeEntry | null {
 		name: getFileName(entryPath),
 		isDirectory: !bytes,
 		sizeBytes: bytes?.length ?? 0,
-		modifiedAt: 1500,
+		modifiedAt: androidState.modifiedAt,
 	};
 }
 
@@ -68,7 +72,8 @@ function listEntries(directoryPath: string, isVisible = (_path: string) => true)
 function readBytes(uri: string) {
 	const path = toPath(uri);
 	const bytes = androidState.entries.get(path);
-	if (!bytes) throw new Error('java.io.FileNotFoundException: open failed: ENOENT');
+	if (!bytes || !findEntry(path))
+		throw new Error('java.io.FileNotFoundException: open failed: ENOENT');
 	if (uri.startsWith('file:') && !isVisibleByPath(path)) {
 		throw new Error('java.io.FileNotFoundException: open failed: EACCES');
 	}
@@ -94,7 +99,23 @@ const SpindleStorage: SpindleStorageModule = {
 			state: androidState.volumeState,
 		},
 	],
+	queryAudioIndex: async () => ({ paths: [], modificationTimesSec: [], durationsMs: [] }),
 	statPath: async (path) => findEntry(path),
+	getModificationTimes: async (paths) => paths.map((path) => findEntry(path)?.modifiedAt ?? 0),
+	async openDescriptor(uri) {
+		const bytes = readBytes(uri);
+		androidState.lastDescriptorId += 1;
+		androidState.openDescriptors.set(androidState.lastDescriptorId, bytes);
+		return { descriptorId: androidState.lastDescriptorId, sizeBytes: bytes.length };
+	},
+	async readDescriptor(descriptorId, offset, length) {
+		const bytes = androidState.openDescriptors.get(descriptorId);
+		if (!bytes) throw new Error(`Descriptor id ${descriptorId} is not open`);
+		return bytes.slice(offset, offset + length);
+	},
+	async closeDescriptor(descriptorId) {
+		androidState.openDescriptors.delete(descriptorId);
+	},
 	listPath: async (path) => listEntries(path, isVisibleByPath),
 	async getDocument(uri) {
 		const entry = findEntry(toPath(uri));
@@ -104,7 +125,9 @@ const SpindleStorage: SpindleStorageModule = {
 		);
 	},
 	listDocuments: async (uri) => listEntries(toPath(uri)),
-	readDocument: async (uri, offset, length) => readBytes(uri).slice(offset, offset + length),
+	async appendDocument(uri, bytes) {
+		new File(uri).write(Buffer.concat([readBytes(uri), bytes]));
+	},
 	async copyDocument(sourceUri, destinationUri) {
 		new File(destinationUri).write(readBytes(sourceUri));
 	},
@@ -120,7 +143,11 @@ const SpindleStorage: SpindleStorageModule = {
 };
 
 class File {
-	constructor(readonly uri: string) {}
+	readonly uri: string;
+
+	constructor(...segments: string[]) {
+		this.uri = segments.join('/');
+	}
 
 	static async pickFileAsync() {
 		const { pickedUri } = androidState;
@@ -142,26 +169,12 @@ class File {
 		return readBytes(this.uri);
 	}
 
-	open(mode = 'rw') {
-		if (mode !== 'r') throw new Error("Missing 'WRITE' permission for accessing the file.");
-		const bytes = readBytes(this.uri);
-		return {
-			size: bytes.length,
-			offset: 0,
-			readBytes(length: number) {
-				return bytes.slice(this.offset, this.offset + length);
-			},
-			close() {},
-		};
+	async text() {
+		return Buffer.from(readBytes(this.uri)).toString();
 	}
 
-	write(contents: Uint8Array | string, { append = false } = {}) {
-		const keptBytes = readBytes(this.uri).slice(0, append ? undefined : 0);
-		const newBytes = typeof contents === 'string' ? Buffer.from(contents) : contents;
-		androidState.entries.set(
-			toPath(this.uri),
-			new Uint8Array(Buffer.concat([keptBytes, newBytes]))
-		);
+	write(contents: Uint8Array | string) {
+		androidState.entries.set(toPath(this.uri), new Uint8Array(Buffer.from(contents)));
 	}
 
 	delete() {
@@ -202,4 +215,4 @@ class Directory {
 }
 
 export const fakeStorageModule = { SpindleStorage };
-export const fakeFileSystem = { Directory, File, FileMode: { ReadOnly: 'r' } };
+export const fakeFileSystem = { Directory, File, Paths: { cache: 'file:///data/cache' } };

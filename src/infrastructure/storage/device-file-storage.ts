@@ -6,7 +6,7 @@ import { listIndexedAudioFiles } from './media-index';
 import { toStorageError } from './native-error';
 import { getFileInfo, getFileUri, listDirectory, openFile, readFile } from './read-entries';
 import { listVolumes, requireVolume } from './storage-volumes';
-import { createVideoContainerFinder } from './video-container-finder';
+import { findVideoContainers } from './video-container-finder';
 import { copyFile, createDirectory, deleteEntry, renameEntry, writeFile } from './write-entries';
 
 /** The path reported by errors that concern no single entry. */
@@ -14,18 +14,6 @@ const STORAGE_PATH = '/storage';
 
 /** Reads by path with the audio permission, and makes every change through a tree grant. */
 export function createDeviceFileStorage(): FileStorage {
-	const videoContainerFinder = createVideoContainerFinder();
-
-	async function listMediaFiles(): Promise<MediaFile[]> {
-		const fileLists = await Promise.all([
-			videoContainerFinder.findFiles(),
-			listIndexedAudioFiles(),
-		]);
-		// The later entry for a path wins, and the indexed one has a duration.
-		const filesByKey = new Map(fileLists.flat().map((file) => [getPathKey(file.path), file]));
-		return [...filesByKey.values()];
-	}
-
 	return {
 		getFileUri,
 		getVolumes: () => translateErrors(STORAGE_PATH, listVolumes),
@@ -53,6 +41,17 @@ export function createDeviceFileStorage(): FileStorage {
 		renameEntry: (path, newName) => translateErrors(path, () => renameEntry(path, newName)),
 		deleteEntry: (path) => translateErrors(path, () => deleteEntry(path)),
 	};
+}
+
+async function listMediaFiles(): Promise<MediaFile[]> {
+	const [videoFiles, audioFiles] = await Promise.all([
+		findVideoContainers(),
+		listIndexedAudioFiles(),
+	]);
+	// Android indexes some audio-only containers as audio, and that entry has a duration.
+	const unindexedFiles = new Map(videoFiles.map((file) => [getPathKey(file.path), file]));
+	for (const { path } of audioFiles) unindexedFiles.delete(getPathKey(path));
+	return audioFiles.concat([...unindexedFiles.values()]);
 }
 
 async function translateErrors<Result>(

@@ -1,4 +1,5 @@
-import { File, FileMode } from 'expo-file-system';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { File } from 'expo-file-system';
 
 import { SpindleStorage, type NativeEntry } from '@/modules/spindle-storage/spindle-storage';
 import type { RandomAccessFile } from '@/src/application/ports/file-storage';
@@ -7,12 +8,9 @@ import { StorageError, type FileInfo } from '@/src/domain/storage';
 
 import { getReadStatus } from './device-storage-permissions';
 import { toStorageError } from './native-error';
+import { openUri } from './open-uri';
 import { requireVolume } from './storage-volumes';
 import { findGrantedUri } from './tree-grants';
-
-/** Each native call copies its bytes to the Java heap, which a whole file could exhaust. */
-export const CHUNK_SIZE_BYTES = 2 * 1024 * 1024;
-const MS_PER_SECOND = 1000;
 
 export async function listDirectory(path: string): Promise<FileInfo[]> {
 	const uri = findGrantedUri(path);
@@ -38,53 +36,34 @@ export async function requireFileInfo(path: string): Promise<FileInfo> {
 
 /** The audio permission opens only audio files by path; the rest need a tree grant. */
 export function getFileUri(path: string): string {
-	const fileUri = `file://${encodePath(path)}`;
+	const fileUri = toFileUri(path);
 	const isReadableByPath = new File(fileUri).exists;
 	return isReadableByPath ? fileUri : (findGrantedUri(path) ?? fileUri);
 }
 
 export async function openFile(path: string): Promise<RandomAccessFile> {
-	const uri = getFileUri(path);
-	const file = new File(uri);
-	if (uri.startsWith('file:') && file.exists) return openFileHandle(file);
-
-	// expo-file-system's handle on a content URI drops its descriptor, which a GC then closes.
-	const { sizeBytes } = await requireFileInfo(path);
-	return {
-		sizeBytes,
-		readBytes: (offset, length) =>
-			SpindleStorage.readDocument(uri, offset, Math.min(length, sizeBytes)),
-		close() {},
-	};
+	try {
+		return await openUri(toFileUri(path));
+	} catch (error) {
+		// Distinguishes an absent file from an unmounted volume and a revoked permission.
+		await requireFileInfo(path);
+		const grantedUri = findGrantedUri(path);
+		if (!grantedUri) throw error;
+		return openUri(grantedUri);
+	}
 }
 
 export async function readFile(path: string): Promise<Uint8Array> {
-	const uri = getFileUri(path);
-	const { sizeBytes } = await requireFileInfo(path);
-	const bytes = new Uint8Array(sizeBytes);
-	for (let offset = 0; offset < sizeBytes; offset += CHUNK_SIZE_BYTES) {
-		const chunk = await SpindleStorage.readDocument(uri, offset, CHUNK_SIZE_BYTES);
-		const expectedLength = Math.min(CHUNK_SIZE_BYTES, sizeBytes - offset);
-		if (chunk.length !== expectedLength) {
-			throw new Error(
-				`Read ${chunk.length} bytes at offset ${offset}, expected ${expectedLength}`
-			);
-		}
-		bytes.set(chunk, offset);
+	const file = await openFile(path);
+	const bytes = await file.readBytes(0, file.sizeBytes).finally(file.close);
+	if (bytes.length !== file.sizeBytes) {
+		throw new Error(`Read ${bytes.length} bytes, expected sizeBytes ${file.sizeBytes}`);
 	}
 	return bytes;
 }
 
-function openFileHandle(file: File): RandomAccessFile {
-	const handle = file.open(FileMode.ReadOnly);
-	return {
-		sizeBytes: handle.size ?? 0,
-		async readBytes(offset, length) {
-			handle.offset = offset;
-			return handle.readBytes(length);
-		},
-		close: () => handle.close(),
-	};
+function toFileUri(path: string): string {
+	return `file://${encodePath(path)}`;
 }
 
 async function findDocument(path: string): Promise<NativeEntry | null> {
@@ -99,5 +78,10 @@ async function findDocument(path: string): Promise<NativeEntry | null> {
 }
 
 function toFileInfo(path: string, { isDirectory, sizeBytes, modifiedAt }: NativeEntry): FileInfo {
-	return { path, isDirectory, sizeBytes, modifiedAt: modifiedAt - (modifiedAt % MS_PER_SECOND) };
+	return {
+		path,
+		isDirectory,
+		sizeBytes,
+		modifiedAt: modifiedAt - (modifiedAt % millisecondsInSecond),
+	};
 }

@@ -6,13 +6,8 @@ import { getFileName, getParentPath, getPathKey, joinPath } from '@/src/domain/p
 import { StorageError } from '@/src/domain/storage';
 
 import { parseDocumentId, toDocumentId } from './document-uri';
-import {
-	CHUNK_SIZE_BYTES,
-	getFileInfo,
-	getFileUri,
-	listDirectory,
-	requireFileInfo,
-} from './read-entries';
+import { CHUNK_SIZE_BYTES } from './open-uri';
+import { getFileInfo, getFileUri, listDirectory, requireFileInfo } from './read-entries';
 import { requireVolume } from './storage-volumes';
 import { requireGrantedUri } from './tree-grants';
 
@@ -20,12 +15,11 @@ import { requireGrantedUri } from './tree-grants';
 export const BINARY_MIME_TYPE = 'application/octet-stream';
 
 export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
-	const file = await createFile(path);
+	const { uri } = await createFile(path);
 	for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
-		// `write` blocks the JavaScript thread; awaiting the fsync frees it between chunks.
-		file.write(bytes.slice(offset, offset + CHUNK_SIZE_BYTES), { append: true });
-		await SpindleStorage.syncDocument(file.uri);
+		await SpindleStorage.appendDocument(uri, bytes.subarray(offset, offset + CHUNK_SIZE_BYTES));
 	}
+	await SpindleStorage.syncDocument(uri);
 }
 
 export async function copyFile(sourcePath: string, destinationPath: string): Promise<void> {

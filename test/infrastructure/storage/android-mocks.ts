@@ -9,7 +9,6 @@ import {
 // Import this module before the adapter under test.
 
 export const mediaLibrary = {
-	getAssetsAsync: vi.fn(),
 	getPermissionsAsync: vi.fn(),
 	requestPermissionsAsync: vi.fn(),
 };
@@ -26,5 +25,4 @@ beforeEach(() => {
 	vi.resetAllMocks();
 	resetAndroidState();
 	mediaLibrary.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
-	mediaLibrary.getAssetsAsync.mockResolvedValue({ assets: [], hasNextPage: false });
 });

@@ -1,0 +1,109 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import './android-mocks';
+
+import { createDeviceFileStorage } from '@/src/infrastructure/storage/device-file-storage';
+import {
+	androidState,
+	fakeStorageModule,
+	MUSIC_TREE_URI,
+	PRIMARY_ROOT,
+} from '@/test/fakes/fake-android-storage';
+
+const MUSIC = `${PRIMARY_ROOT}/Music`;
+const VIDEO_PATH = `${MUSIC}/Live/a.3GP`;
+const { SpindleStorage } = fakeStorageModule;
+
+function addLiveFiles(...names: string[]) {
+	androidState.entries.set(`${MUSIC}/Live`, null);
+	for (const name of names) androidState.entries.set(`${MUSIC}/Live/${name}`, new Uint8Array(1));
+}
+
+/** Creates a new adapter for each call, as a launch does. */
+async function listPaths() {
+	const files = await createDeviceFileStorage().listMediaFiles();
+	return files.map(({ path }) => path);
+}
+
+describe('listMediaFiles', () => {
+	it('converts the columns of the media index', async () => {
+		vi.spyOn(SpindleStorage, 'queryAudioIndex').mockResolvedValue({
+			paths: [`${MUSIC}/a%20.mp3`, `${MUSIC}/b.mp3`],
+			modificationTimesSec: [2, 3],
+			durationsMs: [1500, 0],
+		});
+
+		expect(await createDeviceFileStorage().listMediaFiles()).toEqual([
+			{ path: `${MUSIC}/a%20.mp3`, modifiedAt: 2000, durationMs: 1500 },
+			{ path: `${MUSIC}/b.mp3`, modifiedAt: 3000, durationMs: null },
+		]);
+	});
+
+	it('adds the video containers in granted trees', async () => {
+		addLiveFiles('folder.jpg', 'a.3GP');
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+	});
+
+	it('prefers the indexed entry of a video container', async () => {
+		addLiveFiles('a.3GP');
+		vi.spyOn(SpindleStorage, 'queryAudioIndex').mockResolvedValue({
+			paths: [VIDEO_PATH],
+			modificationTimesSec: [1],
+			durationsMs: [1500],
+		});
+
+		expect(await createDeviceFileStorage().listMediaFiles()).toMatchObject([
+			{ durationMs: 1500 },
+		]);
+	});
+
+	it('skips a directory with a .nomedia file', async () => {
+		addLiveFiles('.nomedia', 'a.3GP');
+
+		expect(await listPaths()).toEqual([]);
+	});
+
+	it('lists each directory of nested trees once over two launches', async () => {
+		addLiveFiles('a.3GP');
+		androidState.treeUris.push(`${MUSIC_TREE_URI}%2FLive`);
+		const listDocuments = vi.spyOn(SpindleStorage, 'listDocuments');
+		await listPaths();
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+		expect(listDocuments).toHaveBeenCalledTimes(2);
+	});
+
+	it('finds a file that changed the time of its directory', async () => {
+		await listPaths();
+		addLiveFiles('a.3GP');
+		androidState.modifiedAt = 9000;
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+	});
+
+	it('finds a file added within the 2 s resolution of FAT', async () => {
+		vi.spyOn(Date, 'now').mockReturnValue(3000);
+		await listPaths();
+		addLiveFiles('a.3GP');
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+	});
+
+	it('finds a file that left the time of its directory unchanged after a week', async () => {
+		const getTime = vi.spyOn(Date, 'now').mockReturnValue(Date.UTC(2026, 0, 1));
+		await listPaths();
+		addLiveFiles('a.3GP');
+		getTime.mockReturnValue(Date.UTC(2026, 0, 8));
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+	});
+
+	it('ignores a truncated cache file', async () => {
+		vi.spyOn(console, 'warn').mockReturnValue();
+		addLiveFiles('a.3GP');
+		androidState.entries.set('/data/cache/video-container-listings-1.json', Buffer.from('[{'));
+
+		expect(await listPaths()).toEqual([VIDEO_PATH]);
+	});
+});
