@@ -79,6 +79,10 @@ describe('application', () => {
 		expect(getMainApplicationOrThrow(manifest).$['android:allowBackup']).toBe('false');
 	});
 
+	it('disables right-to-left mirroring', () => {
+		expect(getMainApplicationOrThrow(manifest).$['android:supportsRtl']).toBe('false');
+	});
+
 	it('allows cleartext traffic only to loopback in a release build', () => {
 		const securityConfig = readSource('release/res/xml/network_security_config.xml');
 
