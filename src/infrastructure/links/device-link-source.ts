@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 
 import { SpindleLinks } from '@/modules/spindle-links/spindle-links';
-import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
 import type { LinkSource } from '@/src/application/ports/link-source';
+import { openUri } from '@/src/infrastructure/storage/open-uri';
 
 export function createDeviceLinkSource(): LinkSource {
 	return {
@@ -15,16 +15,9 @@ export function createDeviceLinkSource(): LinkSource {
 			});
 			return () => subscription.remove();
 		},
-		async openFile(uri) {
-			const fileInfo = await SpindleLinks.getFileInfo(uri);
-			const sizeBytes = Math.max(fileInfo.sizeBytes, 0);
-			return {
-				name: fileInfo.name,
-				sizeBytes,
-				readBytes: (offset, length) =>
-					SpindleStorage.readDocument(uri, offset, Math.min(length, sizeBytes)),
-				close() {},
-			};
-		},
+		openFile: async (uri) => ({
+			name: await SpindleLinks.getFileName(uri),
+			...(await openUri(uri)),
+		}),
 	};
 }
