@@ -31,7 +31,11 @@ import { createLockerService, type LockerService } from './services/locker/locke
 import { createPlaybackService, type PlaybackService } from './services/playback/playback-service';
 import { createPlaylistService, type PlaylistService } from './services/playlists/playlist-service';
 import { createScanService, type ScanService } from './services/scan/scan-service';
-import { createStartupService, type StartupService } from './services/startup/startup-service';
+import {
+	createOptionalStep,
+	createStartupService,
+	type StartupService,
+} from './services/startup/startup-service';
 import { createTagService, type TagService } from './services/tags/tag-service';
 import { createWidgetService, type WidgetService } from './services/widget/widget-service';
 import { createSettingsStore, type SettingsStore } from './state/settings-store';
@@ -95,12 +99,12 @@ export function createServices({ database, ...adapters }: Adapters): Services {
 		() => libraries.start(),
 		() => access.start(),
 		() => fileJournal.recoverOperations(),
-		() => locker.start(),
+		createOptionalStep('locker', () => locker.start()),
 		() => playback.start(),
-		() => equalizer.start(),
-		() => widget.start(),
-		() => lockScreen.start(),
-		() => artFetch.start(),
+		createOptionalStep('equalizer', () => equalizer.start()),
+		createOptionalStep('widget', () => widget.start()),
+		createOptionalStep('lockScreen', () => lockScreen.start()),
+		createOptionalStep('artFetch', () => artFetch.start()),
 	]);
 
 	return {

@@ -1,5 +1,9 @@
 import { Mutex } from 'async-mutex';
 
+import { logError } from '@/src/domain/log-error';
+
+type StartupStep = () => Promise<void>;
+
 export interface StartupService {
 	/**
 	 * Makes the services ready. The screens and the widget may both call it: each step runs once,
@@ -8,7 +12,7 @@ export interface StartupService {
 	start(): Promise<void>;
 }
 
-export function createStartupService(steps: readonly (() => Promise<void>)[]): StartupService {
+export function createStartupService(steps: readonly StartupStep[]): StartupService {
 	const mutex = new Mutex();
 	let completedStepCount = 0;
 
@@ -21,4 +25,10 @@ export function createStartupService(steps: readonly (() => Promise<void>)[]): S
 				}
 			}),
 	};
+}
+
+/** For a feature whose failure must not keep the user from browsing and playing. */
+export function createOptionalStep(featureName: string, runStep: StartupStep): StartupStep {
+	return () =>
+		runStep().catch((error: unknown) => logError(`Starting ${featureName} failed`, error));
 }

@@ -1,6 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { createStartupService } from '@/src/application/services/startup/startup-service';
+import {
+	createOptionalStep,
+	createStartupService,
+} from '@/src/application/services/startup/startup-service';
 
 describe('createStartupService', () => {
 	it('runs a step once for concurrent callers', async () => {
@@ -10,6 +13,17 @@ describe('createStartupService', () => {
 		await Promise.all([startup.start(), startup.start()]);
 
 		expect(step).toHaveBeenCalledTimes(1);
+	});
+
+	it('continues after an optional step fails', async () => {
+		const failingStep = createOptionalStep('widget', () =>
+			Promise.reject(new Error('no host'))
+		);
+		const laterStep = vi.fn();
+
+		await createStartupService([failingStep, laterStep]).start();
+
+		expect(laterStep).toHaveBeenCalledTimes(1);
 	});
 
 	it('resumes at the step that failed', async () => {
