@@ -3,6 +3,7 @@ import type { CollectionSummary } from '@/src/domain/catalog/collection-summary'
 import { createGroupRef, getGroupName, type GroupKind } from '@/src/domain/catalog/group';
 import type { PageRange, SortField } from '@/src/domain/catalog/library-list';
 import type { SortOrder } from '@/src/domain/settings';
+import type { TrackSource } from '@/src/domain/track';
 
 import {
 	buildPageQuery,
@@ -27,9 +28,10 @@ export const GROUP_SORT_COLUMNS: Readonly<Record<SortField, string>> = {
 // A prime, so that multiplication modulo it permutes the values.
 const SHUFFLE_MODULUS = 10_007;
 
-interface GroupRow extends Omit<CollectionSummary, 'collection' | 'name' | 'artPaths'> {
+interface GroupRow extends Omit<CollectionSummary, 'collection' | 'name' | 'artPaths' | 'isCloud'> {
 	readonly kind: GroupKind;
 	readonly name: string | null;
+	readonly source: TrackSource | null;
 	readonly artPathsJson: string;
 }
 
@@ -115,8 +117,8 @@ export async function getGroupSummaries(
 ): Promise<CollectionSummary[]> {
 	const [pageQuery, parameters] = buildPageQuery('item.rowid AS row_id', groups, range);
 	const rows = await sql.getRows<GroupRow>(
-		`SELECT kind, key, name, artist, year, track_count AS trackCount, album_count AS albumCount,
-			duration_ms AS durationMs, art_paths AS artPathsJson
+		`SELECT kind, key, name, artist, year, source, track_count AS trackCount,
+			album_count AS albumCount, duration_ms AS durationMs, art_paths AS artPathsJson
 		FROM (
 			SELECT key AS position, value AS row_id
 			FROM json_each((SELECT json_group_array(row_id) FROM (${pageQuery})))
@@ -128,12 +130,19 @@ export async function getGroupSummaries(
 	return rows.map(toCollectionSummary);
 }
 
-function toCollectionSummary({ kind, name, artPathsJson, ...fields }: GroupRow): CollectionSummary {
+function toCollectionSummary({
+	kind,
+	name,
+	source,
+	artPathsJson,
+	...fields
+}: GroupRow): CollectionSummary {
 	const collection = createGroupRef(kind, fields.key);
 	return {
 		...fields,
 		collection,
 		name: getGroupName(collection, name),
 		artPaths: JSON.parse(artPathsJson) as string[],
+		isCloud: source === 'cloud',
 	};
 }

@@ -4,6 +4,7 @@ import type { GroupKind } from '@/src/domain/catalog/group';
 import { getSearchText } from '@/src/domain/text-keys';
 
 import { GROUP_DEFINITIONS } from './group-definitions';
+import { buildDistinctArtQuery } from './track-queries';
 
 const STALE_KEYS = 'SELECT key FROM stale_groups WHERE kind = ?';
 const STALE_SUMMARIES = `group_summaries WHERE kind = ? AND key IN (${STALE_KEYS})`;
@@ -31,8 +32,8 @@ async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Pr
 	const isAlbum = kind === 'album';
 	const albumColumns = isAlbum
 		? `track.album_artist, iif(track.album_artist IS NULL, NULL, track.album_artist_sort_key),
-			totals.year, totals.rating`
-		: 'NULL, NULL, NULL, NULL';
+			totals.year, totals.rating, track.source`
+		: 'NULL, NULL, NULL, NULL, NULL';
 
 	await transaction.runStatement(
 		`WITH totals AS (
@@ -44,22 +45,21 @@ async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Pr
 			GROUP BY ${keyColumn}, item.library_id
 		)
 		INSERT INTO group_summaries (
-			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, rating, added_at,
-			track_count, album_count, duration_ms, art_paths
+			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, rating, source,
+			added_at, track_count, album_count, duration_ms, art_paths
 		)
 		SELECT totals.library_id, ?, totals.key, ${nameColumn},
 			iif(${nameColumn} IS NULL, NULL, ${sortKeyColumn}), ${albumColumns}, totals.added_at,
 			totals.track_count, totals.album_count, totals.duration_ms,
 			(SELECT json_group_array(art_path) FROM (
-				SELECT DISTINCT item.art_path FROM ${groupTracks} AND item.art_path IS NOT NULL
-				ORDER BY ${trackOrder} LIMIT ?
+				${buildDistinctArtQuery(groupTracks, trackOrder, isAlbum ? 1 : MOSAIC_ART_COUNT)}
 			))
 		FROM totals
 		CROSS JOIN tracks AS track
 			ON track.id = (SELECT item.id FROM ${groupTracks} ORDER BY ${trackOrder} LIMIT 1)
 		LEFT JOIN track_artists AS credit
 			ON credit.track_id = track.id AND credit.artist_key = totals.key`,
-		[kind, kind, isAlbum ? 1 : MOSAIC_ART_COUNT]
+		[kind, kind]
 	);
 }
 

@@ -70,13 +70,22 @@ export async function getTrackTotals(sql: SqlReader, tracks: RowSelection): Prom
 	return totals ?? { trackCount: 0, albumCount: 0, durationMs: 0 };
 }
 
-export function getMosaicArtPaths(sql: SqlReader, tracks: RowSelection): Promise<string[]> {
-	return getTextColumn(
-		sql,
-		'DISTINCT item.art_path',
-		{ ...tracks, source: `${tracks.source} AND item.art_path IS NOT NULL` },
-		{ offset: 0, limit: MOSAIC_ART_COUNT }
+/**
+ * Keeps the first occurrence of each image. In a single SELECT, DISTINCT would run before the sort;
+ * `LIMIT -1` stops SQLite from merging the two.
+ */
+export function buildDistinctArtQuery(source: string, orderBy: string, limit: number): string {
+	return `SELECT DISTINCT art_path FROM (
+		SELECT item.art_path FROM ${source} AND item.art_path IS NOT NULL ORDER BY ${orderBy} LIMIT -1
+	) LIMIT ${limit}`;
+}
+
+export async function getMosaicArtPaths(sql: SqlReader, tracks: RowSelection): Promise<string[]> {
+	const rows = await sql.getRows<{ art_path: string }>(
+		buildDistinctArtQuery(tracks.source, tracks.orderBy, MOSAIC_ART_COUNT),
+		tracks.parameters
 	);
+	return rows.map((row) => row.art_path);
 }
 
 export function getDiscBoundaries(

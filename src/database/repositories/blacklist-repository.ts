@@ -1,11 +1,11 @@
 import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
-import type { BlacklistEntry, BlacklistKeys, BlacklistType } from '@/src/domain/blacklist';
+import type { BlacklistEntry, BlacklistKeys } from '@/src/domain/blacklist';
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import { createId } from '@/src/domain/id';
 import { UNKNOWN_ALBUM, UNKNOWN_ARTIST } from '@/src/domain/track';
 
-const MATCHING_TRACKS = `track_blacklist_keys AS match
-	WHERE match.type = entry.type AND match.key = entry.key`;
+const MATCHING_TRACKS = `track_blacklist_keys AS track_key
+	WHERE track_key.type = entry.type AND track_key.key = entry.key`;
 
 const JOIN_FIRST_TRACK = `
 	LEFT JOIN tracks ON tracks.id = (SELECT track_id FROM ${MATCHING_TRACKS} LIMIT 1)
@@ -71,7 +71,10 @@ export async function getBlacklistPage(
 		`SELECT entry.id, entry.type, entry.key, coalesce(${CURRENT_NAME}, entry.name) AS name,
 			CASE entry.type WHEN 'track' THEN tracks.artist WHEN 'album' THEN tracks.album_artist END
 				AS artist,
-			tracks.art_path AS artPath,
+			(
+				SELECT art_path FROM tracks, ${MATCHING_TRACKS} AND tracks.id = track_id
+					AND art_path IS NOT NULL LIMIT 1
+			) AS artPath,
 			(SELECT count(*) FROM tracks WHERE id IN (SELECT track_id FROM ${MATCHING_TRACKS}))
 				AS trackCount
 		FROM (

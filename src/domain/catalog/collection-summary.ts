@@ -10,6 +10,8 @@ export interface CollectionSummary extends NamedCollection {
 	readonly artist: string | null;
 	/** The latest year of an album's tracks; null for other kinds. */
 	readonly year: number | null;
+	/** True for an album whose first track is a cloud track; false for other kinds. */
+	readonly isCloud: boolean;
 	readonly trackCount: number;
 	readonly albumCount: number;
 	readonly durationMs: number;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { createNodeDatabase } from '@/dev/node/node-database';
@@ -19,7 +19,8 @@ import {
 	computeVisibleTracks,
 } from './expected-catalog';
 
-const PROPERTY_OPTIONS = { seed: 50_000, numRuns: 40 };
+// Shrinking a failure takes minutes; remove `endOnFailure` to get a minimal counterexample.
+const PROPERTY_OPTIONS = { seed: 50_000, numRuns: 40, endOnFailure: true };
 
 /** A track to insert or re-index, or an SQL script. */
 type Write = TrackSeed | string;

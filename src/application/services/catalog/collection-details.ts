@@ -78,7 +78,7 @@ export async function computeSummary(
 		getTrackTotals(sql, tracks),
 		getMosaicArtPaths(sql, tracks),
 	]);
-	return { ...identity, ...totals, artPaths, artist: null, year: null };
+	return { ...identity, ...totals, artPaths, artist: null, year: null, isCloud: false };
 }
 
 export async function getCollectionAlbums(

@@ -85,7 +85,7 @@ const CATALOG_TRACKS_SCHEMA = `
 /**
  * One row for each album, artist, album artist, genre and directory of each library. Triggers only
  * record a changed group in `stale_groups`; the next read of its kind recomputes it, so a bulk write
- * aggregates nothing. Only albums have an artist, a year and a rating.
+ * aggregates nothing. Only albums have an artist, a year, a rating and a source.
  */
 const GROUP_SUMMARIES_SCHEMA = `
 	CREATE TABLE group_summaries (
@@ -98,6 +98,7 @@ const GROUP_SUMMARIES_SCHEMA = `
 		artist_sort_key TEXT,
 		year INTEGER,
 		rating REAL,
+		source TEXT,
 		added_at INTEGER NOT NULL,
 		track_count INTEGER NOT NULL,
 		album_count INTEGER NOT NULL,

@@ -119,6 +119,17 @@ describe('listing', () => {
 		]);
 	});
 
+	it('takes the art of an artist from a track that has some', async () => {
+		const { blacklist } = await createCatalogFixture([
+			{ artist: 'Mara' },
+			{ artist: 'Mara', artPath: 'a.jpg' },
+		]);
+
+		await blacklist.hideCollection(MARA);
+
+		expect(await blacklist.getEntryPage(FIRST_PAGE)).toMatchObject([{ artPath: 'a.jpg' }]);
+	});
+
 	it('keeps the name of an artist whose tracks were deleted', async () => {
 		const { blacklist, runStatement } = await createCatalogFixture(SEEDS);
 		await blacklist.hideCollection(MARA);

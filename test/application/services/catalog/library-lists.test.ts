@@ -81,6 +81,18 @@ it('lists only the directories that directly hold local tracks', async () => {
 	]);
 });
 
+it('marks an album of cloud tracks', async () => {
+	const { catalog, runStatement } = await createCatalogFixture([
+		{ album: 'A' },
+		{ album: 'B', uri: 'locker:1' },
+	]);
+	await runStatement(`UPDATE cloud_account SET status = 'connected'`);
+
+	const albums = await catalog.getGroupPage('albums', FIRST_PAGE);
+
+	expect(albums).toMatchObject([{ isCloud: false }, { isCloud: true }]);
+});
+
 it('serves the previous summaries while the database cannot be written', async () => {
 	const { app, getGroupNames } = await createCatalogFixture([{ album: 'First' }]);
 	await getGroupNames('albums');
