@@ -25,7 +25,7 @@ export function BlacklistScreen(): ReactElement {
 					<EmptyState
 						icon="eye-off-outline"
 						title="Nothing hidden"
-						message="Touch and hold an artist, album or song and choose Blacklist to hide it without deleting its files."
+						message="To hide an artist, album or song, touch and hold it and choose Blacklist."
 						action={{ label: 'Go to Library', onPress: handleOpenLibrary }}
 					/>
 				}

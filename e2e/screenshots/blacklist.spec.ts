@@ -15,6 +15,7 @@ test('Blacklist', async ({ page, preview }) => {
 	await chooseBlacklist(page, 'Songs', 'Afterglow');
 	await chooseBlacklist(page, 'Albums', 'Confetti');
 	await chooseBlacklist(page, 'Artists', 'Halden');
+	await expect(page.getByText('“Halden” hidden')).toBeVisible();
 	await captureScreen(page, 'blacklist-undo', ['light']);
 
 	await chooseBlacklist(page, 'Genres', 'Jazz');

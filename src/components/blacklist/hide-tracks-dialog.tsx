@@ -39,7 +39,7 @@ export function HideTracksDialog({
 		<ConfirmDialog
 			isVisible
 			title={`Hide ${formatCount(trackCount, 'song')}?`}
-			message={`Everything in ${scope} leaves your library, playlists and queue until you restore it in Settings. No files are deleted.`}
+			message={`Everything in ${scope} leaves your library, playlists and queue. No files are deleted, and you can restore it in Settings.`}
 			confirmLabel="Hide"
 			onConfirm={onConfirm}
 			onDismiss={onDismiss}
