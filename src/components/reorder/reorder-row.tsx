@@ -58,9 +58,13 @@ export function ReorderRow({
 	const isDragged = useIsActive();
 	const moveActions = getMoveActions(index, itemCount);
 
-	const controls: ReorderRowControls = {
+	const createControls = (isSwiping: () => boolean): ReorderRowControls => ({
 		action: <DragHandle />,
-		onPress,
+		onPress:
+			onPress &&
+			(() => {
+				if (!isSwiping()) onPress();
+			}),
 		accessibilityActions: [
 			...moveActions.map(({ name, label }) => ({ name, label })),
 			REMOVE_ACTION,
@@ -70,16 +74,15 @@ export function ReorderRow({
 			if (moveAction) onMove(moveAction.toIndex);
 			if (actionName === REMOVE_ACTION.name) onRemove();
 		},
-	};
+	});
 
 	return (
 		<>
 			<SwipeToRemove
 				backgroundColor={isDragged ? colors.surfaceContainerHigh : colors.background}
 				onRemove={onRemove}
-			>
-				{renderContent(controls)}
-			</SwipeToRemove>
+				renderContent={(isSwiping) => renderContent(createControls(isSwiping))}
+			/>
 			{headingAfter && !isDragged ? (
 				<SectionHeading title={headingAfter} variant="label" />
 			) : null}

@@ -17,13 +17,13 @@ const REMOVAL_DISTANCE = 128;
 interface SwipeToRemoveProps {
 	readonly backgroundColor: string;
 	readonly onRemove: () => void;
-	readonly children: ReactNode;
+	readonly renderContent: (isSwiping: () => boolean) => ReactNode;
 }
 
 export function SwipeToRemove({
 	backgroundColor,
 	onRemove,
-	children,
+	renderContent,
 }: SwipeToRemoveProps): ReactElement {
 	const { colors } = useAppTheme();
 	const { width } = useWindowDimensions();
@@ -68,7 +68,7 @@ export function SwipeToRemove({
 					<Icon name="playlist-remove" color="onErrorContainer" />
 				</Animated.View>
 				<Animated.View style={[{ backgroundColor }, contentStyle]}>
-					{children}
+					{renderContent(() => translationX.get() !== 0)}
 				</Animated.View>
 			</View>
 		</GestureDetector>

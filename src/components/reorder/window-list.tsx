@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
@@ -45,6 +45,10 @@ export function WindowList<Item>({
 	const [dragGesture] = useState(() =>
 		Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
 	);
+
+	// Without `initialScrollIndex` the first rows stay mounted, so a jump to the top is never blank.
+	const [isPositioned, setIsPositioned] = useState(false);
+	const handleViewableItemsChanged = useCallback(() => setIsPositioned(true), []);
 
 	const lastIndex = offset + items.length - 1;
 	const initialScrollIndex = Math.max(0, Math.min(anchorIndex, lastIndex) - offset);
@@ -102,7 +106,8 @@ export function WindowList<Item>({
 				length: rowHeights[index] ?? 0,
 				offset: rowOffsets[index] ?? 0,
 			})}
-			initialScrollIndex={initialScrollIndex}
+			initialScrollIndex={isPositioned ? undefined : initialScrollIndex}
+			onViewableItemsChanged={handleViewableItemsChanged}
 			windowSize={MOUNTED_VIEWPORT_COUNT}
 			panGesture={dragGesture}
 			cellAnimations={DRAGGED_CELL_STYLE}
