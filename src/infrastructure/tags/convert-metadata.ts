@@ -1,6 +1,8 @@
-import { lyricsToLrc, type IAudioMetadata } from 'music-metadata';
+import type { IAudioMetadata } from 'music-metadata';
 
 import type { FileTags } from '@/src/domain/tags/file-tags';
+
+import { getStoredLyrics } from './stored-lyrics';
 
 const MS_PER_SECOND = 1000;
 const ID3_YEAR_FRAME_IDS = new Set(['TYE', 'TYER']);
@@ -19,7 +21,7 @@ export function convertToFileTags(metadata: IAudioMetadata): FileTags {
 		trackNumber: common.trackNumber ?? null,
 		discNumber: common.discNumber ?? null,
 		isCompilation: common.compilation === true,
-		lyrics: getLyricsText(common),
+		lyrics: getStoredLyrics(metadata),
 		durationMs: format.duration ? toFiniteOrNull(format.duration * MS_PER_SECOND) : null,
 		trackGainDb: toFiniteOrNull(common.replayGainTrackGain?.dB),
 		trackPeak: toFiniteOrNull(common.replayGainTrackPeak?.ratio),
@@ -40,12 +42,6 @@ function getYear({ common, native }: IAudioMetadata): number | null {
 		.find(({ id }) => ID3_YEAR_FRAME_IDS.has(id));
 	const match = /\d{4}/.exec([common.date, yearFrame?.value, common.year].join(' '));
 	return match ? Number(match[0]) : null;
-}
-
-/** Prefers time-stamped lyrics, as LRC text. An entry's `text` has its timestamps removed. */
-function getLyricsText({ lyrics = [] }: CommonTags): string | null {
-	const texts = [...lyrics.map((entry) => lyricsToLrc(entry)), ...lyrics.map(({ text }) => text)];
-	return texts.find((text) => text?.trim()) ?? null;
 }
 
 function toFiniteOrNull(value: number | undefined): number | null {

@@ -1,9 +1,4 @@
-import {
-	parseFromTokenizer,
-	selectCover,
-	type IAudioMetadata,
-	type IOptions,
-} from 'music-metadata';
+import { parseFromTokenizer, type IAudioMetadata, type IOptions } from 'music-metadata';
 
 import type { RandomAccessFile } from '@/src/application/ports/file-storage';
 import type { TagStore } from '@/src/application/ports/tag-store';
@@ -11,6 +6,7 @@ import type { CoverImage } from '@/src/domain/tags/file-tags';
 
 import { applyTagEdits } from './apply-tag-edits';
 import { convertToFileTags } from './convert-metadata';
+import { selectFrontCover } from './cover-pictures';
 import { createFileTokenizer } from './file-tokenizer';
 
 /** music-metadata reports a truncated Ogg or WAV file only in the text of a warning. */
@@ -49,7 +45,7 @@ function parseFile(
 }
 
 function getCoverImage({ common }: IAudioMetadata): CoverImage | null {
-	const picture = selectCover(common.picture);
+	const picture = selectFrontCover(common.picture);
 	return picture && { bytes: picture.data, mimeType: picture.format };
 }
 
