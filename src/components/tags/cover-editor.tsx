@@ -12,7 +12,9 @@ import type { TagSelection } from '@/src/domain/tags/tag-selection';
 import type { CoverEdit } from '@/src/hooks/tags/use-cover-edit';
 
 export const COVER_SIZE = 120;
-const MIN_DETAILS_WIDTH = 148;
+const COMPACT_COVER_SIZE = 84;
+const COMPACT_MAX_WIDTH = 359;
+const MIN_DETAILS_WIDTH = 184;
 
 interface CoverEditorProps {
 	readonly name: string;
@@ -21,8 +23,9 @@ interface CoverEditorProps {
 }
 
 export function CoverEditor({ name, selection, coverEdit }: CoverEditorProps): ReactElement {
-	const { fontScale } = useWindowDimensions();
+	const { width, fontScale } = useWindowDimensions();
 	const { cover, pickCover, removeCover, resetCover } = coverEdit;
+	const coverSize = width <= COMPACT_MAX_WIDTH ? COMPACT_COVER_SIZE : COVER_SIZE;
 	const isEdited = cover !== undefined;
 	const coverUri = isEdited ? (cover?.uri ?? null) : selection.coverUri;
 	const title = selection.trackIds.length === 1 ? getFileName(selection.samplePath) : name;
@@ -30,7 +33,7 @@ export function CoverEditor({ name, selection, coverEdit }: CoverEditorProps): R
 
 	return (
 		<View style={styles.container}>
-			<Artwork artPath={coverUri} name={name} size={COVER_SIZE} />
+			<Artwork artPath={coverUri} name={name} size={coverSize} />
 			<View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
 				<AppText variant="titleMedium" numberOfLines={2}>
 					{title}

@@ -26,14 +26,14 @@ interface TagFormProps {
 }
 
 export function TagForm({ name, selection }: TagFormProps): ReactElement {
+	const { state, staleFields, writeAccessPrompt, saveEdits } = useTagSave(selection);
 	const form = useForm<TagFormValues, unknown, TagEdits>({
 		defaultValues: selection.sharedTexts,
-		resolver: zodResolver(createTagFormSchema(selection.sharedTexts)),
+		resolver: zodResolver(createTagFormSchema(selection.sharedTexts, staleFields)),
 		mode: 'onTouched',
 	});
 	const navigation = useAppNavigation();
 	const coverEdit = useCoverEdit();
-	const { state, writeAccessPrompt, saveEdits } = useTagSave(selection);
 	const isSaved = state.phase === 'saved';
 
 	// Closing waits for the render that disables `DiscardGuard`.
@@ -42,7 +42,8 @@ export function TagForm({ name, selection }: TagFormProps): ReactElement {
 	}, [isSaved, navigation]);
 
 	const { isDirty, isSubmitting } = form.formState;
-	const hasUnsavedEdits = !isSaved && (isDirty || coverEdit.cover !== undefined);
+	const hasUnsavedEdits =
+		!isSaved && (isDirty || staleFields.length > 0 || coverEdit.cover !== undefined);
 	const handleSave = form.handleSubmit((edits) => {
 		Keyboard.dismiss();
 		return saveEdits({ ...edits, cover: coverEdit.cover });

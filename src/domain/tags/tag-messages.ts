@@ -1,7 +1,8 @@
 import { formatCount, formatNumber } from '@/src/domain/format';
 
-import { TAG_FIELD_LABELS, type TagField } from './tag-fields';
-import type { TagSaveResult } from './tag-selection';
+import type { TagEdits } from './tag-edits';
+import { TAG_FIELD_LABELS } from './tag-fields';
+import type { TagSaveResult, TagSelection } from './tag-selection';
 
 export const UNMODIFIABLE_FILE_TITLE = "File can't be modified";
 
@@ -25,7 +26,13 @@ export function formatReportMessage(result: TagSaveResult, trackCount: number): 
 	return `${savedText} The new tags put ${hiddenText} under an artist or album that you've hidden. You can restore it in Settings, under Blacklist.`;
 }
 
-export function formatOverwriteWarning(fields: readonly TagField[], fileCount: number): string {
-	const labels = fields.map((field) => TAG_FIELD_LABELS[field]).join(', ');
-	return `${labels} will be the same in all ${formatCount(fileCount, 'song')}. This can't be undone.`;
+/** Returns null unless `edits` overwrite values that differ between the selected files. */
+export function formatOverwriteWarning(selection: TagSelection, edits: TagEdits): string | null {
+	const labels = selection.mixedFields
+		.filter((field) => edits[field] !== undefined)
+		.map((field) => TAG_FIELD_LABELS[field]);
+	if (selection.isCoverMixed && edits.cover !== undefined) labels.push('Cover');
+	if (labels.length === 0) return null;
+	const countText = formatCount(selection.fileCount, 'song');
+	return `${labels.join(', ')} will be the same in all ${countText}. This can't be undone.`;
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
 import type { FileOperationProgress } from '@/src/domain/files/file-operation';
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
+import { TAG_FIELDS, type TagField } from '@/src/domain/tags/tag-fields';
 import { formatOverwriteWarning, formatSavedCount } from '@/src/domain/tags/tag-messages';
 import type { TagSaveResult, TagSelection } from '@/src/domain/tags/tag-selection';
 import { useWriteAccess, type WriteAccessPrompt } from '@/src/hooks/files/use-write-access';
@@ -26,6 +27,8 @@ export type TagSaveState =
 export interface TagSaveControls {
 	readonly state: TagSaveState;
 	readonly writeAccessPrompt: WriteAccessPrompt | null;
+	/** The shared fields whose loaded value a partial save has replaced in some files. */
+	readonly staleFields: readonly TagField[];
 	/** Ends in the phase `saved` only if every file was written. Never rejects. */
 	readonly saveEdits: (edits: TagEdits) => Promise<void>;
 }
@@ -35,12 +38,12 @@ export function useTagSave(selection: TagSelection): TagSaveControls {
 	const { showToast } = useToast();
 	const { prompt, ensureWriteAccess } = useWriteAccess();
 	const [state, setState] = useState<TagSaveState>({ phase: 'editing' });
-	const { trackIds, mixedFields, fileCount, directoryPaths } = selection;
+	const [writtenEdits, setWrittenEdits] = useState<TagEdits>({});
+	const { trackIds, mixedFields, directoryPaths } = selection;
 
 	async function confirmOverwrite(edits: TagEdits): Promise<boolean> {
-		const overwrittenFields = mixedFields.filter((field) => edits[field] !== undefined);
-		if (overwrittenFields.length === 0) return true;
-		const warning = formatOverwriteWarning(overwrittenFields, fileCount);
+		const warning = formatOverwriteWarning(selection, edits);
+		if (warning === null) return true;
 		const isConfirmed = await new Promise<boolean>((respond) =>
 			setState({ phase: 'confirming', warning, respond })
 		);
@@ -76,6 +79,7 @@ export function useTagSave(selection: TagSelection): TagSaveControls {
 		if (!(await confirmOverwrite(edits)) || !(await ensureWriteAccess(directoryPaths))) return;
 		try {
 			const result = await writeEdits(edits);
+			if (result.completedCount > 0) setWrittenEdits({ ...writtenEdits, ...edits });
 			await reportResult(result);
 			setState({ phase: result.completedCount === trackIds.length ? 'saved' : 'editing' });
 		} catch (error) {
@@ -84,5 +88,8 @@ export function useTagSave(selection: TagSelection): TagSaveControls {
 		}
 	}
 
-	return { state, writeAccessPrompt: prompt, saveEdits };
+	const staleFields = TAG_FIELDS.filter(
+		(field) => field in writtenEdits && !mixedFields.includes(field)
+	);
+	return { state, staleFields, writeAccessPrompt: prompt, saveEdits };
 }
