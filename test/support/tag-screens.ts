@@ -1,0 +1,19 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { pressButton } from './player-screens';
+import { renderApp } from './render-app';
+import { startAppWithTags, type TaggedFiles } from './tag-fixture';
+
+/** Scans `files`, and opens the tag editor for `itemName` on the Library tab `tabName`. */
+export async function renderTagEditor(files: TaggedFiles, itemName: string, tabName = 'Songs') {
+	const app = await startAppWithTags(files);
+	await renderApp(app);
+	await fireEventAsync.press(await screen.findByRole('tab', { name: tabName }));
+	await pressButton(`More options for ${itemName}`);
+	await pressButton('Edit tags');
+	return app;
+}
+
+export async function enterTag(label: string, text: string) {
+	await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
