@@ -66,16 +66,23 @@ export function moveItem(queue: Queue, itemId: number, toIndex: number): Queue {
 
 /** A removed current item is succeeded by the next remaining one, or else by the first. */
 export function removeItems(queue: Queue, removedIds: ReadonlySet<number>): Queue {
-	const isKept = (itemId: number): boolean => !removedIds.has(itemId);
-	const precedingIds = queue.itemIds.slice(0, queue.currentIndex).filter(isKept);
-	const remainingIds = queue.itemIds.slice(queue.currentIndex).filter(isKept);
+	const precedingIds = omitIds(queue.itemIds.slice(0, queue.currentIndex), removedIds);
+	const remainingIds = omitIds(queue.itemIds.slice(queue.currentIndex), removedIds);
 	if (precedingIds.length + remainingIds.length === queue.itemIds.length) return queue;
 	return {
 		batches: queue.batches,
 		itemIds: precedingIds.concat(remainingIds),
-		unshuffledItemIds: queue.unshuffledItemIds?.filter(isKept) ?? null,
+		unshuffledItemIds: queue.unshuffledItemIds && omitIds(queue.unshuffledItemIds, removedIds),
 		currentIndex: remainingIds.length > 0 ? precedingIds.length : 0,
 	};
+}
+
+function omitIds(order: readonly number[], removedIds: ReadonlySet<number>): readonly number[] {
+	if (removedIds.size !== 1) return order.filter((itemId) => !removedIds.has(itemId));
+	// Without a JIT, `indexOf` is many times faster than a callback for each element.
+	const [removedId = -1] = removedIds;
+	const index = order.indexOf(removedId);
+	return index < 0 ? order : order.slice(0, index).concat(order.slice(index + 1));
 }
 
 function listItemIds({ firstItemId, trackIds }: QueueBatch): number[] {

@@ -33,6 +33,31 @@ function reinsertIds(
 	previousOrder: readonly number[],
 	restoredIds: ReadonlySet<number>
 ): number[] {
+	return (
+		reinsertSingleId(order, previousOrder, restoredIds) ??
+		reinsertAllIds(order, previousOrder, restoredIds)
+	);
+}
+
+/** Returns null unless `restoredIds` is one absent id whose direct predecessor is in `order`. */
+function reinsertSingleId(
+	order: readonly number[],
+	previousOrder: readonly number[],
+	restoredIds: ReadonlySet<number>
+): number[] | null {
+	const [restoredId = START_OF_QUEUE] = restoredIds;
+	if (restoredIds.size !== 1 || order.includes(restoredId)) return null;
+	const previousIndex = previousOrder.indexOf(restoredId);
+	const index = order.indexOf(previousOrder[previousIndex - 1] ?? START_OF_QUEUE) + 1;
+	if (index === 0 && previousIndex !== 0) return null;
+	return order.slice(0, index).concat(restoredId, order.slice(index));
+}
+
+function reinsertAllIds(
+	order: readonly number[],
+	previousOrder: readonly number[],
+	restoredIds: ReadonlySet<number>
+): number[] {
 	const presentIds = new Set(order);
 	const idsByPredecessor = new Map<number, number[]>();
 	let predecessorId = START_OF_QUEUE;

@@ -55,6 +55,8 @@ export interface PlaybackSession extends PlaybackDependencies {
 	queue: Queue;
 	/** Items taken out for a deleted or blacklisted track. They return if the track does. */
 	exclusions: readonly QueueRemoval[];
+	/** The items, removed ones included, whose track was deleted or blacklisted at the last check. */
+	excludedItemIds: ReadonlySet<number>;
 	/** Null while the engine holds nothing, as after a restart. */
 	current: CurrentSource | null;
 	next: NextSource | null;
@@ -93,6 +95,7 @@ export function createPlaybackSession(dependencies: PlaybackDependencies): Playb
 		resumeStore: createResumeStore(dependencies.stateStorage),
 		queue: EMPTY_QUEUE,
 		exclusions: [],
+		excludedItemIds: new Set(),
 		current: null,
 		next: null,
 		discardedSourceIds: new Set(),

@@ -12,7 +12,7 @@ import { shuffleQueue } from '@/src/domain/queue/queue-shuffle';
 
 import { getResumePoint } from './current-track';
 import { isSessionPlaying, type PlaybackSession } from './playback-session';
-import { applyExclusions, applyQueueEdit } from './queue-updates';
+import { applyExclusions, applyQueueEdit, removeExcludedItems } from './queue-updates';
 import { loadQueue } from './track-loading';
 import { playQueue } from './transport';
 
@@ -87,7 +87,7 @@ export async function removeQueueItems(
 		if (currentItemId !== null && itemIds.has(currentItemId)) {
 			await resumeQueue(selectItem(queue, currentItemId));
 		} else {
-			await applyQueueEdit(session, await applyExclusions(session, queue));
+			await applyQueueEdit(session, removeExcludedItems(session, queue));
 		}
 	};
 }

@@ -37,27 +37,28 @@ export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Pr
 export async function applyExclusions(session: PlaybackSession, queue: Queue): Promise<Queue> {
 	if (queue.batches.length === 0) return queue;
 	const indexes = await getExcludedIndexes(session.sql, getBatchTrackIds(queue));
-	const excludedIds = new Set(indexes.map((index) => getFirstItemId(queue) + index));
-	const restoredQueue = restoreReturnedItems(session, queue, excludedIds);
-	if (excludedIds.size === 0) return restoredQueue;
-
-	const itemIds = new Set(restoredQueue.itemIds.filter((itemId) => excludedIds.has(itemId)));
-	if (itemIds.size === 0) return restoredQueue;
-	session.exclusions = [{ previousQueue: restoredQueue, itemIds }, ...session.exclusions];
-	return removeItems(restoredQueue, itemIds);
+	session.excludedItemIds = new Set(indexes.map((index) => getFirstItemId(queue) + index));
+	return removeExcludedItems(session, restoreReturnedItems(session, queue));
 }
 
-function restoreReturnedItems(
-	session: PlaybackSession,
-	queue: Queue,
-	excludedIds: ReadonlySet<number>
-): Queue {
+/** Removes the items that the last call of `applyExclusions` found excluded. */
+export function removeExcludedItems(session: PlaybackSession, queue: Queue): Queue {
+	const { excludedItemIds } = session;
+	if (excludedItemIds.size === 0) return queue;
+
+	const itemIds = new Set(queue.itemIds.filter((itemId) => excludedItemIds.has(itemId)));
+	if (itemIds.size === 0) return queue;
+	session.exclusions = [{ previousQueue: queue, itemIds }, ...session.exclusions];
+	return removeItems(queue, itemIds);
+}
+
+function restoreReturnedItems(session: PlaybackSession, queue: Queue): Queue {
 	const selectExclusions = (isStillExcluded: boolean): QueueRemoval[] =>
 		session.exclusions
 			.map(({ previousQueue, itemIds }) => ({
 				previousQueue,
 				itemIds: new Set(
-					[...itemIds].filter((id) => excludedIds.has(id) === isStillExcluded)
+					[...itemIds].filter((id) => session.excludedItemIds.has(id) === isStillExcluded)
 				),
 			}))
 			.filter((removal) => canRestoreItems(queue, removal));
