@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -20,7 +21,7 @@ export function createNodeImageProcessor(
 	return {
 		computeDigest: async (bytes) => createHash('sha1').update(bytes).digest('hex'),
 		async saveThumbnail(bytes, fileName, maxSizePx) {
-			await mkdir(outputDirectory, { recursive: true });
+			mkdirSync(outputDirectory, { recursive: true });
 			await sharp(Buffer.from(bytes))
 				.resize(maxSizePx, maxSizePx, { fit: 'inside', withoutEnlargement: true })
 				.jpeg()

@@ -1,6 +1,7 @@
 import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 
 export interface IndexedFile {
+	readonly rowId: number;
 	readonly path: string;
 	readonly modifiedAt: number;
 	/** 1 or 0. */
@@ -9,11 +10,25 @@ export interface IndexedFile {
 
 const LACKS_LOCAL_ART = `art_source IN ('none', 'fetched')`;
 
-export function getIndexedFiles(sql: SqlReader): Promise<IndexedFile[]> {
-	return sql.getRows(
-		`SELECT uri AS path, file_modified_at AS modifiedAt, is_available AS isAvailable
-		FROM tracks WHERE source = 'local'`
+/**
+ * Resolves with up to `limit` local tracks after `afterRowId`, in `rowId` order. They are read as one
+ * JSON value, which is cheaper than rows to pass from native code.
+ */
+export async function getIndexedFilePage(
+	sql: SqlReader,
+	afterRowId: number,
+	limit: number
+): Promise<IndexedFile[]> {
+	const row = await sql.getRow<{ json: string }>(
+		`SELECT json_group_array(json_object(
+			'rowId', row_id, 'path', uri, 'modifiedAt', file_modified_at, 'isAvailable', is_available
+		)) AS json FROM (
+			SELECT rowid AS row_id, uri, file_modified_at, is_available FROM tracks
+			WHERE rowid > ? AND source = 'local' ORDER BY rowid LIMIT ?
+		)`,
+		[afterRowId, limit]
 	);
+	return row ? JSON.parse(row.json) : [];
 }
 
 /** Resolves with the elements of `paths` that have a track. */
@@ -28,11 +43,11 @@ export async function getIndexedPaths(
 	return new Set(rows.map((row) => row.uri));
 }
 
-/** Resolves with the number of tracks that were available. */
-export function markLocalTracksUnavailable(transaction: SqlTransaction): Promise<number> {
-	return transaction.runStatement(
-		`UPDATE tracks SET is_available = 0 WHERE source = 'local' AND is_available = 1`
+export async function getAvailableLocalPaths(sql: SqlReader): Promise<string[]> {
+	const rows = await sql.getRows<{ uri: string }>(
+		`SELECT uri FROM tracks WHERE source = 'local' AND is_available = 1`
 	);
+	return rows.map((row) => row.uri);
 }
 
 export async function getDirectoriesWithoutArt(sql: SqlReader): Promise<string[]> {

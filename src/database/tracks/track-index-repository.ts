@@ -75,7 +75,7 @@ const IS_FETCHED_ART_KEPT = `art_source = 'fetched' AND excluded.art_source = 'n
 // "WHERE true" is SQLite's documented way to separate a SELECT from ON CONFLICT.
 const UPSERT_TRACKS = `${WITH_RECORDS}
 	INSERT INTO tracks (id, added_at, ${INSERTED_FIELDS.map(getColumnName).join(', ')})
-	SELECT value ->> 'id', ?, ${INSERTED_FIELDS.map((field) => `value ->> '${field}'`).join(', ')}
+	SELECT value ->> 0, ?, ${INSERTED_FIELDS.map((_, index) => `value ->> ${index + 1}`).join(', ')}
 	FROM records WHERE true
 	ON CONFLICT (uri) DO UPDATE SET
 		${OVERWRITTEN_FIELDS.map(getOverwriteAssignment).join(', ')},
@@ -102,11 +102,12 @@ export async function upsertTracks(
 	const distinctRecords = [...new Map(records.map((record) => [record.uri, record])).values()];
 	const uris = distinctRecords.map((record) => record.uri);
 	const previousGroups = await getAlbumGroups(transaction, uris);
-
-	await transaction.runStatement(UPSERT_TRACKS, [
-		JSON.stringify(distinctRecords.map((record) => ({ id: createId(), ...record }))),
-		addedAt,
+	const rows = distinctRecords.map((record) => [
+		createId(),
+		...INSERTED_FIELDS.map((field) => record[field]),
 	]);
+
+	await transaction.runStatement(UPSERT_TRACKS, [JSON.stringify(rows), addedAt]);
 	await replaceArtistsAndLyrics(transaction, distinctRecords);
 	await updateInferredAlbumArtists(transaction, [...previousGroups, ...distinctRecords]);
 }

@@ -88,9 +88,6 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 	const locationFields = getLocationFields(origin, trimToNull(tags.title));
 
 	return {
-		...origin,
-		...locationFields,
-		...getAlbumArtistFields(albumArtist, album),
 		searchText: getTrackSearchText({ title: locationFields.title, artist, album, albumArtist }),
 		isAlbumArtistInferred: taggedAlbumArtist === null,
 		artist,
@@ -111,6 +108,9 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 		trackPeak: tags.trackPeak,
 		albumGainDb: tags.albumGainDb,
 		albumPeak: tags.albumPeak,
+		...origin,
+		...locationFields,
+		...getAlbumArtistFields(albumArtist, album),
 	};
 }
 

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 
 import type { ServiceContext } from '@/src/application/service-context';
 import {
@@ -11,6 +11,8 @@ import {
 } from '@/src/database/artwork/artwork-repository';
 
 const MAX_THUMBNAIL_SIZE_PX = 720;
+/** Each holds a decoded bitmap in memory. */
+const MAX_CONCURRENT_THUMBNAIL_COUNT = 3;
 
 export interface ArtworkService {
 	/** Stores a downscaled copy, once for each distinct image, and resolves with its `artPath`. */
@@ -28,6 +30,7 @@ export function createArtworkService({ sql, imageProcessor }: ArtworkDependencie
 	// pinned, by digest, until a cleanup has seen such a row.
 	const pinnedImages = new Map<string, Promise<string>>();
 	const cleanupMutex = new Mutex();
+	const thumbnailSemaphore = new Semaphore(MAX_CONCURRENT_THUMBNAIL_COUNT);
 
 	async function saveImage(bytes: Uint8Array, digest: string): Promise<string> {
 		try {
@@ -35,10 +38,8 @@ export function createArtworkService({ sql, imageProcessor }: ArtworkDependencie
 			if (storedArtPath) return storedArtPath;
 
 			const fileName = `${digest}.jpg`;
-			const artPath = await imageProcessor.saveThumbnail(
-				bytes,
-				fileName,
-				MAX_THUMBNAIL_SIZE_PX
+			const artPath = await thumbnailSemaphore.runExclusive(() =>
+				imageProcessor.saveThumbnail(bytes, fileName, MAX_THUMBNAIL_SIZE_PX)
 			);
 			await sql.runTransaction((transaction) =>
 				insertArtwork(transaction, { digest, artPath })

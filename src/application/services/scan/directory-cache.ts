@@ -10,7 +10,6 @@ import {
 import { StorageError } from '@/src/domain/storage';
 
 import type { ReadDependencies } from './scan-dependencies';
-import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** What one scan learns about each directory, so that it asks storage only once. */
 export interface DirectoryCache {
@@ -62,10 +61,9 @@ export async function storeCover(
 }
 
 async function hasNoMediaFile(
-	{ sql, storage }: ReadDependencies,
+	{ storage }: ReadDependencies,
 	directoryPath: string
 ): Promise<boolean> {
-	await yieldToEventLoop(sql);
 	try {
 		return (await storage.getFileInfo(joinPath(directoryPath, NO_MEDIA_FILE_NAME))) !== null;
 	} catch (error) {

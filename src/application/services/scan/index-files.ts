@@ -5,7 +5,7 @@ import type { TrackRecord } from '@/src/domain/scan/track-record';
 import { StorageError } from '@/src/domain/storage';
 
 import { createDirectoryCache } from './directory-cache';
-import { readTrack } from './read-track';
+import { completeTrack, parseFile } from './read-track';
 import type { ReadDependencies } from './scan-dependencies';
 
 export type IndexDependencies = ReadDependencies & Pick<ServiceContext, 'changes'>;
@@ -28,7 +28,8 @@ export async function indexFiles(
 		const fileInfo = await storage.getFileInfo(path);
 		if (!fileInfo) throw new StorageError('notFound', path);
 		const mediaFile = { path, modifiedAt: fileInfo.modifiedAt, durationMs: null };
-		records.push((await readTrack(dependencies, directoryCache, mediaFile)).record);
+		const parsedFile = await parseFile(dependencies, mediaFile);
+		records.push((await completeTrack(dependencies, directoryCache, parsedFile)).record);
 	}
 	if (records.length === 0) return;
 

@@ -1,16 +1,18 @@
 import type { MediaFile } from '@/src/application/ports/file-storage';
 import { getLibraries } from '@/src/database/libraries/library-repository';
-import { getIndexedFiles, type IndexedFile } from '@/src/database/tracks/scan-repository';
+import { getIndexedFilePage, type IndexedFile } from '@/src/database/tracks/scan-repository';
 import { isPathIncluded } from '@/src/domain/libraries/directory-selection';
 import { memoizeByKey } from '@/src/domain/memoize';
 import { getParentPath, getPathKey } from '@/src/domain/path';
 import type { TrackMove } from '@/src/domain/scan/moved-tracks';
+import { splitIntoBatches } from '@/src/domain/split-into-batches';
 
 import { probeFile } from './probe-file';
 import type { ScanPass } from './scan-pass';
 import { yieldToEventLoop } from './yield-to-event-loop';
 
-const FILES_PER_YIELD = 500;
+/** A page takes a few milliseconds of the JavaScript thread. */
+const PAGE_SIZE = 1000;
 
 /** The difference between storage and the track index. */
 export interface ScanPlan {
@@ -35,6 +37,8 @@ export async function planScan(
 	const isDirectoryIncluded = memoizeByKey((directoryPath) =>
 		libraries.some((library) => isPathIncluded(library, directoryPath))
 	);
+	const isFileIncluded = ({ path }: MediaFile): boolean =>
+		isDirectoryIncluded(getParentPath(path));
 	const plan: ScanPlan = {
 		changedFiles: [],
 		caseRenames: [],
@@ -43,35 +47,59 @@ export async function planScan(
 		unlocatedPaths: [],
 	};
 
-	const unmatchedFiles = getMountedFilesByPathKey(pass, mediaFiles);
-	let comparedCount = 0;
-	for (const indexedFile of await getIndexedFiles(pass.sql)) {
-		comparedCount += 1;
-		if (comparedCount % FILES_PER_YIELD === 0) await yieldToEventLoop(pass.sql);
+	const unmatchedFiles = await getMountedFilesByPathKey(pass, mediaFiles);
+	await forEachIndexedPage(pass, async (indexedFiles) => {
+		for (const indexedFile of indexedFiles) {
+			const pathKey = getPathKey(indexedFile.path);
+			const file =
+				unmatchedFiles.get(pathKey) ?? (await locateUnlistedFile(pass, plan, indexedFile));
+			unmatchedFiles.delete(pathKey);
+			if (file && isFileIncluded(file)) compareFile(plan, indexedFile, file);
+		}
+	});
 
-		const pathKey = getPathKey(indexedFile.path);
-		const file =
-			unmatchedFiles.get(pathKey) ?? (await locateUnlistedFile(pass, plan, indexedFile));
-		unmatchedFiles.delete(pathKey);
-		if (file && isDirectoryIncluded(getParentPath(file.path)))
-			compareFile(plan, indexedFile, file);
-	}
-
-	for (const file of unmatchedFiles.values()) {
-		if (!isDirectoryIncluded(getParentPath(file.path))) continue;
-		if (await pass.directoryCache.isScannableFile(file.path)) plan.changedFiles.push(file);
+	for (const files of splitIntoBatches([...unmatchedFiles.values()], PAGE_SIZE)) {
+		await yieldToEventLoop(pass.sql);
+		plan.changedFiles.push(...(await filterScannableFiles(pass, files.filter(isFileIncluded))));
 	}
 	return plan;
 }
 
-function getMountedFilesByPathKey(
-	{ directoryCache }: ScanPass,
+async function getMountedFilesByPathKey(
+	{ sql, directoryCache }: ScanPass,
 	mediaFiles: readonly MediaFile[]
-): Map<string, MediaFile> {
-	const mountedFiles = mediaFiles.filter(({ path }) =>
-		directoryCache.isOnMountedVolume(getParentPath(path))
+): Promise<Map<string, MediaFile>> {
+	const filesByPathKey = new Map<string, MediaFile>();
+	for (const files of splitIntoBatches(mediaFiles, PAGE_SIZE)) {
+		await yieldToEventLoop(sql);
+		for (const file of files) {
+			if (directoryCache.isOnMountedVolume(getParentPath(file.path)))
+				filesByPathKey.set(getPathKey(file.path), file);
+		}
+	}
+	return filesByPathKey;
+}
+
+async function forEachIndexedPage(
+	{ sql }: ScanPass,
+	handlePage: (indexedFiles: readonly IndexedFile[]) => Promise<void>
+): Promise<void> {
+	let lastRowId: number | undefined = 0;
+	while (lastRowId !== undefined) {
+		const indexedFiles = await getIndexedFilePage(sql, lastRowId, PAGE_SIZE);
+		await handlePage(indexedFiles);
+		lastRowId = indexedFiles.at(-1)?.rowId;
+	}
+}
+
+async function filterScannableFiles(
+	{ directoryCache }: ScanPass,
+	files: readonly MediaFile[]
+): Promise<MediaFile[]> {
+	const results = await Promise.all(
+		files.map(({ path }) => directoryCache.isScannableFile(path))
 	);
-	return new Map(mountedFiles.map((file) => [getPathKey(file.path), file]));
+	return files.filter((_file, index) => results[index]);
 }
 
 function compareFile(plan: ScanPlan, indexedFile: IndexedFile, file: MediaFile): void {

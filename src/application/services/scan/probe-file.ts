@@ -2,7 +2,6 @@ import { logError } from '@/src/domain/log-error';
 import { getParentPath } from '@/src/domain/path';
 
 import type { ScanPass } from './scan-pass';
-import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** Only `absent` confirms that the file is gone from a mounted, readable volume. */
 type FileProbe =
@@ -10,11 +9,10 @@ type FileProbe =
 	| { readonly status: 'absent' | 'unmounted' | 'failed' };
 
 export async function probeFile(
-	{ sql, storage, directoryCache }: ScanPass,
+	{ storage, directoryCache }: ScanPass,
 	path: string
 ): Promise<FileProbe> {
 	if (!directoryCache.isOnMountedVolume(getParentPath(path))) return { status: 'unmounted' };
-	await yieldToEventLoop(sql);
 	try {
 		const fileInfo = await storage.getFileInfo(path);
 		if (!fileInfo || fileInfo.isDirectory) return { status: 'absent' };

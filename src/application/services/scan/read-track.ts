@@ -26,19 +26,27 @@ export interface TrackReadResult {
 	readonly problem: FileProblem['reason'] | null;
 }
 
-/** Reads a file's tags and stores its art. Rejects with a `StorageError` for an unreadable file. */
-export async function readTrack(
+interface ParsedFile extends FileMetadata {
+	readonly mediaFile: MediaFile;
+	readonly sizeBytes: number;
+}
+
+/** Reads a file's tags and cover. Rejects with a `StorageError` for an unreadable file. */
+export async function parseFile(
+	{ storage, tagStore }: ReadDependencies,
+	mediaFile: MediaFile
+): Promise<ParsedFile> {
+	const file = await storage.openFile(mediaFile.path);
+	const metadata = await readMetadata(tagStore, file, mediaFile).finally(() => file.close());
+	return { mediaFile, sizeBytes: file.sizeBytes, ...metadata };
+}
+
+/** Stores the art of a parsed file and creates its record. */
+export async function completeTrack(
 	dependencies: ReadDependencies,
 	directoryCache: DirectoryCache,
-	mediaFile: MediaFile
+	{ mediaFile, sizeBytes, tags, cover, isDamaged }: ParsedFile
 ): Promise<TrackReadResult> {
-	const file = await dependencies.storage.openFile(mediaFile.path);
-	const { sizeBytes } = file;
-	const { tags, cover, isDamaged } = await readMetadata(
-		dependencies.tagStore,
-		file,
-		mediaFile
-	).finally(() => file.close());
 	const art = await storeTrackArt(dependencies, directoryCache, mediaFile.path, cover);
 	const record = createTrackRecord(tags, createOrigin(mediaFile, sizeBytes, art));
 

@@ -2,18 +2,18 @@ import type { MediaFile } from '@/src/application/ports/file-storage';
 import { updateLastScannedAt } from '@/src/database/libraries/library-repository';
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import {
+	getAvailableLocalPaths,
 	getDirectoriesWithoutArt,
-	markLocalTracksUnavailable,
 	updateDirectoryArt,
 } from '@/src/database/tracks/scan-repository';
 import { relocateTracks, setTracksAvailable } from '@/src/database/tracks/track-index-repository';
 
+import { commitInBatches } from './commit-in-batches';
 import { createDirectoryCache } from './directory-cache';
 import { indexChangedFiles } from './index-changed-files';
 import { planScan, type ScanPlan } from './plan-scan';
 import { resolveMissingTracks } from './resolve-missing-tracks';
 import type { ScanPass } from './scan-pass';
-import { yieldToEventLoop } from './yield-to-event-loop';
 
 type PassOptions = Omit<ScanPass, 'directoryCache'>;
 
@@ -23,6 +23,7 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	const pass = { ...options, directoryCache: await createDirectoryCache(options) };
 	const plan = await planScan(pass, mediaFiles);
 	await updateAvailability(pass, plan);
+	if (pass.isFullPass) await syncAllMemberships(pass);
 
 	const unreadNewFileCount = await indexChangedFiles(pass, plan.changedFiles);
 	if (pass.isCancelled()) return 'cancelled';
@@ -31,8 +32,10 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	if (unreadNewFileCount > 0) await hideTracks(pass, plan.unlocatedPaths);
 	else await resolveMissingTracks(pass, plan.unlocatedPaths);
 
-	await addNewDirectoryArt(pass);
-	await pass.storageMutex.runExclusive(() => pass.artwork.deleteUnreferencedImages());
+	if (pass.isFullPass) {
+		await addNewDirectoryArt(pass);
+		await pass.storageMutex.runExclusive(() => pass.artwork.deleteUnreferencedImages());
+	}
 	await pass.sql.runTransaction((transaction) => updateLastScannedAt(transaction, Date.now()));
 	return 'completed';
 }
@@ -43,35 +46,36 @@ async function listMediaFiles(options: PassOptions): Promise<MediaFile[]> {
 		await options.requireReadAccess();
 		return await options.storage.listMediaFiles();
 	} catch (error) {
-		const changedRowCount = await options.sql.runTransaction(markLocalTracksUnavailable);
-		if (changedRowCount > 0) await options.reporter.reportChange('trackVisibility');
+		await hideTracks(options, await getAvailableLocalPaths(options.sql));
 		throw error;
 	}
 }
 
-async function updateAvailability({ sql, reporter }: ScanPass, plan: ScanPlan): Promise<void> {
-	const changedRowCount = await sql.runTransaction(async (transaction) => {
-		await relocateTracks(transaction, plan.caseRenames);
-		const restoredCount = await setTracksAvailable(transaction, plan.restoredPaths, true);
-		const hiddenCount = await setTracksAvailable(transaction, plan.unavailablePaths, false);
-		const membershipCount = await syncLibraryMembership(transaction);
-		return plan.caseRenames.length + restoredCount + hiddenCount + membershipCount;
+async function updateAvailability(pass: ScanPass, plan: ScanPlan): Promise<void> {
+	const topics = ['tracks', 'trackVisibility'] as const;
+	await commitInBatches(pass, plan.caseRenames, topics, relocateTracks);
+	await commitInBatches(pass, plan.restoredPaths, topics, async (transaction, paths) => {
+		await setTracksAvailable(transaction, paths, true);
+		await syncLibraryMembership(transaction, paths);
 	});
+	await hideTracks(pass, plan.unavailablePaths);
+}
+
+async function syncAllMemberships({ sql, reporter }: ScanPass): Promise<void> {
+	const changedRowCount = await sql.runTransaction(syncLibraryMembership);
 	if (changedRowCount > 0) await reporter.reportChange('tracks', 'trackVisibility');
 }
 
-async function hideTracks({ sql, reporter }: ScanPass, paths: readonly string[]): Promise<void> {
-	const hiddenCount = await sql.runTransaction((transaction) =>
-		setTracksAvailable(transaction, paths, false)
+function hideTracks(options: PassOptions, paths: readonly string[]): Promise<void> {
+	return commitInBatches(options, paths, ['trackVisibility'], (transaction, batch) =>
+		setTracksAvailable(transaction, batch, false)
 	);
-	if (hiddenCount > 0) await reporter.reportChange('trackVisibility');
 }
 
 async function addNewDirectoryArt(pass: ScanPass): Promise<void> {
 	const { sql, directoryCache, reporter } = pass;
 	for (const directoryPath of await getDirectoriesWithoutArt(sql)) {
 		if (pass.isCancelled()) return;
-		await yieldToEventLoop(sql);
 		const artPath = await directoryCache.getArtPath(directoryPath);
 		if (!artPath) continue;
 		await sql.runTransaction((transaction) =>

@@ -6,6 +6,8 @@ import type { ScanReporter } from './scan-reporter';
 export interface ScanPass extends PassDependencies {
 	readonly directoryCache: DirectoryCache;
 	readonly reporter: ScanReporter;
+	/** Adds the steps whose cost grows with the library even when no file has changed. */
+	readonly isFullPass: boolean;
 	readonly isCancelled: () => boolean;
 	/** Rejects, and so ends the pass, when the storage permission is not granted. */
 	readonly requireReadAccess: () => Promise<void>;

@@ -22,7 +22,10 @@ export interface ScanService {
 	scanLibrary(): Promise<ScanResult>;
 	/** Keeps the tracks read so far and removes none. The next scan resumes with the rest. */
 	cancelScan(): void;
-	/** Refreshes the permission status and, once any library has a directory, starts a scan. */
+	/**
+	 * Refreshes the permission status and, once any library has a directory, starts a scan. After the
+	 * first complete scan of the process, it looks only for changed audio files, not for new images.
+	 */
 	rescanInBackground(): void;
 }
 
@@ -40,6 +43,7 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 	const store = createStore<ScanState>(() => ({ progress: null, lastResult: null }));
 	let runningScan: Promise<ScanResult> | null = null;
 	let isPassRequested = false;
+	let isFullPassDue = true;
 	let isCancelled = false;
 
 	async function requireReadAccess(): Promise<void> {
@@ -47,12 +51,13 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 		if (readStatus !== 'granted') throw new ReadAccessError(`readStatus is ${readStatus}`);
 	}
 
-	async function runPass(reporter: ScanReporter): Promise<ScanOutcome> {
+	async function runPass(reporter: ScanReporter, isFullPass: boolean): Promise<ScanOutcome> {
 		try {
 			await fileJournal.recoverOperations();
 			const outcome = await runScanPass({
 				...dependencies,
 				reporter,
+				isFullPass,
 				requireReadAccess,
 				isCancelled: () => isCancelled,
 			});
@@ -71,9 +76,12 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 		const reporter = createScanReporter(changes, (progress) => store.setState({ progress }));
 		let outcome: ScanOutcome;
 		do {
+			const isFullPass = isFullPassDue;
+			isFullPassDue = false;
 			isPassRequested = false;
 			isCancelled = false;
-			outcome = await runPass(reporter);
+			outcome = await runPass(reporter, isFullPass);
+			if (outcome !== 'completed') isFullPassDue = true;
 		} while (isPassRequested);
 
 		const lastResult = reporter.getResult(outcome);
@@ -82,7 +90,7 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 		return lastResult;
 	}
 
-	function scanLibrary(): Promise<ScanResult> {
+	function requestPass(): Promise<ScanResult> {
 		if (runningScan) {
 			isPassRequested = true;
 			return runningScan;
@@ -94,14 +102,17 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 
 	return {
 		store,
-		scanLibrary,
+		scanLibrary() {
+			isFullPassDue = true;
+			return requestPass();
+		},
 		cancelScan() {
 			isPassRequested = false;
 			isCancelled = true;
 		},
 		rescanInBackground() {
 			const hasDirectories = hasAnyDirectory(libraries.store.getState().libraries);
-			const pendingWork = hasDirectories ? scanLibrary() : access.refreshReadStatus();
+			const pendingWork = hasDirectories ? requestPass() : access.refreshReadStatus();
 			pendingWork.catch((error: unknown) => logError('Background rescan failed', error));
 		},
 	};
