@@ -1,5 +1,6 @@
 import type { NamedCollection } from '@/src/domain/collection';
 import type { PlayOptions, PlayResult, UndoAction } from '@/src/domain/playback/player-state';
+import { resolveStartIndex } from '@/src/domain/playback/start-index';
 import {
 	hasUserAddedItems,
 	isQueueShuffled,
@@ -25,7 +26,8 @@ export async function playCollection(
 	const isShuffled =
 		options.isShuffled ?? (options.startIndex !== undefined && isQueueShuffled(session.queue));
 	const startIndex =
-		options.startIndex ?? (isShuffled ? Math.floor(Math.random() * trackIds.length) : 0);
+		resolveStartIndex(trackIds, options) ??
+		(isShuffled ? Math.floor(Math.random() * trackIds.length) : 0);
 
 	const previousQueue = session.queue;
 	const resumeQueue = capturePlayback(session);
