@@ -58,29 +58,47 @@ export async function indexPendingTracks(
 		createCloudTrackRecord(uri, JSON.parse(trackJson))
 	);
 	await upsertTracks(transaction, records, addedAt);
-	await transaction.runStatement(
-		'UPDATE locker_tracks SET is_index_pending = 0 WHERE uri IN (SELECT value FROM json_each(?))',
-		[JSON.stringify(rows.map(({ uri }) => uri))]
+	await setIndexPending(
+		transaction,
+		rows.map(({ uri }) => uri),
+		false
 	);
 }
 
-/** Resolves with the number of tracks that became unavailable. */
-export function hideUnlistedTracks(
+export function getUnlistedUris(sql: SqlReader, listedUris: readonly string[]): Promise<string[]> {
+	return getUris(sql, 'uri NOT IN (SELECT value FROM json_each(?))', JSON.stringify(listedUris));
+}
+
+export function getIndexedUris(sql: SqlReader): Promise<string[]> {
+	return getUris(sql, 'is_index_pending = 0');
+}
+
+/** The rows in `tracks` stay, so ratings and playlist entries return if a URI is listed again. */
+export async function unlistTracks(
 	transaction: SqlTransaction,
-	listedUris: readonly string[]
-): Promise<number> {
-	return hideTracks(
-		transaction,
-		'uri NOT IN (SELECT value FROM json_each(?))',
-		JSON.stringify(listedUris)
+	uris: readonly string[]
+): Promise<void> {
+	await transaction.runStatement(
+		'DELETE FROM locker_tracks WHERE uri IN (SELECT value FROM json_each(?))',
+		[JSON.stringify(uris)]
 	);
+	await setTracksAvailable(transaction, uris, false);
+}
+
+export async function hideTracksUntilNextSync(
+	transaction: SqlTransaction,
+	uris: readonly string[]
+): Promise<void> {
+	await setIndexPending(transaction, uris, true);
+	await setTracksAvailable(transaction, uris, false);
 }
 
 export async function hideOtherAccountTracks(
 	transaction: SqlTransaction,
 	accountId: string
 ): Promise<void> {
-	await hideTracks(transaction, 'instr(uri, ?) <> 1', getLockerUri(accountId, ''));
+	const uris = await getUris(transaction, 'instr(uri, ?) <> 1', getLockerUri(accountId, ''));
+	await unlistTracks(transaction, uris);
 }
 
 export function getPendingCovers(sql: SqlReader): Promise<PendingCover[]> {
@@ -110,20 +128,25 @@ export async function resolvePendingCover(
 	);
 }
 
-/** The rows in `tracks` stay, so ratings and playlist entries return if a URI is listed again. */
-async function hideTracks(
-	transaction: SqlTransaction,
+async function getUris(
+	sql: SqlReader,
 	condition: string,
-	parameter: string
-): Promise<number> {
-	const rows = await transaction.getRows<{ uri: string }>(
+	...parameters: string[]
+): Promise<string[]> {
+	const rows = await sql.getRows<{ uri: string }>(
 		`SELECT uri FROM locker_tracks WHERE ${condition}`,
-		[parameter]
+		parameters
 	);
-	const uris = rows.map(({ uri }) => uri);
+	return rows.map(({ uri }) => uri);
+}
+
+async function setIndexPending(
+	transaction: SqlTransaction,
+	uris: readonly string[],
+	isPending: boolean
+): Promise<void> {
 	await transaction.runStatement(
-		'DELETE FROM locker_tracks WHERE uri IN (SELECT value FROM json_each(?))',
-		[JSON.stringify(uris)]
+		'UPDATE locker_tracks SET is_index_pending = ? WHERE uri IN (SELECT value FROM json_each(?))',
+		[Number(isPending), JSON.stringify(uris)]
 	);
-	return setTracksAvailable(transaction, uris, false);
 }

@@ -2,7 +2,12 @@ import {
 	getCloudAccount,
 	updateCloudAccount,
 } from '@/src/database/locker/cloud-account-repository';
-import { hideOtherAccountTracks } from '@/src/database/locker/locker-track-repository';
+import {
+	getIndexedUris,
+	hideOtherAccountTracks,
+	hideTracksUntilNextSync,
+} from '@/src/database/locker/locker-track-repository';
+import { runBatchedTransactions } from '@/src/database/run-batched-transactions';
 import type { LockerSession } from '@/src/domain/locker/locker-credential';
 import {
 	DISCONNECTED_ACCOUNT,
@@ -20,6 +25,10 @@ export async function saveAccount(
 ): Promise<void> {
 	const previousAccount = store.getState();
 	const account = { ...previousAccount, ...update };
+	if (account.status !== 'connected') {
+		// The status alone would hide every track in one statement, which takes seconds.
+		await runBatchedTransactions(sql, await getIndexedUris(sql), hideTracksUntilNextSync);
+	}
 	await sql.runTransaction((transaction) => updateCloudAccount(transaction, account));
 	store.setState(update);
 	if (account.status !== previousAccount.status) await changes.publish('trackVisibility');

@@ -1,9 +1,14 @@
 import {
 	countPendingTracks,
-	hideUnlistedTracks,
+	getUnlistedUris,
 	indexPendingTracks,
 	stageLockerTracks,
+	unlistTracks,
 } from '@/src/database/locker/locker-track-repository';
+import {
+	runBatchedTransactions,
+	TRACKS_PER_TRANSACTION,
+} from '@/src/database/run-batched-transactions';
 import { getLockerFailure } from '@/src/domain/locker/locker-state';
 import { getLockerUri, type LockerTrack } from '@/src/domain/locker/locker-track';
 import { logError } from '@/src/domain/log-error';
@@ -13,8 +18,6 @@ import { assertOnline } from './assert-online';
 import { saveAccount } from './locker-account';
 import type { SyncContext } from './locker-context';
 import { syncCovers } from './sync-covers';
-
-const INDEX_BATCH_SIZE = 500;
 
 /** Reports its progress and its failure through the store. */
 export async function runSync(context: SyncContext): Promise<void> {
@@ -54,13 +57,14 @@ async function stageListing({
 }
 
 async function applyListing(context: SyncContext, listedUris: readonly string[]): Promise<void> {
-	const hiddenCount = await context.sql.runTransaction((transaction) =>
-		hideUnlistedTracks(transaction, listedUris)
-	);
-	if (hiddenCount > 0) await context.changes.publish('trackVisibility');
+	const unlistedUris = await getUnlistedUris(context.sql, listedUris);
+	await runBatchedTransactions(context.sql, unlistedUris, unlistTracks);
+	if (unlistedUris.length > 0) await context.changes.publish('trackVisibility');
+	// Before indexing, so that the tracks of a failed account return in batches.
+	if (context.store.getState().status !== 'connected')
+		await saveAccount(context, { status: 'connected' });
 	await indexStagedTracks(context);
 	await saveAccount(context, {
-		status: 'connected',
 		lastSyncAt: Date.now(),
 		trackCount: listedUris.length,
 	});
@@ -69,11 +73,15 @@ async function applyListing(context: SyncContext, listedUris: readonly string[])
 async function indexStagedTracks({ sql, store, changes, signal }: SyncContext): Promise<void> {
 	const totalCount = await countPendingTracks(sql);
 	const addedAt = Date.now();
-	for (let completedCount = 0; completedCount < totalCount; completedCount += INDEX_BATCH_SIZE) {
+	for (
+		let completedCount = 0;
+		completedCount < totalCount;
+		completedCount += TRACKS_PER_TRANSACTION
+	) {
 		throwIfCancelled(signal);
 		store.setState({ syncProgress: { phase: 'indexing', completedCount, totalCount } });
 		await sql.runTransaction((transaction) =>
-			indexPendingTracks(transaction, INDEX_BATCH_SIZE, addedAt)
+			indexPendingTracks(transaction, TRACKS_PER_TRANSACTION, addedAt)
 		);
 		await changes.publish('tracks');
 	}
