@@ -26,7 +26,11 @@ export default defineConfig({
 	forbidOnly: true,
 	projects: [
 		{ name: 'e2e', testIgnore: 'screenshots/**' },
-		{ name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
+		{
+			name: 'screenshots',
+			testMatch: 'screenshots/*.spec.ts',
+			use: { contextOptions: { reducedMotion: 'reduce' } },
+		},
 	],
 	use: {
 		baseURL: previewUrl,

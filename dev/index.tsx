@@ -7,18 +7,19 @@ import { use, type ReactElement } from 'react';
 
 import { App } from '@/app/app';
 import { createServices } from '@/src/application/create-services';
-import { createExpoDatabase } from '@/src/infrastructure/database/expo-database';
 import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
 
 import { installBackButton } from './browser/back-button';
 import { createBrowserAudioEngine } from './browser/browser-audio-engine';
 import { createBrowserCredentialStore } from './browser/browser-credential-store';
+import { createBrowserDatabase } from './browser/browser-database';
 import { createBrowserFilePicker } from './browser/browser-file-picker';
 import { createBrowserFileStorage } from './browser/browser-file-storage';
 import { createBrowserImageProcessor } from './browser/browser-image-processor';
 import { createBrowserStoragePermissions } from './browser/browser-storage-permissions';
 import { createCannedArtSource } from './browser/canned-art-source';
 import { createCannedLockerClient } from './browser/canned-locker-client';
+import { installFontScale } from './browser/font-scale';
 import { PREVIEW_FONTS } from './browser/preview-fonts';
 import { previewOptions } from './browser/preview-options';
 import { acquireTabLock } from './browser/tab-lock';
@@ -29,7 +30,7 @@ import { createRecordingLockScreenPublisher } from './fakes/recording-lock-scree
 import { createRecordingWidgetPublisher } from './fakes/recording-widget-publisher';
 
 const services = createServices({
-	database: createExpoDatabase(),
+	database: createBrowserDatabase(),
 	stateStorage: AsyncStorage,
 	storage: createBrowserFileStorage(),
 	permissions: createBrowserStoragePermissions(),
@@ -48,6 +49,7 @@ const services = createServices({
 });
 
 installBackButton();
+installFontScale();
 const pageSetup = Promise.all([acquireTabLock(), loadAsync(PREVIEW_FONTS)]);
 
 function Preview(): ReactElement {

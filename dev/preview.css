@@ -13,3 +13,34 @@
 body {
 	user-select: none;
 }
+
+/* The status bar and the gesture handle appear only when safe area insets are emulated. */
+html::before,
+html::after {
+	position: fixed;
+	z-index: 1;
+	overflow: hidden;
+	mix-blend-mode: difference;
+	pointer-events: none;
+}
+
+html::before {
+	content: '9:41';
+	top: 0;
+	left: calc(20px + env(safe-area-inset-left));
+	height: env(safe-area-inset-top);
+	color: white;
+	font:
+		13px / env(safe-area-inset-top) GoogleSansFlex_500Medium,
+		sans-serif;
+}
+
+html::after {
+	content: '';
+	bottom: 8px;
+	left: calc(50% - 54px);
+	width: 108px;
+	height: min(4px, env(safe-area-inset-bottom));
+	border-radius: 2px;
+	background: white;
+}

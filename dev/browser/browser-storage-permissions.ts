@@ -7,10 +7,10 @@ const STORAGE_KEY = 'previewPermissions';
 
 /** Grants each request unless the URL says otherwise, and remembers grants across reloads. */
 export function createBrowserStoragePermissions(): StoragePermissions {
-	const { access, writeAccess } = previewOptions;
+	const { access, writeAccess, databaseSnapshotUrl } = previewOptions;
 	const permissions = createFakeStoragePermissions({
-		readStatus: 'undetermined',
-		writeAccess: 'absent',
+		readStatus: databaseSnapshotUrl ? 'granted' : 'undetermined',
+		writeAccess: databaseSnapshotUrl ? 'granted' : 'absent',
 		...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
 		...((access === 'denied' || access === 'blocked') && {
 			readStatus: access,

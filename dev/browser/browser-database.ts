@@ -1,0 +1,42 @@
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { Database } from '@/src/database/database';
+import { createExpoDatabase } from '@/src/infrastructure/database/expo-database';
+
+import { getDatabaseState, previewOptions } from './preview-options';
+
+const DATABASE_NAME = 'spindle.db';
+
+export function createBrowserDatabase(): Database {
+	const { databaseSnapshotUrl } = previewOptions;
+	const database = createExpoDatabase();
+	const snapshotImport = databaseSnapshotUrl && importSnapshot(databaseSnapshotUrl);
+
+	return {
+		...database,
+		// The first call of every startup is a script.
+		async executeScript(sql) {
+			await snapshotImport;
+			return database.executeScript(sql);
+		},
+		async getRows(sql, parameters) {
+			while (getDatabaseState() === 'stalled') await waitForHashChange();
+			if (getDatabaseState() === 'failing') throw new Error('disk I/O error');
+			return database.getRows(sql, parameters);
+		},
+	};
+}
+
+async function importSnapshot(snapshotUrl: string): Promise<void> {
+	const response = await fetch(snapshotUrl);
+	const bytes = new Uint8Array(await response.arrayBuffer());
+	const sourceDatabase = await deserializeDatabaseAsync(bytes);
+	const destDatabase = await openDatabaseAsync(DATABASE_NAME);
+	await backupDatabaseAsync({ sourceDatabase, destDatabase });
+	await sourceDatabase.closeAsync();
+	await destDatabase.closeAsync();
+}
+
+function waitForHashChange(): Promise<unknown> {
+	return new Promise((resolve) => window.addEventListener('hashchange', resolve, { once: true }));
+}
