@@ -35,7 +35,7 @@ jest.mock('@/modules/spindle-audio/spindle-audio', () => ({
 	SpindleAudio: {
 		addListener: jest.fn(),
 		releaseEffects: jest.fn(),
-		getEffectCapabilities: async () => ({ deviceEqualizer: null }),
+		getEffectCapabilities: async () => ({ equalizer: null }),
 	},
 }));
 jest.mock('@/modules/spindle-dashclock/spindle-dashclock', () => ({
