@@ -112,16 +112,10 @@ export async function upsertTracks(
 	await updateInferredAlbumArtists(transaction, [...previousGroups, ...distinctRecords]);
 }
 
-/** Gives the track at `oldPath` a new path, replacing any track at `newPath`. */
-export function relocateTrack(
-	transaction: SqlTransaction,
-	oldPath: string,
-	newPath: string
-): Promise<void> {
-	return relocateTracks(transaction, [{ oldPath, newPath }]);
-}
-
-/** Applies `relocateTrack` in bulk. No move's `newPath` may be another move's `oldPath`. */
+/**
+ * Gives the track at each `oldPath` its `newPath`, replacing any track that is there. No move's
+ * `newPath` may be another move's `oldPath`.
+ */
 export async function relocateTracks(
 	transaction: SqlTransaction,
 	moves: readonly TrackMove[]
