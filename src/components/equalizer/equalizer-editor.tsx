@@ -73,7 +73,7 @@ export function EqualizerEditor({ support, isDisabled }: EqualizerEditorProps): 
 				</ScrollView>
 			)}
 			<View style={styles.column}>
-				<ScrollView contentContainerStyle={styles.content}>
+				<ScrollView persistentScrollbar contentContainerStyle={styles.content}>
 					<ScopeSelector isDisabled={isDisabled} />
 					{!hasGraphColumn && <BandGraph {...bandProps} />}
 					<PresetChips {...bandProps} />
