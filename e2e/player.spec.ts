@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-
+import { getAudiblePositionsSec, recordPlayedElements } from './support/audio-probe';
 import { completeFirstRun } from './support/complete-first-run';
 import {
 	dragBy,
@@ -10,31 +9,7 @@ import {
 } from './support/player-actions';
 import { expect, test } from './support/preview-test';
 
-declare global {
-	interface Window {
-		playedElements: Set<HTMLMediaElement>;
-	}
-}
-
 const POLL_OPTIONS = { intervals: [100], timeout: 20_000 };
-
-/** The preview's audio elements are not in the document, so they are recorded as they start. */
-function recordPlayedElements() {
-	const { play } = HTMLMediaElement.prototype;
-	window.playedElements = new Set();
-	HTMLMediaElement.prototype.play = function () {
-		window.playedElements.add(this);
-		return play.call(this);
-	};
-}
-
-function getAudiblePositionsSec(page: Page) {
-	return page.evaluate(() =>
-		[...window.playedElements]
-			.filter((element) => !element.paused && element.volume > 0 && element.currentTime > 0)
-			.map((element) => element.currentTime)
-	);
-}
 
 test.beforeEach(async ({ page, preview }) => {
 	await page.addInitScript(recordPlayedElements);
@@ -69,13 +44,17 @@ test('A-B repeat returns the audio to A', async ({ page }) => {
 test('a queue edited by drag and swipe survives a restart, paused', async ({ page, preview }) => {
 	const rows = page.getByTestId('queue-row');
 	await playInAlbum(page, 'Afterglow');
-	await pressButtons(page, 'Pause');
-	await enterExactTimes(page, { Position: '1:23' });
-	await pressButtons(page, 'Queue');
+	await pressButtons(page, 'Pause', 'Queue');
 	await dragBy(getButton(page, /^Desert Radio/), -160, 0);
 	await expect(page.getByText('Removed “Desert Radio”')).toBeVisible();
 	await dragBy(page.getByTestId('drag-handle').nth(3), 0, -140);
 	await expect(rows.nth(1)).toContainText('Vacancy');
+	await pressButtons(page, 'Close');
+	await enterExactTimes(page, { Position: '1:23' });
+	// The screen changes before storage does. The position is the last thing to be saved.
+	await expect
+		.poll(() => page.evaluate(() => Object.values(localStorage).join()))
+		.toContain('"positionMs":83000');
 
 	await preview.launchApp();
 

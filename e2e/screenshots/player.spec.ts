@@ -9,7 +9,7 @@ import {
 	pressButtons,
 	startDrag,
 } from '../support/player-actions';
-import { test } from '../support/preview-test';
+import { expect, test } from '../support/preview-test';
 
 test('Now playing', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
@@ -78,8 +78,11 @@ test('Short and long queues', async ({ page, preview }) => {
 	}
 	await pressButtons(page, /^Now playing/, 'Queue');
 	await page.getByRole('slider', { name: 'Jump to' }).click();
+	await getButton(page, 'Show earlier songs').waitFor();
+	await expect(page.getByRole('alert')).toBeHidden();
 	await captureScreen(page, 'queue-long', ['dark']);
 	await getButton(page, 'Show earlier songs').scrollIntoViewIfNeeded();
+	await expect(page.getByTestId('queue-row').first()).toBeInViewport();
 	await captureScreen(page, 'queue-window-start', ['light']);
 });
 
