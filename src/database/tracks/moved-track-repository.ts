@@ -19,6 +19,9 @@ const WITH_MOVES = `${WITH_RECORDS},
 		CROSS JOIN tracks AS older ON older.uri = value ->> 'oldPath'
 		CROSS JOIN tracks AS newer ON newer.uri = value ->> 'newPath'
 	)`;
+const FROM_REPLACED_TRACKS = `
+	FROM (SELECT old_id, tracks.* FROM moves CROSS JOIN tracks ON id = new_id) AS replaced
+	WHERE tracks.id = replaced.old_id`;
 
 export async function insertMoveCandidates(
 	transaction: SqlTransaction,
@@ -26,13 +29,33 @@ export async function insertMoveCandidates(
 ): Promise<void> {
 	await transaction.runStatement(
 		`INSERT INTO move_candidates (track_id)
-		SELECT id FROM tracks WHERE uri IN (SELECT value FROM json_each(?))`,
+		SELECT id FROM tracks WHERE uri IN (SELECT value FROM json_each(?))
+		ON CONFLICT DO NOTHING`,
 		[JSON.stringify(paths)]
 	);
 }
 
-export async function deleteMoveCandidates(transaction: SqlTransaction): Promise<void> {
-	await transaction.runStatement('DELETE FROM move_candidates');
+/** Keeps the candidates that may still turn out to be one of the tracks at `unverifiedPaths`. */
+export async function deleteMoveCandidates(
+	transaction: SqlTransaction,
+	unverifiedPaths: readonly string[]
+): Promise<void> {
+	await transaction.runStatement(
+		`DELETE FROM move_candidates WHERE (SELECT size_bytes FROM tracks WHERE id = track_id) NOT IN (
+			SELECT size_bytes FROM tracks WHERE uri IN (SELECT value FROM json_each(?))
+		)`,
+		[JSON.stringify(unverifiedPaths)]
+	);
+}
+
+export function getFileSizes(
+	sql: SqlReader,
+	paths: readonly string[]
+): Promise<{ readonly uri: string; readonly sizeBytes: number }[]> {
+	return sql.getRows(
+		'SELECT uri, size_bytes AS sizeBytes FROM tracks WHERE uri IN (SELECT value FROM json_each(?))',
+		[JSON.stringify(paths)]
+	);
 }
 
 export function getCandidateFingerprints(sql: SqlReader): Promise<TrackFingerprint[]> {
@@ -59,10 +82,38 @@ export async function getPossibleMoveSources(sql: SqlReader): Promise<string[]> 
 }
 
 /**
- * Replaces the track at each `newPath` with the one at its `oldPath`. The user may have rated,
- * played or listed the newer track since it was added, so its data is merged first.
+ * Completes moves that a scan has recognized. The track at each `newPath` is the same file, indexed
+ * later, so its file details and the rating or blacklist entry that it has received are current.
  */
 export async function mergeMovedTracks(
+	transaction: SqlTransaction,
+	moves: readonly TrackMove[]
+): Promise<void> {
+	const parameters = [JSON.stringify(moves)];
+	await transaction.runStatement(
+		`${WITH_MOVES}
+		UPDATE OR IGNORE blacklist_entries SET key = old_id FROM moves
+		WHERE type = 'track' AND key = new_id`,
+		parameters
+	);
+	await transaction.runStatement(
+		`${WITH_MOVES}
+		UPDATE tracks SET
+			rating = iif(replaced.rating > 0, replaced.rating, tracks.rating),
+			file_modified_at = replaced.file_modified_at,
+			art_path = coalesce(replaced.art_path, tracks.art_path),
+			art_source = iif(replaced.art_path IS NULL, tracks.art_source, replaced.art_source)
+		${FROM_REPLACED_TRACKS}`,
+		parameters
+	);
+	await moveAndMergeTracks(transaction, moves);
+}
+
+/**
+ * Gives each track its `newPath`, with the plays and playlist entries of any track that it replaces
+ * there. The moved track's own rating and equalizer profile take precedence.
+ */
+export async function moveAndMergeTracks(
 	transaction: SqlTransaction,
 	moves: readonly TrackMove[]
 ): Promise<void> {
@@ -77,14 +128,12 @@ export async function mergeMovedTracks(
 	await transaction.runStatement(
 		`${WITH_MOVES}
 		UPDATE tracks SET
-			rating = iif(newer.rating > 0, newer.rating, tracks.rating),
-			play_count = tracks.play_count + newer.play_count,
-			last_played_at = coalesce(newer.last_played_at, tracks.last_played_at),
-			file_modified_at = newer.file_modified_at,
-			art_path = coalesce(newer.art_path, tracks.art_path),
-			art_source = iif(newer.art_path IS NULL, tracks.art_source, newer.art_source)
-		FROM (SELECT old_id, tracks.* FROM moves CROSS JOIN tracks ON id = new_id) AS newer
-		WHERE tracks.id = newer.old_id`,
+			rating = iif(tracks.rating > 0, tracks.rating, replaced.rating),
+			play_count = tracks.play_count + replaced.play_count,
+			last_played_at = nullif(
+				max(ifnull(tracks.last_played_at, 0), ifnull(replaced.last_played_at, 0)), 0
+			)
+		${FROM_REPLACED_TRACKS}`,
 		parameters
 	);
 	await relocateTracks(transaction, moves);

@@ -1,3 +1,6 @@
+import { memoizeByKey } from '@/src/domain/memoize';
+import { createPathMatcher } from '@/src/domain/path-matcher';
+
 /** The media index and the tag parser can report slightly different durations for one file. */
 const DURATION_TOLERANCE_MS = 1000;
 
@@ -13,28 +16,55 @@ export interface TrackMove {
 	readonly newPath: string;
 }
 
-/** Pairs each new track with the one missing track that has its size, duration and tags. */
+/**
+ * Pairs missing tracks with the new tracks that have their size, duration and tags. Among identical
+ * files the longest common path suffix decides, and a tie between missing tracks pairs neither.
+ */
 export function matchMovedTracks(
 	missingTracks: readonly TrackFingerprint[],
 	newTracks: readonly TrackFingerprint[]
 ): TrackMove[] {
-	// Null marks a fingerprint that several missing tracks share.
-	const missingByFingerprint = new Map<string, TrackFingerprint | null>();
-	for (const track of missingTracks) {
-		const isAmbiguous = missingByFingerprint.has(track.fingerprint);
-		missingByFingerprint.set(track.fingerprint, isAmbiguous ? null : track);
-	}
+	const moves = matchUnambiguousTracks(missingTracks, newTracks);
+	if (moves.length === 0) return [];
 
-	const moves: TrackMove[] = [];
+	// Each pair removes a contender, which can break a tie among the remaining tracks.
+	const pairedPaths = new Set(moves.flatMap(({ oldPath, newPath }) => [oldPath, newPath]));
+	const isUnpaired = ({ uri }: TrackFingerprint): boolean => !pairedPaths.has(uri);
+	return moves.concat(
+		matchMovedTracks(missingTracks.filter(isUnpaired), newTracks.filter(isUnpaired))
+	);
+}
+
+function matchUnambiguousTracks(
+	missingTracks: readonly TrackFingerprint[],
+	newTracks: readonly TrackFingerprint[]
+): TrackMove[] {
+	const missingByFingerprint = groupByFingerprint(missingTracks);
+	const getPathMatcher = memoizeByKey((fingerprint) => {
+		const tracks = missingByFingerprint.get(fingerprint) ?? [];
+		return createPathMatcher(tracks.map((track) => ({ ...track, isAvailable: false })));
+	});
+
+	const matchesByOldPath = new Map<string, { newPath: string; segmentCount: number }>();
 	for (const { uri, fingerprint, durationMs } of newTracks) {
-		const missingTrack = missingByFingerprint.get(fingerprint);
-		if (
-			missingTrack &&
-			Math.abs(missingTrack.durationMs - durationMs) <= DURATION_TOLERANCE_MS
-		) {
-			moves.push({ oldPath: missingTrack.uri, newPath: uri });
-			missingByFingerprint.delete(fingerprint);
+		const sources = missingByFingerprint.get(fingerprint);
+		if (!sources) continue;
+		const { candidate, segmentCount } = getPathMatcher(fingerprint)(uri);
+		const source = sources.length === 1 ? sources[0] : candidate;
+		if (!source || Math.abs(source.durationMs - durationMs) > DURATION_TOLERANCE_MS) continue;
+		if (segmentCount > (matchesByOldPath.get(source.uri)?.segmentCount ?? -1)) {
+			matchesByOldPath.set(source.uri, { newPath: uri, segmentCount });
 		}
 	}
-	return moves;
+	return [...matchesByOldPath].map(([oldPath, { newPath }]) => ({ oldPath, newPath }));
+}
+
+function groupByFingerprint(tracks: readonly TrackFingerprint[]): Map<string, TrackFingerprint[]> {
+	const groups = new Map<string, TrackFingerprint[]>();
+	for (const track of tracks) {
+		const group = groups.get(track.fingerprint);
+		if (group) group.push(track);
+		else groups.set(track.fingerprint, [track]);
+	}
+	return groups;
 }

@@ -1,13 +1,8 @@
 import type { FileStorage } from '@/src/application/ports/file-storage';
 import type { ServiceContext } from '@/src/application/service-context';
 import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
-import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
 import { deleteJournalEntry } from '@/src/database/repositories/file-journal-repository';
-import {
-	listTrackPathsWithin,
-	mergeReplacedTrack,
-} from '@/src/database/repositories/file-track-repository';
-import { deleteTracks, relocateTrack } from '@/src/database/tracks/track-index-repository';
+import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import {
 	getBackupPath,
 	getTemporaryPath,
@@ -15,11 +10,11 @@ import {
 } from '@/src/domain/files/journal-entry';
 import { getFileName, getParentPath } from '@/src/domain/path';
 
+import { relocateAndIndexFile, relocateRecords } from './relocate-records';
 import { hasEntry } from './storage-checks';
 import { requireWriteAccess } from './write-access';
 
-export type SettleDependencies = IndexDependencies &
-	Pick<ServiceContext, 'permissions' | 'sql' | 'storage'>;
+export type SettleDependencies = IndexDependencies & Pick<ServiceContext, 'permissions'>;
 
 /**
  * Removes the entry's intermediate files, makes the database agree with the disk, and deletes the
@@ -64,9 +59,8 @@ async function settleRename(dependencies: SettleDependencies, entry: JournalEntr
 	const siblings = await storage.listDirectory(getParentPath(entry.sourcePath));
 	if (siblings.some(({ path }) => path === entry.sourcePath)) return;
 
-	const trackPaths = await relocateRecords(dependencies, entry);
-	if (destination.isDirectory) await storage.updateMediaIndex(trackPaths);
-	else await indexFiles(dependencies, [entry.destinationPath]);
+	if (!destination.isDirectory) return relocateAndIndexFile(dependencies, entry);
+	await storage.updateMediaIndex(await relocateRecords(dependencies, entry));
 }
 
 async function settleWrite(dependencies: SettleDependencies, entry: JournalEntry): Promise<void> {
@@ -75,8 +69,8 @@ async function settleWrite(dependencies: SettleDependencies, entry: JournalEntry
 	if (!(await hasEntry(storage, entry.destinationPath))) return;
 
 	const isMoved = entry.operation === 'move' && !(await hasEntry(storage, entry.sourcePath));
-	if (isMoved) await relocateRecords(dependencies, entry);
-	await indexFiles(dependencies, [entry.destinationPath]);
+	if (isMoved) await relocateAndIndexFile(dependencies, entry);
+	else await indexFiles(dependencies, [entry.destinationPath]);
 }
 
 /** The temporary file is deleted last: its presence proves that the commit did not happen. */
@@ -96,20 +90,4 @@ async function removeIntermediateFiles(storage: FileStorage, entry: JournalEntry
 		}
 	}
 	if (hasTemporaryFile) await storage.deleteEntry(getTemporaryPath(entry));
-}
-
-/** Points libraries and tracks at the destination, and returns the new track paths. */
-function relocateRecords(
-	{ sql }: SettleDependencies,
-	{ sourcePath, destinationPath }: JournalEntry
-): Promise<string[]> {
-	return sql.runTransaction(async (transaction) => {
-		await relocateLibraryDirectories(transaction, sourcePath, destinationPath);
-		for (const oldPath of await listTrackPathsWithin(transaction, sourcePath)) {
-			const newPath = destinationPath + oldPath.slice(sourcePath.length);
-			await mergeReplacedTrack(transaction, oldPath, newPath);
-			await relocateTrack(transaction, oldPath, newPath);
-		}
-		return listTrackPathsWithin(transaction, destinationPath);
-	});
 }

@@ -7,6 +7,7 @@ import { getParentPath, getPathKey } from '@/src/domain/path';
 import type { TrackMove } from '@/src/domain/scan/moved-tracks';
 import { splitIntoBatches } from '@/src/domain/split-into-batches';
 
+import { findMovedOutFiles } from './find-moved-out-files';
 import { probeFile } from './probe-file';
 import type { ScanPass } from './scan-pass';
 import { yieldToEventLoop } from './yield-to-event-loop';
@@ -54,7 +55,10 @@ export async function planScan(
 			const file =
 				unmatchedFiles.get(pathKey) ?? (await locateUnlistedFile(pass, plan, indexedFile));
 			unmatchedFiles.delete(pathKey);
-			if (file && isFileIncluded(file)) compareFile(plan, indexedFile, file);
+			if (!file || !isFileIncluded(file)) continue;
+			if (indexedFile.isAvailable || (await pass.directoryCache.isScannableFile(file.path))) {
+				compareFile(plan, indexedFile, file);
+			}
 		}
 	});
 
@@ -62,7 +66,11 @@ export async function planScan(
 		await yieldToEventLoop(pass.sql);
 		plan.changedFiles.push(...(await filterScannableFiles(pass, files.filter(isFileIncluded))));
 	}
-	return plan;
+	if (plan.unlocatedPaths.length === 0) return plan;
+
+	const outsideFiles = [...unmatchedFiles.values()].filter((file) => !isFileIncluded(file));
+	const movedOutFiles = await findMovedOutFiles(pass, plan.unlocatedPaths, outsideFiles);
+	return { ...plan, changedFiles: plan.changedFiles.concat(movedOutFiles) };
 }
 
 async function getMountedFilesByPathKey(

@@ -5,7 +5,7 @@ import type { ScanPass } from './scan-pass';
 
 /** Only `absent` confirms that the file is gone from a mounted, readable volume. */
 type FileProbe =
-	| { readonly status: 'present'; readonly modifiedAt: number }
+	| { readonly status: 'present'; readonly modifiedAt: number; readonly sizeBytes: number }
 	| { readonly status: 'absent' | 'unmounted' | 'failed' };
 
 export async function probeFile(
@@ -16,7 +16,11 @@ export async function probeFile(
 	try {
 		const fileInfo = await storage.getFileInfo(path);
 		if (!fileInfo || fileInfo.isDirectory) return { status: 'absent' };
-		return { status: 'present', modifiedAt: fileInfo.modifiedAt };
+		return {
+			status: 'present',
+			modifiedAt: fileInfo.modifiedAt,
+			sizeBytes: fileInfo.sizeBytes,
+		};
 	} catch (error) {
 		logError(`getFileInfo failed for path ${path}`, error);
 		return { status: 'failed' };

@@ -16,8 +16,8 @@ import type { ScanPass } from './scan-pass';
 
 interface AbsenceCheck {
 	readonly missingPaths: readonly string[];
-	/** True when some file was neither found nor confirmed absent on a mounted volume. */
-	readonly isInconclusive: boolean;
+	/** Files that were neither found nor confirmed absent, such as those on an ejected volume. */
+	readonly unverifiedPaths: readonly string[];
 }
 
 /**
@@ -32,13 +32,13 @@ export function resolveMissingTracks(
 	return storageMutex.runExclusive(async () => {
 		// For a while after a move, the media index can list both the old and the new path.
 		const suspectPaths = new Set([...unlocatedPaths, ...(await getPossibleMoveSources(sql))]);
-		const { missingPaths, isInconclusive } = await confirmAbsence(pass, suspectPaths);
+		const { missingPaths, unverifiedPaths } = await confirmAbsence(pass, suspectPaths);
 		// Without the permission, Android reports existing files as absent.
 		if (missingPaths.length > 0) await pass.requireReadAccess();
 
 		const { movedCount, removedCount } = await sql.runTransaction(async (transaction) => {
 			const counts = await relinkOrDeleteTracks(transaction, missingPaths);
-			if (!isInconclusive) await deleteMoveCandidates(transaction);
+			await deleteMoveCandidates(transaction, unverifiedPaths);
 			return counts;
 		});
 		reporter.addToCount('movedCount', movedCount);
@@ -53,16 +53,16 @@ async function confirmAbsence(pass: ScanPass, paths: ReadonlySet<string>): Promi
 	// The file of an unfinished operation may exist under a backup name.
 	const journaledPaths = await listJournaledPaths(pass.sql);
 	const missingPaths: string[] = [];
-	let isInconclusive = false;
+	const unverifiedPaths: string[] = [];
 
 	for (const path of paths) {
 		if (journaledPaths.some((journaledPath) => isWithinDirectory(path, journaledPath)))
 			continue;
 		const { status } = await probeFile(pass, path);
 		if (status === 'absent') missingPaths.push(path);
-		if (status === 'failed') isInconclusive = true;
+		else if (status !== 'present') unverifiedPaths.push(path);
 	}
-	return { missingPaths, isInconclusive };
+	return { missingPaths, unverifiedPaths };
 }
 
 async function relinkOrDeleteTracks(
