@@ -7,6 +7,7 @@ import {
 } from '@/src/database/art-fetch/art-lookup-repository';
 import { logError } from '@/src/domain/log-error';
 import { isNetworkError } from '@/src/domain/network-error';
+import { isDiskFullError } from '@/src/domain/scan/disk-full-error';
 
 export interface ArtFetchDependencies extends Pick<
 	ServiceContext,
@@ -32,6 +33,7 @@ export async function lookUpAlbum(
 		const bytes = await artSource.findCover(album, signal);
 		artPath = bytes && (await artwork.storeImage(bytes));
 	} catch (error) {
+		if (isDiskFullError(error)) throw error;
 		const isOffline = (await networkMonitor.getConnectionType()) === 'offline';
 		if (signal.aborted || isOffline || isNetworkError(error, 'unreachable'))
 			return 'interrupted';

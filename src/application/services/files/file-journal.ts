@@ -8,6 +8,7 @@ import type { JournalEntry } from '@/src/domain/files/journal-entry';
 import { createId } from '@/src/domain/id';
 import { logError } from '@/src/domain/log-error';
 import { getParentPath, isSamePath, joinPath } from '@/src/domain/path';
+import { isDiskFullError } from '@/src/domain/scan/disk-full-error';
 import { StorageError } from '@/src/domain/storage';
 
 import { performRename, performTransfer, performWrite } from './journal-steps';
@@ -66,13 +67,23 @@ export function createFileJournal(dependencies: FileJournalDependencies): FileJo
 		}
 	}
 
+	async function recordEntry(entry: JournalEntry): Promise<void> {
+		try {
+			await sql.runTransaction((transaction) => insertJournalEntry(transaction, entry));
+		} catch (error) {
+			// Deleting frees a full disk. If it is interrupted, the next scan removes the track.
+			if (entry.operation !== 'delete' || !isDiskFullError(error)) throw error;
+			logError(`Deleting without a journal entry for sourcePath ${entry.sourcePath}`, error);
+		}
+	}
+
 	async function runJournaled(
 		fields: Omit<JournalEntry, 'id'>,
 		performSteps: (entry: JournalEntry) => Promise<void>
 	): Promise<void> {
 		await requireWriteAccess(permissions, getParentPath(fields.destinationPath));
 		const entry = { ...fields, id: createId() };
-		await sql.runTransaction((transaction) => insertJournalEntry(transaction, entry));
+		await recordEntry(entry);
 		try {
 			await performSteps(entry);
 		} catch (error) {

@@ -7,7 +7,7 @@ import { logError } from '@/src/domain/log-error';
 import { EMPTY_QUEUE, type Queue } from '@/src/domain/queue/queue';
 
 import { getResumePoint } from './current-track';
-import type { PlaybackSession } from './playback-session';
+import type { PlaybackSession, TrackPlay } from './playback-session';
 
 const POSITION_SAVE_INTERVAL_MS = 5000;
 
@@ -21,6 +21,8 @@ export interface PlaybackPersistence {
 export function createPlaybackPersistence(session: PlaybackSession): PlaybackPersistence {
 	const queueMutex = new Mutex();
 	let storedQueue = EMPTY_QUEUE;
+	/** Retried at the next save. In `unsavedPlays` they would cause a save at every progress event. */
+	const failedPlays: TrackPlay[] = [];
 
 	async function saveQueue(): Promise<void> {
 		const { queue, sql } = session;
@@ -29,6 +31,21 @@ export function createPlaybackPersistence(session: PlaybackSession): PlaybackPer
 			updateStoredQueue(transaction, storedQueue, queue)
 		);
 		storedQueue = queue;
+	}
+
+	async function savePlays(): Promise<void> {
+		const plays = [...failedPlays.splice(0), ...session.unsavedPlays.splice(0)];
+		if (plays.length === 0) return;
+		try {
+			await session.sql.runTransaction(async (transaction) => {
+				for (const { trackId, playedAt } of plays)
+					await recordPlay(transaction, trackId, playedAt);
+			});
+		} catch (error) {
+			failedPlays.push(...plays);
+			throw error;
+		}
+		await session.changes.publish('trackStatistics');
 	}
 
 	return {
@@ -44,7 +61,7 @@ export function createPlaybackPersistence(session: PlaybackSession): PlaybackPer
 		async saveChanges() {
 			await queueMutex.runExclusive(saveQueue).catch(logSaveError);
 			await saveResumeState(session).catch(logSaveError);
-			await savePlays(session).catch(logSaveError);
+			await savePlays().catch(logSaveError);
 		},
 	};
 }
@@ -66,14 +83,5 @@ export async function saveResumeState(session: PlaybackSession): Promise<void> {
 export function hasUnsavedProgress(session: PlaybackSession): boolean {
 	const savedMs = session.resumeStore.getState().resumePoint?.playedMs ?? 0;
 	const playedMs = getResumePoint(session)?.playedMs ?? 0;
-	return (
-		playedMs - savedMs >= POSITION_SAVE_INTERVAL_MS || session.unsavedPlayTrackIds.length > 0
-	);
-}
-
-async function savePlays({ sql, changes, unsavedPlayTrackIds }: PlaybackSession): Promise<void> {
-	for (const trackId of unsavedPlayTrackIds.splice(0)) {
-		await sql.runTransaction((transaction) => recordPlay(transaction, trackId, Date.now()));
-		await changes.publish('trackStatistics');
-	}
+	return playedMs - savedMs >= POSITION_SAVE_INTERVAL_MS || session.unsavedPlays.length > 0;
 }

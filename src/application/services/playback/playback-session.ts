@@ -40,7 +40,12 @@ export interface NextSource {
 	readonly isCrossfade: boolean;
 }
 
-export interface EngineOptions {
+export interface TrackPlay {
+	readonly trackId: string;
+	readonly playedAt: number;
+}
+
+interface EngineOptions {
 	readonly speed: number;
 	readonly progressIntervalMs: number;
 	readonly hasLockScreenControls: boolean;
@@ -67,8 +72,8 @@ export interface PlaybackSession extends PlaybackDependencies {
 	crossfadePhase: CrossfadePhase;
 	/** Time of the current track that was heard, excluding seeks. */
 	playedMs: number;
-	/** Tracks whose play is counted but not yet written to the database. */
-	readonly unsavedPlayTrackIds: string[];
+	/** Plays that are counted but not yet written to the database. */
+	readonly unsavedPlays: TrackPlay[];
 	consecutiveFailureCount: number;
 }
 
@@ -103,7 +108,7 @@ export function createPlaybackSession(dependencies: PlaybackDependencies): Playb
 		engineOptions: null,
 		crossfadePhase: 'idle',
 		playedMs: 0,
-		unsavedPlayTrackIds: [],
+		unsavedPlays: [],
 		consecutiveFailureCount: 0,
 	};
 }

@@ -42,7 +42,7 @@ function addPlayedTime(session: PlaybackSession, stepMs: number): void {
 	const isAlreadyCounted = hasReachedPlayThreshold(session.playedMs, durationMs);
 	session.playedMs += stepMs;
 	if (!isAlreadyCounted && hasReachedPlayThreshold(session.playedMs, durationMs)) {
-		session.unsavedPlayTrackIds.push(track.id);
+		session.unsavedPlays.push({ trackId: track.id, playedAt: Date.now() });
 	}
 }
 
