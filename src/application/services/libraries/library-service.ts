@@ -19,6 +19,7 @@ import { createId } from '@/src/domain/id';
 import { buildDirectoryTree, type DirectoryNode } from '@/src/domain/libraries/directory-tree';
 import {
 	DEFAULT_LIBRARY_NAME,
+	getLibraryNameError,
 	libraryNameSchema,
 	selectActiveLibrary,
 	type Library,
@@ -106,18 +107,18 @@ export function createLibraryService({
 			return buildDirectoryTree(volumes, filePaths, getLibrary(libraryId).directories);
 		},
 		async createLibrary(name) {
-			const library = {
-				id: createId(),
-				name: libraryNameSchema.parse(name),
-				createdAt: Date.now(),
-			};
-			await commitChange((transaction) => insertLibrary(transaction, library));
-			return getLibrary(library.id);
+			const id = createId();
+			await commitChange(async (transaction) => {
+				const validName = await parseLibraryName(transaction, id, name);
+				await insertLibrary(transaction, { id, name: validName, createdAt: Date.now() });
+			});
+			return getLibrary(id);
 		},
 		renameLibrary: (libraryId, name) =>
-			commitChange((transaction) =>
-				updateLibraryName(transaction, libraryId, libraryNameSchema.parse(name))
-			),
+			commitChange(async (transaction) => {
+				const validName = await parseLibraryName(transaction, libraryId, name);
+				await updateLibraryName(transaction, libraryId, validName);
+			}),
 		deleteLibrary: (libraryId) =>
 			commitChange((transaction) => deleteLibrary(transaction, libraryId), 'trackVisibility'),
 		async setActiveLibrary(libraryId) {
@@ -139,6 +140,24 @@ export function createLibraryService({
 	};
 }
 
+/** Names must be unique: a backup identifies libraries by name, and a duplicate invalidates it. */
+async function parseLibraryName(
+	transaction: SqlTransaction,
+	libraryId: string,
+	name: string
+): Promise<string> {
+	const nameError = getLibraryNameError(name, await getOtherLibraries(transaction, libraryId));
+	if (nameError) throw new Error(`name "${name}" is invalid: ${nameError}`);
+	return libraryNameSchema.parse(name);
+}
+
+async function getOtherLibraries(
+	transaction: SqlTransaction,
+	libraryId: string
+): Promise<Library[]> {
+	return (await getLibraries(transaction)).filter(({ id }) => id !== libraryId);
+}
+
 async function createDefaultLibrary(transaction: SqlTransaction): Promise<void> {
 	if ((await getLibraries(transaction)).length > 0) return;
 	const id = createId();
@@ -147,7 +166,7 @@ async function createDefaultLibrary(transaction: SqlTransaction): Promise<void> 
 }
 
 async function deleteLibrary(transaction: SqlTransaction, libraryId: string): Promise<void> {
-	const otherLibraries = (await getLibraries(transaction)).filter(({ id }) => id !== libraryId);
+	const otherLibraries = await getOtherLibraries(transaction, libraryId);
 	const [oldestLibrary] = otherLibraries;
 	if (!oldestLibrary) throw new Error(`libraryId ${libraryId} is the only library`);
 

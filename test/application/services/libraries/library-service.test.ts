@@ -110,3 +110,25 @@ describe('library service', () => {
 		);
 	});
 });
+
+describe('library names', () => {
+	it('stay unique when two requests create the same one', async () => {
+		const { libraries } = (await startTestApp()).services;
+
+		await Promise.allSettled([libraries.createLibrary('Car'), libraries.createLibrary('car')]);
+
+		expect(libraries.store.getState().libraries.map(({ name }) => name)).toEqual([
+			'Phone',
+			'Car',
+		]);
+	});
+
+	it('cannot be changed to that of another library', async () => {
+		const { libraries } = (await startTestApp()).services;
+		const { id } = await libraries.createLibrary('Car');
+
+		await expect(libraries.renameLibrary(id, 'phone')).rejects.toThrow(
+			'already have a library'
+		);
+	});
+});
