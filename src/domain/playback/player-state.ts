@@ -59,6 +59,8 @@ export type UndoAction = () => Promise<void>;
 export interface PlayOptions {
 	/** Defaults to the first track, or to a random one when shuffled. */
 	readonly startIndex?: number;
+	/** The track that the user saw at `startIndex`. A running scan may have shifted it since. */
+	readonly startTrackId?: string;
 	readonly sortOrder?: SortOrder;
 	/** Defaults to the current mode when `startIndex` is given, and to false otherwise. */
 	readonly isShuffled?: boolean;

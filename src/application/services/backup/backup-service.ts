@@ -60,18 +60,23 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 		};
 	}
 
-	async function createPlan(transaction: SqlTransaction, backup: Backup): Promise<RestorePlan> {
+	async function createPlan(
+		transaction: SqlTransaction,
+		backup: Backup,
+		deviceStorage: DeviceStorage
+	): Promise<RestorePlan> {
 		return planRestore(backup, {
-			...(await readDeviceStorage(dependencies)),
+			...deviceStorage,
 			current: await createBackup(transaction),
 			indexedTracks: await getTrackLocations(transaction),
 		});
 	}
 
-	function mergeBackup(backup: Backup): Promise<RestorePlan> {
+	async function mergeBackup(backup: Backup): Promise<RestorePlan> {
+		const deviceStorage = await readDeviceStorage(dependencies);
 		return sql.runTransaction(async (transaction) => {
 			// A scan or a play may have changed the database since the preview.
-			const plan = await createPlan(transaction, backup);
+			const plan = await createPlan(transaction, backup, deviceStorage);
 			await applyRestorePlan(transaction, plan);
 			return plan;
 		});
@@ -99,8 +104,12 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 				backup: parseBackup(await readTextFile(file, MAX_BACKUP_SIZE_MB)),
 			};
 		},
-		previewRestore: (backup) =>
-			sql.runTransaction((transaction) => createPlan(transaction, backup)),
+		async previewRestore(backup) {
+			const deviceStorage = await readDeviceStorage(dependencies);
+			return sql.runTransaction((transaction) =>
+				createPlan(transaction, backup, deviceStorage)
+			);
+		},
 		async restoreBackup(backup) {
 			const plan = await storageMutex.runExclusive(() => mergeBackup(backup));
 			applySettings(plan.changedSettings);
@@ -118,6 +127,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 	};
 }
 
+/** Takes seconds on a large collection, so it must not run inside a transaction. */
 async function readDeviceStorage({
 	storage,
 	permissions,
