@@ -99,7 +99,6 @@ const SpindleStorage: SpindleStorageModule = {
 			state: androidState.volumeState,
 		},
 	],
-	queryAudioIndex: async () => ({ paths: [], modificationTimesSec: [], durationsMs: [] }),
 	statPath: async (path) => findEntry(path),
 	getModificationTimes: async (paths) => paths.map((path) => findEntry(path)?.modifiedAt ?? 0),
 	async openDescriptor(uri) {

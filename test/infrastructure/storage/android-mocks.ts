@@ -9,6 +9,7 @@ import {
 // Import this module before the adapter under test.
 
 export const mediaLibrary = {
+	getAssetsAsync: vi.fn(),
 	getPermissionsAsync: vi.fn(),
 	requestPermissionsAsync: vi.fn(),
 };
@@ -25,4 +26,5 @@ beforeEach(() => {
 	vi.resetAllMocks();
 	resetAndroidState();
 	mediaLibrary.getPermissionsAsync.mockResolvedValue({ granted: true, status: 'granted' });
+	mediaLibrary.getAssetsAsync.mockResolvedValue({ assets: [], hasNextPage: false });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import './android-mocks';
+import { mediaLibrary } from './android-mocks';
 
 import { createDeviceFileStorage } from '@/src/infrastructure/storage/device-file-storage';
 import {
@@ -26,17 +26,23 @@ async function listPaths() {
 }
 
 describe('listMediaFiles', () => {
-	it('converts the columns of the media index', async () => {
-		vi.spyOn(SpindleStorage, 'queryAudioIndex').mockResolvedValue({
-			paths: [`${MUSIC}/a%20.mp3`, `${MUSIC}/b.mp3`],
-			modificationTimesSec: [2, 3],
-			durationsMs: [1500, 0],
-		});
+	it('converts an asset without decoding its path', async () => {
+		const asset = { uri: `file://${MUSIC}/a%20.mp3`, modificationTime: 2000, duration: 1.5 };
+		mediaLibrary.getAssetsAsync.mockResolvedValue({ assets: [asset], hasNextPage: false });
 
 		expect(await createDeviceFileStorage().listMediaFiles()).toEqual([
 			{ path: `${MUSIC}/a%20.mp3`, modifiedAt: 2000, durationMs: 1500 },
-			{ path: `${MUSIC}/b.mp3`, modifiedAt: 3000, durationMs: null },
 		]);
+	});
+
+	it('reads every page of the media index', async () => {
+		mediaLibrary.getAssetsAsync.mockImplementation(async ({ after }) =>
+			after === '1'
+				? { assets: [{ uri: `file://${MUSIC}/b.mp3` }], hasNextPage: false }
+				: { assets: [{ uri: `file://${MUSIC}/a.mp3` }], hasNextPage: true, endCursor: '1' }
+		);
+
+		expect(await listPaths()).toEqual([`${MUSIC}/a.mp3`, `${MUSIC}/b.mp3`]);
 	});
 
 	it('adds the video containers in granted trees', async () => {
