@@ -88,7 +88,6 @@ describe('Paste', () => {
 			new Promise((resolve) => (finishFirstFile = resolve));
 		await pasteTracksIntoLive();
 		await screen.findByText(/^1 of 2/);
-		await screen.findByText('1.mp3', { includeHiddenElements: true });
 
 		await pressButton('Cancel');
 		await act(async () => finishFirstFile());

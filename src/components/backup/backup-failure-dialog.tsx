@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FailureReportDialog } from '@/src/components/ui/failure-report-dialog';
+import { MessageDialog } from '@/src/components/ui/message-dialog';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
 
 interface BackupFailureDialogProps {
@@ -12,13 +12,14 @@ interface BackupFailureDialogProps {
 export function BackupFailureDialog({
 	error,
 	...dialogProps
-}: BackupFailureDialogProps): ReactElement {
+}: BackupFailureDialogProps): ReactElement | null {
+	if (!error) return null;
+
 	return (
-		<FailureReportDialog
+		<MessageDialog
 			{...dialogProps}
-			isVisible={error !== null}
+
 			message={`${getFailureReason(error)} Nothing was changed.`}
-			failures={[]}
 		/>
 	);
 }

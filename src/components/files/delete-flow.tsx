@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/src/components/ui/button';
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
-import { Dialog } from '@/src/components/ui/dialog';
+import { MessageDialog } from '@/src/components/ui/message-dialog';
 import { ProgressDialog } from '@/src/components/ui/progress-dialog';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
 import type { DeletePlan } from '@/src/domain/files/file-operation';
@@ -15,42 +15,39 @@ import { useWriteAccess } from '@/src/hooks/files/use-write-access';
 import { FileOperationDialog } from './file-operation-dialog';
 import { WriteAccessDialog } from './write-access-dialog';
 
-interface DeleteFlowProps<Plan extends DeletePlan> {
+interface DeleteFlowProps<Plan extends DeletePlan> extends Omit<ItemFlowProps, 'target'> {
 	readonly planQuery: UseQueryResult<Plan>;
 	readonly formatConfirmation: (plan: Plan) => DeleteConfirmation;
-	readonly onClose: (isConfirmed: boolean) => void;
 }
 
 /** Counts what will be deleted, asks for confirmation, deletes it and reports the outcome. */
 export function DeleteFlow<Plan extends DeletePlan>({
 	planQuery,
 	formatConfirmation,
+	onConfirm,
 	onClose,
 }: DeleteFlowProps<Plan>): ReactElement {
 	const [isConfirmed, setIsConfirmed] = useState(false);
 	const { prompt, ensureWriteAccess } = useWriteAccess();
 	const { state, deleteFiles } = useFileOperation();
-	const handleDismiss = (): void => onClose(false);
-	const noticeProps = {
-		isVisible: true,
-		onDismiss: handleDismiss,
-		actions: <Button variant="text" label="Close" onPress={handleDismiss} />,
-	};
 
 	async function handleConfirm(plan: Plan): Promise<void> {
 		setIsConfirmed(true);
-		if (await ensureWriteAccess(plan.filePaths.map(getParentPath))) await deleteFiles(plan);
-		onClose(true);
+		if (await ensureWriteAccess(plan.filePaths.map(getParentPath))) {
+			onConfirm?.();
+			await deleteFiles(plan);
+		}
+		onClose();
 	}
 
 	if (prompt) return <WriteAccessDialog prompt={prompt} />;
 	if (isConfirmed) return <FileOperationDialog state={state} />;
 	if (planQuery.isPending)
-		return <ProgressDialog isVisible title="Counting files" onCancel={handleDismiss} />;
+		return <ProgressDialog isVisible title="Counting files" onCancel={onClose} />;
 	if (planQuery.isError)
 		return (
-			<Dialog
-				{...noticeProps}
+			<MessageDialog
+				onDismiss={onClose}
 				title="Couldn't delete"
 				message={getFailureReason(planQuery.error)}
 			/>
@@ -58,7 +55,7 @@ export function DeleteFlow<Plan extends DeletePlan>({
 
 	const plan = planQuery.data;
 	const isPlanEmpty = plan.filePaths.length + plan.directoryPaths.length === 0;
-	if (isPlanEmpty) return <Dialog {...noticeProps} {...formatConfirmation(plan)} />;
+	if (isPlanEmpty) return <MessageDialog onDismiss={onClose} {...formatConfirmation(plan)} />;
 
 	return (
 		<ConfirmDialog
@@ -67,7 +64,7 @@ export function DeleteFlow<Plan extends DeletePlan>({
 			isDestructive
 			confirmLabel="Delete"
 			onConfirm={() => void handleConfirm(plan)}
-			onDismiss={handleDismiss}
+			onDismiss={onClose}
 		/>
 	);
 }

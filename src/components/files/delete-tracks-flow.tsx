@@ -1,23 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { NamedCollection } from '@/src/domain/collection';
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { formatTrackDelete } from '@/src/domain/files/operation-messages';
 import { useTrackDeletePlan } from '@/src/hooks/files/use-delete-plan';
 
 import { DeleteFlow } from './delete-flow';
 
-interface DeleteTracksFlowProps {
-	readonly target: NamedCollection;
-	readonly onClose: () => void;
-}
-
-export function DeleteTracksFlow({ target, onClose }: DeleteTracksFlowProps): ReactElement {
+export function DeleteTracksFlow({ target, ...flowProps }: ItemFlowProps): ReactElement {
 	const planQuery = useTrackDeletePlan(target.collection);
 	return (
-		<DeleteFlow
-			planQuery={planQuery}
-			formatConfirmation={formatTrackDelete}
-			onClose={() => onClose()}
-		/>
+		<DeleteFlow {...flowProps} planQuery={planQuery} formatConfirmation={formatTrackDelete} />
 	);
 }

@@ -69,11 +69,6 @@ export function DirectoryBrowser({
 		if (await ensureWriteAccess(directoryPaths)) setCommand(newCommand);
 	}
 
-	function handleCommandComplete(): void {
-		setCommand(null);
-		selection.clearSelection();
-	}
-
 	function renderContent(): ReactElement {
 		if (error)
 			return (
@@ -125,8 +120,8 @@ export function DirectoryBrowser({
 			{command && (
 				<EntryDialog
 					command={command}
-					onComplete={handleCommandComplete}
-					onDismiss={() => setCommand(null)}
+					onConfirm={selection.clearSelection}
+					onClose={() => setCommand(null)}
 				/>
 			)}
 		</>

@@ -16,27 +16,28 @@ export type EntryCommand =
 
 interface DeleteEntriesFlowProps {
 	readonly paths: readonly string[];
-	readonly onClose: (isConfirmed: boolean) => void;
+	readonly onConfirm: () => void;
+	readonly onClose: () => void;
 }
 
-function DeleteEntriesFlow({ paths, onClose }: DeleteEntriesFlowProps): ReactElement {
+function DeleteEntriesFlow({ paths, ...flowProps }: DeleteEntriesFlowProps): ReactElement {
 	const planQuery = useEntryDeletePlan(paths);
 	return (
 		<DeleteFlow
+			{...flowProps}
 			planQuery={planQuery}
 			formatConfirmation={(plan) => formatEntryDelete(paths, plan)}
-			onClose={onClose}
 		/>
 	);
 }
 
 interface EntryDialogProps {
 	readonly command: EntryCommand;
-	readonly onComplete: () => void;
-	readonly onDismiss: () => void;
+	readonly onConfirm: () => void;
+	readonly onClose: () => void;
 }
 
-export function EntryDialog({ command, onComplete, onDismiss }: EntryDialogProps): ReactElement {
+export function EntryDialog({ command, onConfirm, onClose }: EntryDialogProps): ReactElement {
 	const { createDirectory, renameEntry } = useNameCommands();
 
 	switch (command.kind) {
@@ -49,7 +50,7 @@ export function EntryDialog({ command, onComplete, onDismiss }: EntryDialogProps
 					confirmLabel="Create"
 					validate={(text) => validateEntryName(text.trim())}
 					onSubmit={(text) => createDirectory(command.parentPath, text.trim())}
-					onDismiss={onDismiss}
+					onDismiss={onClose}
 				/>
 			);
 		case 'rename':
@@ -62,17 +63,14 @@ export function EntryDialog({ command, onComplete, onDismiss }: EntryDialogProps
 					confirmLabel="Save"
 					validate={(text) => validateEntryName(text.trim())}
 					onSubmit={(text) =>
-						renameEntry(command.entry.path, text.trim()).then(onComplete)
+						renameEntry(command.entry.path, text.trim()).then(onConfirm)
 					}
-					onDismiss={onDismiss}
+					onDismiss={onClose}
 				/>
 			);
 		case 'delete':
 			return (
-				<DeleteEntriesFlow
-					paths={command.paths}
-					onClose={(isConfirmed) => (isConfirmed ? onComplete() : onDismiss())}
-				/>
+				<DeleteEntriesFlow paths={command.paths} onConfirm={onConfirm} onClose={onClose} />
 			);
 	}
 }

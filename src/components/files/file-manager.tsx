@@ -19,11 +19,9 @@ import { InlinePasteActions, PASTE_BAR_HEIGHT, PasteBar } from './paste-bar';
 import { RootList } from './root-list';
 import { WriteAccessDialog } from './write-access-dialog';
 
-const PASTE_BAR_MIN_WINDOW_HEIGHT = 480;
-
 export function FileManager(): ReactElement {
 	const insets = useSafeAreaInsets();
-	const { height, isLandscape } = useWindowClass();
+	const { isLandscape, isCompactHeight } = useWindowClass();
 	const hasMiniPlayer = usePlayerState(({ currentTrack }) => currentTrack !== null);
 	const hasReadAccess = useReadStatus() === 'granted';
 	const rootsQuery = useFileRoots();
@@ -40,8 +38,7 @@ export function FileManager(): ReactElement {
 	const location = hasReadAccess && isRootAvailable ? openedLocation : null;
 	const handlePaste = location && ((): void => void pasteInto(location.path));
 	const handleCancel = (): void => setContents(null);
-	const isPasteInline =
-		handlePaste !== null && isLandscape && height < PASTE_BAR_MIN_WINDOW_HEIGHT;
+	const isPasteInline = handlePaste !== null && isLandscape && isCompactHeight;
 	const pasteActions = contents && isPasteInline && (
 		<InlinePasteActions contents={contents} onPaste={handlePaste} onCancel={handleCancel} />
 	);

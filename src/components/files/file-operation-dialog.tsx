@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { FailureReportDialog } from '@/src/components/ui/failure-report-dialog';
-import { ProgressDialog } from '@/src/components/ui/progress-dialog';
-import type { FileOperationProgress } from '@/src/domain/files/file-operation';
 import { formatOperationResult, OPERATION_VERBS } from '@/src/domain/files/operation-messages';
-import { formatCount, formatNumber } from '@/src/domain/format';
+import { formatCount } from '@/src/domain/format';
 import type { FileOperationState } from '@/src/hooks/files/use-file-operation';
 
+import { BatchProgressDialog } from './batch-progress-dialog';
 import { ConflictDialog } from './conflict-dialog';
 
 interface FileOperationDialogProps {
@@ -14,52 +13,26 @@ interface FileOperationDialogProps {
 }
 
 export function FileOperationDialog({ state }: FileOperationDialogProps): ReactElement | null {
-	switch (state.phase) {
-		case 'idle':
-			return null;
-		case 'running': {
-			const { kind, progress, cancel } = state;
-			return (
-				<ProgressDialog
-					isVisible
-					title={OPERATION_VERBS[kind].progressive}
-					message={progress ? formatProgress(progress) : 'Preparing…'}
-					progress={
-						progress?.processedCount
-							? progress.processedCount / progress.totalCount
-							: undefined
-					}
-					onCancel={cancel}
-				/>
-			);
-		}
-		case 'cancelling':
-			return (
-				<ProgressDialog
-					isVisible
-					title="Cancelling"
-					message="Finishing the current file…"
-				/>
-			);
-		case 'conflict':
-			return <ConflictDialog conflict={state.conflict} onResolve={state.resolve} />;
-		case 'report':
-			return (
-				<FailureReportDialog
-					isVisible
-					title={`Couldn't ${state.kind} ${formatCount(state.result.failures.length, 'item')}`}
-					message={formatOperationResult(state.kind, state.result)}
-					failures={state.result.failures}
-					onDismiss={state.dismiss}
-				/>
-			);
-	}
-}
+	const { kind, runningBatch, conflictPrompt, reportPrompt } = state;
 
-function formatProgress({
-	processedCount,
-	totalCount,
-	currentName,
-}: FileOperationProgress): string {
-	return `${formatNumber(processedCount + 1)} of ${formatNumber(totalCount)}\n${currentName}`;
+	if (conflictPrompt)
+		return (
+			<ConflictDialog conflict={conflictPrompt.content} onResolve={conflictPrompt.respond} />
+		);
+	if (runningBatch)
+		return (
+			<BatchProgressDialog title={OPERATION_VERBS[kind].progressive} batch={runningBatch} />
+		);
+	if (!reportPrompt) return null;
+
+	const result = reportPrompt.content;
+	return (
+		<FailureReportDialog
+			isVisible
+			title={`Couldn't ${kind} ${formatCount(result.failures.length, 'item')}`}
+			message={formatOperationResult(kind, result)}
+			failures={result.failures}
+			onDismiss={reportPrompt.respond}
+		/>
+	);
 }

@@ -9,17 +9,17 @@ interface WriteAccessDialogProps {
 
 export function WriteAccessDialog({ prompt }: WriteAccessDialogProps): ReactElement | null {
 	if (!prompt) return null;
-	const name = prompt.directoryName;
-	const message = prompt.isRetry
-		? `Spindle still has no access. On the next screen, open “${name}” or a folder that contains it, then tap “Use this folder”.`
+	const { directoryName, isRetry } = prompt.content;
+	const message = isRetry
+		? `Spindle still has no access. On the next screen, open “${directoryName}” or a folder that contains it, then tap “Use this folder”.`
 		: 'Spindle needs this to edit tags, manage files and find covers in this folder. On the next screen, tap “Use this folder”.';
 
 	return (
 		<ConfirmDialog
 			isVisible
-			title={`Allow access to “${name}”?`}
+			title={`Allow access to “${directoryName}”?`}
 			message={message}
-			confirmLabel={prompt.isRetry ? 'Try again' : 'Continue'}
+			confirmLabel={isRetry ? 'Try again' : 'Continue'}
 			cancelLabel="Not now"
 			onConfirm={() => prompt.respond(true)}
 			onDismiss={() => prompt.respond(false)}

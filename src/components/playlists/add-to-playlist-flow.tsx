@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
 import { Sheet } from '@/src/components/ui/sheet';
@@ -10,18 +11,21 @@ import { usePlaylists } from '@/src/hooks/playlists/use-playlists';
 
 import { CreatePlaylistFlow } from './create-playlist-flow';
 import { DuplicateTracksDialog } from './duplicate-tracks-dialog';
-import type { PlaylistFlowProps } from './playlist-flow-props';
 import { PlaylistRow } from './playlist-row';
 
-export function AddToPlaylistFlow({ target, onClose }: PlaylistFlowProps): ReactElement {
+export function AddToPlaylistFlow({ target, onConfirm, onClose }: ItemFlowProps): ReactElement {
 	const { data: playlists, isPending, isError, refetch } = usePlaylists();
 	const { pendingAddition, choosePlaylist, addTracks } = useAddToPlaylist(
 		target.collection,
-		onClose
+		() => {
+			onConfirm?.();
+			onClose();
+		}
 	);
 	const [isCreating, setIsCreating] = useState(false);
 
-	if (isCreating) return <CreatePlaylistFlow target={target} onClose={onClose} />;
+	if (isCreating)
+		return <CreatePlaylistFlow target={target} onConfirm={onConfirm} onClose={onClose} />;
 	if (pendingAddition) {
 		return (
 			<DuplicateTracksDialog

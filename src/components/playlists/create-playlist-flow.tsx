@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { TextInputDialog } from '@/src/components/ui/text-input-dialog';
 import type { NamedCollection } from '@/src/domain/collection';
 import { getPlaylistNameError } from '@/src/domain/playlists/playlist';
 import { usePlaylistActions } from '@/src/hooks/playlists/use-playlist-actions';
 
-interface CreatePlaylistFlowProps {
+interface CreatePlaylistFlowProps extends Omit<ItemFlowProps, 'target'> {
 	/** The initial tracks. Without it the playlist is empty. */
 	readonly target?: NamedCollection;
-	readonly onClose: () => void;
 }
 
-export function CreatePlaylistFlow({ target, onClose }: CreatePlaylistFlowProps): ReactElement {
+export function CreatePlaylistFlow({
+	target,
+	onConfirm,
+	onClose,
+}: CreatePlaylistFlowProps): ReactElement {
 	const { createPlaylist } = usePlaylistActions();
 
 	return (
@@ -21,7 +25,7 @@ export function CreatePlaylistFlow({ target, onClose }: CreatePlaylistFlowProps)
 			label="Name"
 			confirmLabel="Create"
 			validate={getPlaylistNameError}
-			onSubmit={(name) => createPlaylist(name, target?.collection)}
+			onSubmit={(name) => createPlaylist(name, target?.collection).then(onConfirm)}
 			onDismiss={onClose}
 		/>
 	);

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
 import { usePlaylistActions } from '@/src/hooks/playlists/use-playlist-actions';
 
-import type { PlaylistFlowProps } from './playlist-flow-props';
-
-export function DeletePlaylistFlow({ target, onClose }: PlaylistFlowProps): ReactElement {
+export function DeletePlaylistFlow({ target, onClose }: ItemFlowProps): ReactElement {
 	const { deletePlaylist } = usePlaylistActions();
 
 	const handleConfirm = (): void => {

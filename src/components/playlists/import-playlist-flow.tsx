@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { FailureReportDialog } from '@/src/components/ui/failure-report-dialog';
+import { MessageDialog } from '@/src/components/ui/message-dialog';
 import { ProgressDialog } from '@/src/components/ui/progress-dialog';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
 import { formatCount } from '@/src/domain/format';
@@ -36,11 +37,9 @@ export function ImportPlaylistFlow({ onClose }: ImportPlaylistFlowProps): ReactE
 
 	if (error) {
 		return (
-			<FailureReportDialog
-				isVisible
+			<MessageDialog
 				title="Couldn't import the playlist"
 				message={getFailureReason(error)}
-				failures={[]}
 				onDismiss={onClose}
 			/>
 		);

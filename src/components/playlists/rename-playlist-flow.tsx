@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
+import type { ItemFlowProps } from '@/src/components/item-actions/item-flow-props';
 import { TextInputDialog } from '@/src/components/ui/text-input-dialog';
 import { getPlaylistNameError } from '@/src/domain/playlists/playlist';
 import { usePlaylistActions } from '@/src/hooks/playlists/use-playlist-actions';
 
-import type { PlaylistFlowProps } from './playlist-flow-props';
-
-export function RenamePlaylistFlow({ target, onClose }: PlaylistFlowProps): ReactElement {
+export function RenamePlaylistFlow({ target, onClose }: ItemFlowProps): ReactElement {
 	const { renamePlaylist } = usePlaylistActions();
 
 	return (

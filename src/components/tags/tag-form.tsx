@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
-import { WriteAccessDialog } from '@/src/components/files/write-access-dialog';
 import { Button } from '@/src/components/ui/button';
 import { DiscardGuard } from '@/src/components/ui/discard-guard';
 import { ScreenScrollView } from '@/src/components/ui/screen-scroll-view';
@@ -26,7 +25,7 @@ interface TagFormProps {
 }
 
 export function TagForm({ name, selection }: TagFormProps): ReactElement {
-	const { state, staleFields, writeAccessPrompt, saveEdits } = useTagSave(selection);
+	const { state, isSaved, staleFields, saveEdits } = useTagSave(selection);
 	const form = useForm<TagFormValues, unknown, TagEdits>({
 		defaultValues: selection.sharedTexts,
 		resolver: zodResolver(createTagFormSchema(selection.sharedTexts, staleFields)),
@@ -34,7 +33,6 @@ export function TagForm({ name, selection }: TagFormProps): ReactElement {
 	});
 	const navigation = useAppNavigation();
 	const coverEdit = useCoverEdit();
-	const isSaved = state.phase === 'saved';
 
 	// Closing waits for the render that disables `DiscardGuard`.
 	useEffect(() => {
@@ -66,7 +64,6 @@ export function TagForm({ name, selection }: TagFormProps): ReactElement {
 				<TagInputs form={form} mixedFields={selection.mixedFields} />
 			</ScreenScrollView>
 			<TagSaveDialog state={state} trackCount={selection.trackIds.length} />
-			<WriteAccessDialog prompt={writeAccessPrompt} />
 			<DiscardGuard
 				isEnabled={hasUnsavedEdits}
 				title="Discard changes?"

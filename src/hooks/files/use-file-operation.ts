@@ -5,41 +5,28 @@ import type {
 	ConflictResolution,
 	DeletePlan,
 	FileClipboard,
-	FileOperationProgress,
 	FileOperationResult,
 	NameConflict,
-	PasteOptions,
 } from '@/src/domain/files/file-operation';
 import {
 	formatOperationResult,
 	type FileOperationKind,
 } from '@/src/domain/files/operation-messages';
+import { usePrompt, type Prompt } from '@/src/hooks/use-prompt';
 import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
-export type FileOperationState =
-	| { readonly phase: 'idle' }
-	| {
-			readonly phase: 'running';
-			readonly kind: FileOperationKind;
-			readonly progress: FileOperationProgress | null;
-			readonly cancel: () => void;
-	  }
-	| { readonly phase: 'cancelling' }
-	| {
-			readonly phase: 'conflict';
-			readonly conflict: NameConflict;
-			readonly resolve: (resolution: ConflictResolution) => void;
-	  }
-	| {
-			readonly phase: 'report';
-			readonly kind: FileOperationKind;
-			readonly result: FileOperationResult;
-			readonly dismiss: () => void;
-	  };
+import { useFileBatch, type BatchOperation, type RunningBatch } from './use-file-batch';
+
+export interface FileOperationState {
+	readonly kind: FileOperationKind;
+	readonly runningBatch: RunningBatch | null;
+	readonly conflictPrompt: Prompt<NameConflict, ConflictResolution> | null;
+	readonly reportPrompt: Prompt<FileOperationResult> | null;
+}
 
 /** Each command resolves once the user has seen its outcome; with null if it failed as a whole. */
-export interface FileOperationControls {
+interface FileOperationControls {
 	/** Pass to `FileOperationDialog`. */
 	readonly state: FileOperationState;
 	readonly pasteFiles: (
@@ -52,58 +39,33 @@ export interface FileOperationControls {
 export function useFileOperation(): FileOperationControls {
 	const { files } = useServices();
 	const { showToast } = useToast();
-	const [state, setState] = useState<FileOperationState>({ phase: 'idle' });
-
-	function startOperation(kind: FileOperationKind): PasteOptions {
-		const controller = new AbortController();
-		function cancel(): void {
-			controller.abort();
-			setState({ phase: 'cancelling' });
-		}
-		function showProgress(progress: FileOperationProgress | null): void {
-			setState({ phase: 'running', kind, progress, cancel });
-		}
-
-		showProgress(null);
-		return {
-			signal: controller.signal,
-			onProgress: showProgress,
-			async resolveConflict(conflict) {
-				const resolution = await new Promise<ConflictResolution>((resolve) =>
-					setState({ phase: 'conflict', conflict, resolve })
-				);
-				showProgress(null);
-				return resolution;
-			},
-		};
-	}
+	const [latestKind, setLatestKind] = useState<FileOperationKind>('copy');
+	const { runningBatch, runBatch } = useFileBatch<FileOperationResult>();
+	const [conflictPrompt, resolveConflict] = usePrompt<NameConflict, ConflictResolution>();
+	const [reportPrompt, showReport] = usePrompt<FileOperationResult>();
 
 	async function runOperation(
 		kind: FileOperationKind,
-		operation: (options: PasteOptions) => Promise<FileOperationResult>
+		operation: BatchOperation<FileOperationResult>
 	): Promise<FileOperationResult | null> {
+		setLatestKind(kind);
 		try {
-			const result = await operation(startOperation(kind));
-			if (result.failures.length > 0) {
-				await new Promise<void>((dismiss) =>
-					setState({ phase: 'report', kind, result, dismiss })
-				);
-			} else {
-				showToast(formatOperationResult(kind, result));
-			}
+			const result = await runBatch(operation);
+			if (result.failures.length > 0) await showReport(result);
+			else showToast(formatOperationResult(kind, result));
 			return result;
 		} catch (error) {
 			showToast(`Couldn't ${kind}. ${getFailureReason(error)}`);
 			return null;
-		} finally {
-			setState({ phase: 'idle' });
 		}
 	}
 
 	return {
-		state,
+		state: { kind: latestKind, runningBatch, conflictPrompt, reportPrompt },
 		pasteFiles: (clipboard, path) =>
-			runOperation(clipboard.mode, (options) => files.pasteFiles(clipboard, path, options)),
+			runOperation(clipboard.mode, (options) =>
+				files.pasteFiles(clipboard, path, { ...options, resolveConflict })
+			),
 		deleteFiles: (plan) =>
 			runOperation('delete', (options) => files.deleteFiles(plan, options)),
 	};

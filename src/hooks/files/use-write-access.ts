@@ -1,15 +1,15 @@
-import { useCallback, useState } from 'react';
-
 import { getFailureReason } from '@/src/domain/files/failure-reason';
+import { usePrompt, type Prompt } from '@/src/hooks/use-prompt';
 import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
-export interface WriteAccessPrompt {
+interface WriteAccessRequest {
 	readonly directoryName: string;
 	/** True after the system picker closed without granting the directory. */
 	readonly isRetry: boolean;
-	readonly respond: (isAccepted: boolean) => void;
 }
+
+export type WriteAccessPrompt = Prompt<WriteAccessRequest, boolean>;
 
 export interface WriteAccessControls {
 	/** Pass to `WriteAccessDialog`. */
@@ -24,30 +24,23 @@ export interface WriteAccessControls {
 export function useWriteAccess(): WriteAccessControls {
 	const { files } = useServices();
 	const { showToast } = useToast();
-	const [prompt, setPrompt] = useState<WriteAccessPrompt | null>(null);
+	const [prompt, confirmRequest] = usePrompt<WriteAccessRequest, boolean>();
 
-	const ensureWriteAccess = useCallback(
-		async (directoryPaths: readonly string[]) => {
-			try {
-				let isRetry = false;
-				for (;;) {
-					const directoryPath = await files.findUngrantedDirectory(directoryPaths);
-					if (directoryPath === null) return true;
-					const directoryName = await files.getDirectoryName(directoryPath);
-					const isAccepted = await new Promise<boolean>((respond) =>
-						setPrompt({ directoryName, isRetry, respond })
-					);
-					setPrompt(null);
-					if (!isAccepted) return false;
-					isRetry = !(await files.requestWriteAccess(directoryPath));
-				}
-			} catch (error) {
-				showToast(getFailureReason(error));
-				return false;
+	async function ensureWriteAccess(directoryPaths: readonly string[]): Promise<boolean> {
+		try {
+			let isRetry = false;
+			for (;;) {
+				const directoryPath = await files.findUngrantedDirectory(directoryPaths);
+				if (directoryPath === null) return true;
+				const directoryName = await files.getDirectoryName(directoryPath);
+				if (!(await confirmRequest({ directoryName, isRetry }))) return false;
+				isRetry = !(await files.requestWriteAccess(directoryPath));
 			}
-		},
-		[files, showToast]
-	);
+		} catch (error) {
+			showToast(getFailureReason(error));
+			return false;
+		}
+	}
 
 	return { prompt, ensureWriteAccess };
 }

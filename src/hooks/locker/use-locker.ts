@@ -1,9 +1,8 @@
 import { useStore } from 'zustand';
 
 import type { LockerState } from '@/src/domain/locker/locker-state';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 interface LockerActions {
 	readonly syncTracks: () => void;
@@ -17,8 +16,7 @@ export function useLockerState(): LockerState {
 
 export function useLockerActions(): LockerActions {
 	const { locker } = useServices();
-	const reportFailure = useFailureToast();
-	const { showToast } = useToast();
+	const { showToast, reportFailure } = useActionToasts();
 
 	async function syncTracks(): Promise<void> {
 		await locker.syncTracks();

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import type { CollectionRef } from '@/src/domain/collection';
 import { formatCount } from '@/src/domain/format';
 import type { Playlist, PlaylistAddition } from '@/src/domain/playlists/playlist';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 const FAILURE_MESSAGE = "Couldn't add to the playlist";
 
@@ -17,10 +16,9 @@ interface AddToPlaylist {
 	readonly addTracks: (playlist: Playlist, trackIds: readonly string[]) => Promise<void>;
 }
 
-export function useAddToPlaylist(collection: CollectionRef, onClose: () => void): AddToPlaylist {
+export function useAddToPlaylist(collection: CollectionRef, onAdd: () => void): AddToPlaylist {
 	const { playlists } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, showUndoToast, reportFailure } = useActionToasts();
 	const [pendingAddition, setPendingAddition] = useState<PlaylistAddition | null>(null);
 	const { mutate: planAddition } = useMutation({
 		mutationFn: (playlist: Playlist) =>
@@ -28,7 +26,7 @@ export function useAddToPlaylist(collection: CollectionRef, onClose: () => void)
 	});
 
 	async function addTracks({ id, name }: Playlist, trackIds: readonly string[]): Promise<void> {
-		onClose();
+		onAdd();
 		if (trackIds.length === 0) {
 			showToast('There are no songs to add');
 			return;
@@ -38,9 +36,7 @@ export function useAddToPlaylist(collection: CollectionRef, onClose: () => void)
 			FAILURE_MESSAGE
 		);
 		if (!undoAddition) return;
-		showToast(`Added ${formatCount(trackIds.length, 'song')} to “${name}”`, {
-			onUndo: () => void reportFailure(undoAddition(), "Couldn't undo"),
-		});
+		showUndoToast(`Added ${formatCount(trackIds.length, 'song')} to “${name}”`, undoAddition);
 	}
 
 	function handlePlan(addition: PlaylistAddition | undefined): void {

@@ -1,9 +1,8 @@
 import type { CollectionRef, NamedCollection } from '@/src/domain/collection';
 import { logError } from '@/src/domain/log-error';
 import { getPlaylistId } from '@/src/domain/playlists/playlist';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 /** `createPlaylist` and `renamePlaylist` reject with a message for the name dialog. */
 interface PlaylistActions {
@@ -19,8 +18,7 @@ function throwSaveError(error: unknown): never {
 
 export function usePlaylistActions(): PlaylistActions {
 	const { playlists } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, reportFailure } = useActionToasts();
 
 	return {
 		async createPlaylist(name, collection) {

@@ -2,10 +2,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ChangeTopic } from '@/src/application/change-notifier';
 import type { EntryCounts, PlaylistEntry } from '@/src/domain/playlists/playlist';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
 import { useListWindow, type ListWindow } from '@/src/hooks/reorder/use-list-window';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 const ENTRY_TOPICS: readonly ChangeTopic[] = ['playlists', 'tracks', 'trackVisibility'];
 
@@ -21,8 +20,7 @@ export function useEntryCounts(playlistId: string): UseQueryResult<EntryCounts> 
 
 export function useEntryWindow(playlistId: string, entryCount: number): ListWindow<PlaylistEntry> {
 	const { playlists } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showUndoToast } = useActionToasts();
 
 	return useListWindow({
 		queryKey: ['playlistEntries', playlistId],
@@ -32,9 +30,7 @@ export function useEntryWindow(playlistId: string, entryCount: number): ListWind
 		moveItem: (entry, toIndex) => playlists.moveEntry(entry.id, toIndex),
 		async removeItem(entry) {
 			const undoRemoval = await playlists.removeEntry(entry.id);
-			showToast(`Removed “${entry.track.title}”`, {
-				onUndo: () => void reportFailure(undoRemoval(), "Couldn't undo"),
-			});
+			showUndoToast(`Removed “${entry.track.title}”`, undoRemoval);
 		},
 	});
 }

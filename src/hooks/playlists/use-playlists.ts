@@ -2,8 +2,8 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import type { SmartRule } from '@/src/domain/collection';
 import type { Playlist } from '@/src/domain/playlists/playlist';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
 import { TRACK_TOPICS } from '@/src/hooks/query-client';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
 
 const PLAYLISTS_QUERY_KEY = ['playlists'];
@@ -32,7 +32,7 @@ export function useSmartPlaylistTrackCount(smartRule: SmartRule): number | undef
 export function useMovePlaylist(): (playlist: Playlist, toIndex: number) => Promise<void> {
 	const { playlists } = useServices();
 	const queryClient = useQueryClient();
-	const reportFailure = useFailureToast();
+	const { reportFailure } = useActionToasts();
 
 	return async (playlist, toIndex) => {
 		queryClient.setQueryData<Playlist[]>(PLAYLISTS_QUERY_KEY, (currentPlaylists = []) => {
