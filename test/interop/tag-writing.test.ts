@@ -1,11 +1,11 @@
-import { execFileSync } from 'node:child_process';
-
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
 import { MUSIC_PATH, toMusicPath } from '@/test/support/file-fixtures';
 import { saveFileTags } from '@/test/support/tag-fixture';
 import { scanDirectories, startTestApp } from '@/test/support/test-app';
+
+import { computeAudioHash, runPythonScript } from './external-tools';
 
 const LYRICS = '[offset:+200]\n[00:01.25]Первая строка\n[00:01.80]二行目';
 const EDITS = {
@@ -54,17 +54,10 @@ const FORMATS = [
 	...['m4a', 'mp4', '3gp'].map((format) => ({ ...MP4, format, id3Version: '0', name: format })),
 ];
 
-function runMutagen(...parameters: string[]) {
-	return execFileSync('/usr/bin/python3', ['test/interop/mutagen-tags.py', ...parameters], {
-		encoding: 'utf8',
-	});
-}
-
 /** Returns mutagen's tags, and as `audioHash` a hash of the samples that ffmpeg decodes. */
 function inspectFile(hostPath: string): Record<string, string> {
-	const ffmpegParameters = ['-v', 'quiet', '-i', hostPath, '-map', '0:a', '-f', 'hash', '-'];
-	const audioHash = execFileSync('ffmpeg', ffmpegParameters, { encoding: 'utf8' });
-	return { ...JSON.parse(runMutagen('read', hostPath)), audioHash };
+	const tags = JSON.parse(runPythonScript('mutagen-tags.py', 'read', hostPath));
+	return { ...tags, audioHash: computeAudioHash(hostPath) };
 }
 
 beforeEach(() => {
@@ -78,7 +71,7 @@ describe.each(FORMATS)('$name', ({ format, id3Version, textTagNames, expectedNum
 		const fileName = `tone.${format}`;
 		const hostPath = app.device.getHostPath(toMusicPath(fileName));
 		app.device.addFixture(`formats/${fileName}`, toMusicPath(fileName));
-		runMutagen('write', hostPath, id3Version);
+		runPythonScript('mutagen-tags.py', 'write', hostPath, id3Version);
 		const original = inspectFile(hostPath);
 		await scanDirectories(app, [MUSIC_PATH]);
 

@@ -5,7 +5,7 @@ import type { TagEdits } from '@/src/domain/tags/tag-edits';
 
 import { replaceFrontCover } from './cover-pictures';
 import { convertId3v1ToFrames, updateId3v1Trailer } from './id3v1';
-import { encodeId3v23Tag, getId3v2Version, readId3Tag } from './id3v2-frames';
+import { encodeId3Tag, getId3v2Flags, getId3v2Version, readId3Tag } from './id3v2-frames';
 import { upgradeId3v22Frame } from './id3v22';
 
 const ID3_CONTAINER_PATTERN = /^(MPEG$|ADTS)/;
@@ -42,14 +42,22 @@ function normalizeId3Tag(bytes: Uint8Array, hasId3v1: boolean): Uint8Array {
 	const version = getId3v2Version(bytes);
 	if (version === null && hasId3v1) {
 		// Most players ignore the trailer once an ID3v2 tag exists, so that tag needs every field.
-		return concatenateBytes([encodeId3v23Tag(convertId3v1ToFrames(bytes)), bytes]);
+		return concatenateBytes([encodeId3Tag(convertId3v1ToFrames(bytes), 3), bytes]);
 	}
+	if (version === 4 && getId3v2Flags(bytes) === 0) return removeEmptyId3v24Frames(bytes);
 	if (version !== 2 && version !== 3) return bytes;
 
 	const { frames, endOffset, isCanonical } = readId3Tag(bytes, version);
 	if (version === 3 && isCanonical) return bytes;
 	const upgradedFrames = version === 2 ? frames.map(upgradeId3v22Frame) : frames;
-	return concatenateBytes([encodeId3v23Tag(upgradedFrames), bytes.subarray(endOffset)]);
+	return concatenateBytes([encodeId3Tag(upgradedFrames, 3), bytes.subarray(endOffset)]);
+}
+
+function removeEmptyId3v24Frames(bytes: Uint8Array): Uint8Array {
+	const { frames, endOffset, isCanonical, hasZeroPadding } = readId3Tag(bytes, 4);
+	// Some taggers write sizes that are not synchsafe, so apparent padding may hold more frames.
+	if (isCanonical || !hasZeroPadding) return bytes;
+	return concatenateBytes([encodeId3Tag(frames, 4), bytes.subarray(endOffset)]);
 }
 
 function createPatch(edits: TagEdits, { common, native }: IAudioMetadata): TagPatch {

@@ -1,6 +1,6 @@
-import { concatenateBytes, getCharacterCodes } from '@/src/domain/tags/bytes';
+import { concatenateBytes, getCharacterCodes, isSameBytes } from '@/src/domain/tags/bytes';
 
-const ID3V2_HEADER_LENGTH = 10;
+export const ID3V2_HEADER_LENGTH = 10;
 
 const SYNCHSAFE_BASE = 0x80;
 const BYTE_BASE = 0x100;
@@ -8,9 +8,14 @@ const UNSYNCHRONISATION_FLAG = 0x80;
 /** In ID3v2.2 this flag marks a compressed tag, for which no scheme was ever defined. */
 const EXTENDED_HEADER_FLAG = 0x40;
 const FRAME_LAYOUTS = {
-	2: { idEnd: 3, sizeEnd: 6, headerLength: 6 },
-	3: { idEnd: 4, sizeEnd: 8, headerLength: 10 },
+	2: { idEnd: 3, sizeEnd: 6, headerLength: 6, sizeBase: BYTE_BASE },
+	3: { idEnd: 4, sizeEnd: 8, headerLength: 10, sizeBase: BYTE_BASE },
+	4: { idEnd: 4, sizeEnd: 8, headerLength: 10, sizeBase: SYNCHSAFE_BASE },
 } as const;
+/** The MP3ext tagger pads with its own name. */
+const TEXT_PADDING = Uint8Array.from(getCharacterCodes('MP3ext'));
+
+type Id3Version = keyof typeof FRAME_LAYOUTS;
 
 export interface Id3Frame {
 	readonly id: string;
@@ -23,6 +28,7 @@ export interface Id3Tag {
 	readonly endOffset: number;
 	/** False with unsynchronisation, an empty frame or nonzero padding. */
 	readonly isCanonical: boolean;
+	readonly hasZeroPadding: boolean;
 }
 
 /** Returns the major version of the leading ID3v2 tag, or null without one. */
@@ -30,11 +36,23 @@ export function getId3v2Version(bytes: Uint8Array): number | null {
 	return String.fromCharCode(...bytes.subarray(0, 3)) === 'ID3' ? (bytes[3] ?? null) : null;
 }
 
-/** Splits the leading tag into undecoded frames. See https://id3.org/id3v2.3.0, section 3. */
-export function readId3Tag(bytes: Uint8Array, version: 2 | 3): Id3Tag {
-	const tagFlags = bytes[5] ?? 0;
-	const endOffset =
-		ID3V2_HEADER_LENGTH + decodeSize(bytes.subarray(6, ID3V2_HEADER_LENGTH), SYNCHSAFE_BASE);
+/** Returns the length of the leading ID3v2 tag with its header, or 0 without one. */
+export function getId3v2TagLength(bytes: Uint8Array): number {
+	if (getId3v2Version(bytes) === null) return 0;
+	return ID3V2_HEADER_LENGTH + decodeSize(bytes.subarray(6, ID3V2_HEADER_LENGTH), SYNCHSAFE_BASE);
+}
+
+export function getId3v2Flags(bytes: Uint8Array): number {
+	return bytes[5] ?? 0;
+}
+
+/**
+ * Splits the leading tag into undecoded frames. A version 4 tag must have no flag set. See
+ * https://id3.org/id3v2.3.0, section 3.
+ */
+export function readId3Tag(bytes: Uint8Array, version: Id3Version): Id3Tag {
+	const tagFlags = getId3v2Flags(bytes);
+	const endOffset = getId3v2TagLength(bytes);
 	const isUnsynchronised = (tagFlags & UNSYNCHRONISATION_FLAG) !== 0;
 	let unread = bytes.subarray(ID3V2_HEADER_LENGTH, endOffset);
 	if (isUnsynchronised) unread = removeUnsynchronisation(unread);
@@ -44,34 +62,39 @@ export function readId3Tag(bytes: Uint8Array, version: 2 | 3): Id3Tag {
 	}
 
 	const frames: Id3Frame[] = [];
-	while (unread.length > 0 && unread[0] !== 0) {
+	while (unread.length > 0 && !isPadding(unread)) {
 		const frame = readFrame(unread, version);
 		frames.push(frame);
 		unread = unread.subarray(FRAME_LAYOUTS[version].headerLength + frame.body.length);
 	}
 	const nonEmptyFrames = frames.filter(({ body }) => body.length > 0);
+	const hasZeroPadding = !unread.some(Boolean);
 	const isCanonical =
-		!isUnsynchronised && nonEmptyFrames.length === frames.length && !unread.some(Boolean);
-	return { frames: nonEmptyFrames, endOffset, isCanonical };
+		!isUnsynchronised && nonEmptyFrames.length === frames.length && hasZeroPadding;
+	return { frames: nonEmptyFrames, endOffset, isCanonical, hasZeroPadding };
 }
 
-export function encodeId3v23Tag(frames: readonly Id3Frame[]): Uint8Array {
+export function encodeId3Tag(frames: readonly Id3Frame[], version: 3 | 4): Uint8Array {
 	const frameBytes = concatenateBytes(
 		frames.flatMap(({ id, flags = [0, 0], body }) => [
 			getCharacterCodes(id),
-			encodeSize(body.length, BYTE_BASE),
+			encodeSize(body.length, FRAME_LAYOUTS[version].sizeBase),
 			flags,
 			body,
 		])
 	);
-	const header = [...getCharacterCodes('ID3'), 3, 0, 0];
+	const header = [...getCharacterCodes('ID3'), version, 0, 0];
 	return concatenateBytes([header, encodeSize(frameBytes.length, SYNCHSAFE_BASE), frameBytes]);
 }
 
-function readFrame(bytes: Uint8Array, version: 2 | 3): Id3Frame {
-	const { idEnd, sizeEnd, headerLength } = FRAME_LAYOUTS[version];
+function isPadding(bytes: Uint8Array): boolean {
+	return bytes[0] === 0 || isSameBytes(bytes.subarray(0, TEXT_PADDING.length), TEXT_PADDING);
+}
+
+function readFrame(bytes: Uint8Array, version: Id3Version): Id3Frame {
+	const { idEnd, sizeEnd, headerLength, sizeBase } = FRAME_LAYOUTS[version];
 	const id = String.fromCharCode(...bytes.subarray(0, idEnd));
-	const frameLength = headerLength + decodeSize(bytes.subarray(idEnd, sizeEnd), BYTE_BASE);
+	const frameLength = headerLength + decodeSize(bytes.subarray(idEnd, sizeEnd), sizeBase);
 	if (frameLength > bytes.length) {
 		throw new Error(`ID3 frame ${id} with frameLength ${frameLength} exceeds its tag`);
 	}
