@@ -1,6 +1,7 @@
 import type { Services } from '@/src/application/create-services';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import type { GroupList } from '@/src/domain/catalog/library-list';
+import type { FileProblem } from '@/src/domain/scan/scan-state';
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
 
 import { getTracks, runOnScannedDirectory } from './scanned-directory';
@@ -16,6 +17,8 @@ export interface ScanReport {
 	readonly tracks: readonly ReturnType<typeof createTrackReport>[];
 	readonly albums: readonly AlbumReport[];
 	readonly artists: readonly string[];
+	/** Empty, damaged and unreadable files. Absent when there are none. */
+	readonly problems?: readonly FileProblem[];
 }
 
 export function inspectScan(hostDirectory: string): Promise<ScanReport> {
@@ -28,8 +31,15 @@ export function inspectScan(hostDirectory: string): Promise<ScanReport> {
 			albums: await Promise.all(albums.map((album) => createAlbumReport(services, album))),
 			// The group with the empty key holds the tracks that have no artist.
 			artists: artists.filter(({ key }) => key !== '').map(({ name }) => name),
+			problems: createProblemReports(services),
 		};
 	});
+}
+
+function createProblemReports({ scan }: Services): FileProblem[] | undefined {
+	const problems = scan.store.getState().lastResult?.problems ?? [];
+	if (problems.length === 0) return undefined;
+	return problems.map(({ path, reason }) => ({ path: getRelativePath({ uri: path }), reason }));
 }
 
 async function getAllGroups({ catalog }: Services, list: GroupList): Promise<CollectionSummary[]> {

@@ -18,7 +18,7 @@ const REPORTED_FIELDS = [
 ] as const satisfies readonly (keyof Track)[];
 
 /** Returns the track's path relative to the scanned directory. */
-export function getRelativePath(track: Track): string {
+export function getRelativePath(track: Pick<Track, 'uri'>): string {
 	return path.posix.relative(INTERNAL_ROOT, track.uri);
 }
 

@@ -5,6 +5,7 @@ import type { FileTags } from '@/src/domain/tags/file-tags';
 import { getStoredLyrics } from './stored-lyrics';
 
 const MS_PER_SECOND = 1000;
+const VALUE_SEPARATOR = '\0';
 const ID3_YEAR_FRAME_IDS = new Set(['TYE', 'TYER']);
 
 type CommonTags = IAudioMetadata['common'];
@@ -12,11 +13,11 @@ type CommonTags = IAudioMetadata['common'];
 export function convertToFileTags(metadata: IAudioMetadata): FileTags {
 	const { common, format } = metadata;
 	return {
-		title: common.title ?? null,
+		title: getFirstValue(common.title),
 		artists: getArtistValues(common),
-		albumArtist: common.albumArtist ?? null,
-		album: common.album ?? null,
-		genre: common.genres?.[0] ?? null,
+		albumArtist: getFirstValue(common.albumArtist),
+		album: getFirstValue(common.album),
+		genre: getFirstValue(common.genres?.join(VALUE_SEPARATOR)),
 		year: getYear(metadata),
 		trackNumber: common.trackNumber ?? null,
 		discNumber: common.discNumber ?? null,
@@ -28,6 +29,11 @@ export function convertToFileTags(metadata: IAudioMetadata): FileTags {
 		albumGainDb: toFiniteOrNull(common.replayGainAlbumGain?.dB),
 		albumPeak: toFiniteOrNull(common.replayGainAlbumPeak?.ratio),
 	};
+}
+
+/** Returns the first nonblank value. music-metadata leaves the separator in some text tags. */
+function getFirstValue(text: string | undefined): string | null {
+	return text?.split(VALUE_SEPARATOR).find((value) => value.trim() !== '') ?? null;
 }
 
 /** For a multi-value tag, music-metadata puts the first value in `artist` and all in `artists`. */

@@ -8,9 +8,7 @@ import { applyTagEdits } from './apply-tag-edits';
 import { convertToFileTags } from './convert-metadata';
 import { selectFrontCover } from './cover-pictures';
 import { createFileTokenizer } from './file-tokenizer';
-
-/** music-metadata reports a truncated Ogg or WAV file only in the text of a warning. */
-const TRUNCATION_WARNING_PATTERN = /End-of-stream|exceeding file length/;
+import { isTruncated } from './truncation';
 
 export function createMusicMetadataTagStore(): TagStore {
 	return {
@@ -25,7 +23,7 @@ export function createMusicMetadataTagStore(): TagStore {
 			return {
 				tags: { ...tags, durationMs },
 				cover: getCoverImage(metadata),
-				isDamaged: durationMs === null || isTruncated(metadata),
+				isDamaged: durationMs === null || (await isTruncated(file, metadata)),
 			};
 		},
 	};
@@ -47,8 +45,4 @@ function parseFile(
 function getCoverImage({ common }: IAudioMetadata): CoverImage | null {
 	const picture = selectFrontCover(common.picture);
 	return picture && { bytes: picture.data, mimeType: picture.format };
-}
-
-function isTruncated({ quality }: IAudioMetadata): boolean {
-	return quality.warnings.some(({ message }) => TRUNCATION_WARNING_PATTERN.test(message));
 }

@@ -1,0 +1,32 @@
+import type { RandomAccessFile } from '@/src/application/ports/file-storage';
+
+import { getId3v2TagLength, ID3V2_HEADER_LENGTH } from './id3v2-frames';
+
+/** Covers the frame header, the side information and the Xing header up to its stream size. */
+const FRAME_PREFIX_LENGTH = 56;
+const XING_HEADER_PATTERN = /Xing|Info/;
+const FLAGS_OFFSET = 4;
+const STREAM_SIZE_OFFSET = 12;
+const FRAME_COUNT_AND_SIZE_FLAGS = 0b11;
+/** Encoders differ in whether the stream size counts tags and the Xing frame. */
+const MIN_SIZE_RATIO = 0.95;
+
+/** Resolves with true when the stream is shorter than its first frame declares. */
+export async function isMpegTruncated(file: RandomAccessFile): Promise<boolean> {
+	const streamOffset = getId3v2TagLength(await file.readBytes(0, ID3V2_HEADER_LENGTH));
+	if (streamOffset >= file.sizeBytes) return true;
+	const declaredSizeBytes = parseStreamSize(
+		await file.readBytes(streamOffset, FRAME_PREFIX_LENGTH)
+	);
+	if (declaredSizeBytes === null || declaredSizeBytes === file.sizeBytes) return false;
+	return file.sizeBytes - streamOffset < declaredSizeBytes * MIN_SIZE_RATIO;
+}
+
+function parseStreamSize(frame: Uint8Array): number | null {
+	const headerOffset = String.fromCharCode(...frame).search(XING_HEADER_PATTERN);
+	const sizeOffset = headerOffset + STREAM_SIZE_OFFSET;
+	if (headerOffset < 0 || sizeOffset + Uint32Array.BYTES_PER_ELEMENT > frame.length) return null;
+	const view = new DataView(frame.buffer, frame.byteOffset, frame.byteLength);
+	const flags = view.getUint32(headerOffset + FLAGS_OFFSET) & FRAME_COUNT_AND_SIZE_FLAGS;
+	return flags === FRAME_COUNT_AND_SIZE_FLAGS ? view.getUint32(sizeOffset) : null;
+}
