@@ -1,8 +1,8 @@
 import { FileValidationError } from '@/src/domain/files/failure-reason';
+import { BYTES_PER_MEGABYTE } from '@/src/domain/storage';
 
 import type { PickedFile } from './ports/file-picker';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
 const ENCODING_MESSAGE =
 	"This file isn't UTF-8 text. If it's the right file, save it again with UTF-8 encoding.";
 

@@ -1,3 +1,6 @@
+/** Decimal, as the screens and Android show sizes. */
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
 export interface StorageVolume {
 	readonly rootPath: string;
 	/** The name that the user sees, such as "SD card". */
@@ -37,4 +40,8 @@ export class StorageError extends Error {
 		this.code = code;
 		this.path = path;
 	}
+}
+
+export function getMountedRootPaths(volumes: readonly StorageVolume[]): string[] {
+	return volumes.filter(({ isMounted }) => isMounted).map(({ rootPath }) => rootPath);
 }

@@ -12,8 +12,6 @@ export interface FileMetadata {
 
 /** `format` is the lowercase file extension. */
 export interface TagStore {
-	readTags(file: RandomAccessFile, format: string): Promise<FileTags>;
-	readCover(file: RandomAccessFile, format: string): Promise<CoverImage | null>;
 	/** Reads tags and cover in one pass. `knownDurationMs` saves a full read of some formats. */
 	readMetadata(
 		file: RandomAccessFile,

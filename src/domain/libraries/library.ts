@@ -5,7 +5,7 @@ import { getGroupingKey } from '@/src/domain/text-keys';
 import type { DirectorySelection } from './directory-selection';
 
 export const DEFAULT_LIBRARY_NAME = 'Phone';
-export const MAX_LIBRARY_NAME_LENGTH = 40;
+const MAX_LIBRARY_NAME_LENGTH = 40;
 
 export const libraryNameSchema = z
 	.string()

@@ -1,4 +1,4 @@
-export const MIN_AB_RANGE_MS = 1000;
+const MIN_AB_RANGE_MS = 1000;
 
 export interface AbRange {
 	readonly startMs: number;

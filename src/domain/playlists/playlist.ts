@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CollectionRef, NamedCollection } from '@/src/domain/collection';
 import type { TrackSummary } from '@/src/domain/track';
 
-export const MAX_PLAYLIST_NAME_LENGTH = 80;
+const MAX_PLAYLIST_NAME_LENGTH = 80;
 
 export interface Playlist {
 	readonly id: string;

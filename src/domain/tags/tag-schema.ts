@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { BYTES_PER_MEGABYTE } from '@/src/domain/storage';
+
 const MAX_TEXT_LENGTH = 1000;
 const MAX_LYRICS_LENGTH = 100_000;
 const MIN_YEAR = 1000;
 const MAX_YEAR = 2100;
 const MAX_POSITION_NUMBER = 999;
 const MAX_COVER_MEGABYTES = 10;
-
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 function createTextSchema(maxLength: number): z.ZodType<string | null> {
 	return z

@@ -24,10 +24,14 @@ function readSingleFrame(frameId: string, body: string) {
 		Buffer.from(tag, 'latin1'),
 		readFixture('tags/untagged song.mp3'),
 	]);
-	return tagStore.readTags(createMemoryFile(new Uint8Array(bytes)), 'mp3');
+	return readTags(new Uint8Array(bytes), 'mp3');
 }
 
-describe('readTags', () => {
+async function readTags(bytes: Uint8Array, format: string) {
+	return (await tagStore.readMetadata(createMemoryFile(bytes), format, null)).tags;
+}
+
+describe('tag conversion', () => {
 	it('keeps the timestamps of LRC text', async () => {
 		const { lyrics } = await readSingleFrame('USLT', 'eng\0[00:01.50]Rain\n[00:03.00]Sun');
 
@@ -61,10 +65,7 @@ describe('readTags', () => {
 	});
 
 	it('returns each value of a multi-value artist tag', async () => {
-		const { artists } = await tagStore.readTags(
-			createMemoryFile(readFixture('tags/two-artists.flac')),
-			'flac'
-		);
+		const { artists } = await readTags(readFixture('tags/two-artists.flac'), 'flac');
 
 		expect(artists).toEqual(['Mara', 'Moss']);
 	});

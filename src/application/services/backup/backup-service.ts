@@ -23,6 +23,7 @@ import {
 	type RestorePlan,
 } from '@/src/domain/backup/restore-plan';
 import { isScannablePath } from '@/src/domain/scan/listing-rules';
+import { getMountedRootPaths } from '@/src/domain/storage';
 
 import { applyRestorePlan, hasMembershipChanges } from './apply-restore-plan';
 
@@ -136,9 +137,7 @@ async function readDeviceStorage({
 	const hasReadAccess = (await permissions.getReadStatus()) === 'granted';
 	const mediaFiles = hasReadAccess ? await storage.listMediaFiles() : [];
 	return {
-		mountedRootPaths: volumes
-			.filter(({ isMounted }) => isMounted)
-			.map(({ rootPath }) => rootPath),
+		mountedRootPaths: getMountedRootPaths(volumes),
 		audioFiles: mediaFiles.filter(({ path }) => isScannablePath(path)),
 	};
 }

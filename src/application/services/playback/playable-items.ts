@@ -1,6 +1,7 @@
 import { getPlayableIndexes } from '@/src/database/repositories/playback-track-repository';
 import { getItem, type Queue, type QueueItem } from '@/src/domain/queue/queue';
 import { listSearchIndexes, type QueueSearch } from '@/src/domain/queue/queue-search';
+import { getMountedRootPaths } from '@/src/domain/storage';
 import type { Track } from '@/src/domain/track';
 
 import type { PlaybackSession } from './playback-session';
@@ -25,9 +26,7 @@ export async function filterPlayableItems(
 	const volumes = await session.storage.getVolumes();
 	const indexes = await getPlayableIndexes(session.sql, trackIds, {
 		isOnline: await isDeviceOnline(session),
-		mountedRootPaths: volumes
-			.filter((volume) => volume.isMounted)
-			.map((volume) => volume.rootPath),
+		mountedRootPaths: getMountedRootPaths(volumes),
 	});
 	return indexes.flatMap((index) => items[index] ?? []);
 }

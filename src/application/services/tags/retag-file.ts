@@ -6,11 +6,10 @@ import { isMidiFormat } from '@/src/domain/audio-format';
 import { FileValidationError } from '@/src/domain/files/failure-reason';
 import { logError } from '@/src/domain/log-error';
 import { getExtension } from '@/src/domain/path';
-import { StorageError } from '@/src/domain/storage';
+import { BYTES_PER_MEGABYTE, StorageError } from '@/src/domain/storage';
 import { listMismatches, omitRedundantEdits } from '@/src/domain/tags/compare-tags';
 import type { FileTags } from '@/src/domain/tags/file-tags';
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
-import { BYTES_PER_MEGABYTE } from '@/src/domain/tags/tag-schema';
 
 /** A save holds the old and the new contents in memory. */
 const MAX_FILE_MEGABYTES = 256;
