@@ -14,6 +14,8 @@ import { getFileName } from '@/src/domain/path';
 import { getVolumeIcon } from './volume-icon';
 
 const SEPARATOR_SIZE = 18;
+/** Leaves the parent directory in view beside a long name. */
+const MAX_NAME_WIDTH = 176;
 
 interface BreadcrumbsProps {
 	readonly location: FileLocation;
@@ -60,6 +62,7 @@ export function Breadcrumbs({ location, trailing, onNavigate }: BreadcrumbsProps
 							<AppText
 								accessibilityRole="header"
 								variant="labelLarge"
+								numberOfLines={1}
 								style={styles.currentName}
 							>
 								{getFileName(path)}
@@ -70,7 +73,9 @@ export function Breadcrumbs({ location, trailing, onNavigate }: BreadcrumbsProps
 								onPress={() => onNavigate({ ...location, path })}
 								style={styles.ancestor}
 							>
-								<AppText color="onSurfaceVariant">{getFileName(path)}</AppText>
+								<AppText color="onSurfaceVariant" numberOfLines={1}>
+									{getFileName(path)}
+								</AppText>
 							</Touchable>
 						)}
 					</Fragment>
@@ -92,10 +97,11 @@ const styles = StyleSheet.create({
 	ancestor: {
 		minHeight: TOUCH_TARGET_SIZE,
 		minWidth: TOUCH_TARGET_SIZE,
+		maxWidth: MAX_NAME_WIDTH,
 		alignItems: 'center',
 		justifyContent: 'center',
 		paddingHorizontal: SPACING.xs,
 		borderRadius: RADIUS.thumbnail,
 	},
-	currentName: { paddingHorizontal: SPACING.xs },
+	currentName: { maxWidth: MAX_NAME_WIDTH, paddingHorizontal: SPACING.xs },
 });

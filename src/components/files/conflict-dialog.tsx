@@ -42,14 +42,33 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 	const handleAction = (action: ConflictResolution['action']): void =>
 		onResolve({ action, isAppliedToAll });
 
+	const applyToAllCheckbox = (
+		<Touchable
+			accessibilityRole="checkbox"
+			aria-checked={isAppliedToAll}
+			onPress={() => setIsAppliedToAll(!isAppliedToAll)}
+			style={styles.checkbox}
+		>
+			<Icon
+				name={isAppliedToAll ? 'checkbox-marked' : 'checkbox-blank-outline'}
+				color={isAppliedToAll ? 'primary' : 'onSurfaceVariant'}
+			/>
+			<AppText
+				style={styles.checkboxLabel}
+			>{`Apply to all (${formatNumber(remainingCount + 1)})`}</AppText>
+		</Touchable>
+	);
+
 	return (
 		<Dialog
 			isVisible
+			isScrimPressable={false}
 			title="Replace this file?"
 			message={`A file named “${getFileName(existing.path)}” is already there.`}
 			onDismiss={() => handleAction('cancel')}
 			actions={
 				<>
+					{remainingCount > 0 && applyToAllCheckbox}
 					<Button variant="text" label="Cancel" onPress={() => handleAction('cancel')} />
 					<Button variant="text" label="Skip" onPress={() => handleAction('skip')} />
 					<Button
@@ -65,22 +84,6 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 				<FileVersion label="Existing" file={existing} />
 				<FileVersion label="New" file={source} />
 			</View>
-			{remainingCount > 0 && (
-				<Touchable
-					accessibilityRole="checkbox"
-					aria-checked={isAppliedToAll}
-					onPress={() => setIsAppliedToAll(!isAppliedToAll)}
-					style={styles.checkbox}
-				>
-					<Icon
-						name={isAppliedToAll ? 'checkbox-marked' : 'checkbox-blank-outline'}
-						color={isAppliedToAll ? 'primary' : 'onSurfaceVariant'}
-					/>
-					<AppText
-						style={styles.checkboxLabel}
-					>{`Apply to all (${formatNumber(remainingCount + 1)})`}</AppText>
-				</Touchable>
-			)}
 		</Dialog>
 	);
 }
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
 		columnGap: SPACING.md,
 	},
 	checkbox: {
+		width: '100%',
 		minHeight: TOUCH_TARGET_SIZE,
 		paddingHorizontal: SPACING.md,
 		borderRadius: RADIUS.card,

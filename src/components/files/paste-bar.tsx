@@ -11,6 +11,7 @@ import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { formatCount } from '@/src/domain/format';
 import type { ClipboardContents } from '@/src/hooks/files/use-file-clipboard';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 export const PASTE_BAR_HEIGHT = MINI_PLAYER_HEIGHT;
 const MAX_LISTED_NAME_COUNT = 5;
@@ -30,6 +31,7 @@ export function PasteBar({
 	onCancel,
 }: PasteBarProps): ReactElement {
 	const { colors } = useAppTheme();
+	const { hasLargeText } = useWindowClass();
 	const title = `${mode === 'copy' ? 'Copy' : 'Move'} ${formatCount(entries.length, 'item')}`;
 	const names = entries.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
 	const textProps = {
@@ -59,7 +61,13 @@ export function PasteBar({
 					{onPaste ? names.join(', ') : 'Open a folder to paste into'}
 				</AppText>
 			</View>
-			{onPaste && <Button icon="content-paste" label="Paste" onPress={onPaste} />}
+			{onPaste && (
+				<Button
+					icon={hasLargeText ? undefined : 'content-paste'}
+					label="Paste"
+					onPress={onPaste}
+				/>
+			)}
 		</View>
 	);
 }

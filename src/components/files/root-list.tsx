@@ -1,57 +1,36 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
+import { SPACING } from '@/lib/theme/spacing';
 import { EmptyLibraryState } from '@/src/components/scan/empty-library-state';
+import { AppText } from '@/src/components/ui/app-text';
+import { Button } from '@/src/components/ui/button';
 import { ErrorState } from '@/src/components/ui/error-state';
-import { Icon } from '@/src/components/ui/icon';
-import { IconBadge } from '@/src/components/ui/icon-badge';
-import { ListRow } from '@/src/components/ui/list-row';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
-import { type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
-import { formatCount, joinDetails } from '@/src/domain/format';
-import { getFileName, getParentPath } from '@/src/domain/path';
-import { useEntryCount } from '@/src/hooks/files/use-file-queries';
-import { useToast } from '@/src/hooks/use-toast';
+import type { FileLocation, FileRoot } from '@/src/domain/files/file-entry';
+import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 
-interface RootRowProps {
-	readonly root: FileRoot;
-	readonly onNavigate: (location: FileLocation) => void;
-}
+import { RootCard } from './root-card';
 
-function RootRow({ root: { path, volume }, onNavigate }: RootRowProps): ReactElement {
-	const { showToast } = useToast();
-	const entryCount = useEntryCount(path, volume !== null).data;
+function RootListFooter(): ReactElement {
+	const navigation = useAppNavigation();
 
-	if (!volume) {
-		return (
-			<ListRow
-				title={getFileName(path)}
-				subtitle="Its SD card or drive was removed"
-				leading={
-					<IconBadge icon="folder-off-outline" shape="square" size={THUMBNAIL_SIZE} />
-				}
-				onPress={() => showToast('Insert the SD card or drive to open this folder')}
-			/>
-		);
-	}
-
-	const location = { volume, rootPath: path, path };
-	const relativeParentPath = getParentPath(path).slice(volume.rootPath.length + 1);
 	return (
-		<ListRow
-			title={path === volume.rootPath ? 'All folders' : getFileName(path)}
-			subtitle={joinDetails([
-				entryCount === undefined ? 'Folder' : formatCount(entryCount, 'item'),
-				relativeParentPath && `in ${relativeParentPath}`,
-			])}
-			leading={<IconBadge icon="folder-music" shape="square" size={THUMBNAIL_SIZE} />}
-			trailing={<Icon name="chevron-right" />}
-			onPress={() => onNavigate(location)}
-		/>
+		<View style={styles.footer}>
+			<AppText color="onSurfaceVariant">
+				Songs that you move or rename here keep their ratings, play counts and playlists.
+			</AppText>
+			<Button
+				variant="tonal"
+				icon="folder-edit-outline"
+				label="Choose folders"
+				onPress={() => navigation.navigate('DirectoryPicker')}
+			/>
+		</View>
 	);
 }
 
@@ -81,17 +60,19 @@ export function RootList({ rootsQuery, bottomPadding, onNavigate }: RootListProp
 			data={roots}
 			keyExtractor={({ path }) => path}
 			contentContainerStyle={{ paddingBottom: bottomPadding }}
+			ListFooterComponent={RootListFooter}
 			renderItem={({ item, index }) => (
 				<>
 					{isFirstOnVolume(index) && (
-						<SectionHeading
-							title={item.volume?.name ?? 'Not connected'}
-							variant="display"
-						/>
+						<SectionHeading title={item.volume?.name ?? 'Not connected'} />
 					)}
-					<RootRow root={item} onNavigate={onNavigate} />
+					<RootCard root={item} onNavigate={onNavigate} />
 				</>
 			)}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	footer: { alignItems: 'flex-start', gap: SPACING.lg, padding: SPACING.lg },
+});

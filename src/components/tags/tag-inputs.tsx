@@ -3,6 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
+import { TYPOGRAPHY } from '@/lib/theme/typography';
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
 import { TAG_FIELDS, type TagField } from '@/src/domain/tags/tag-fields';
 import type { TagFormValues } from '@/src/domain/tags/tag-form';
@@ -11,6 +12,7 @@ import { TagInput, type TagInputProps } from './tag-input';
 
 /** Fits the longest label beside a trailing action. Two fields stack when they do not fit. */
 const MIN_FIELD_WIDTH = 156;
+const MIN_LYRICS_HEIGHT = 160;
 
 interface TagInputsProps {
 	readonly form: UseFormReturn<TagFormValues, unknown, TagEdits>;
@@ -72,5 +74,5 @@ export function TagInputs({ form, mixedFields }: TagInputsProps): ReactElement {
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 	column: { flexGrow: 1, flexShrink: 1 },
-	lyrics: { minHeight: 160 },
+	lyrics: { minHeight: MIN_LYRICS_HEIGHT, lineHeight: TYPOGRAPHY.bodyLarge.lineHeight },
 });
