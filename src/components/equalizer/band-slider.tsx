@@ -6,8 +6,11 @@ import { InvisibleSlider } from '@/src/components/player/invisible-slider';
 import { triggerTickHaptic } from '@/src/components/ui/haptics';
 import { MAX_BAND_GAIN_DB } from '@/src/domain/equalizer/eq-settings';
 
-import { GAIN_STEP_DB, getGainAtY, PLOT_HEIGHT } from './band-geometry';
+import { GAIN_STEP_DB, getGainAtY, getGainY, PLOT_HEIGHT } from './band-geometry';
 import { formatGain } from './equalizer-labels';
+
+const THUMB_TOUCH_RADIUS = 32;
+const MAX_TAP_DISTANCE = 8;
 
 interface BandSliderProps {
 	readonly frequencyHz: number;
@@ -18,7 +21,8 @@ interface BandSliderProps {
 
 /**
  * Android's ScrollView intercepts a vertical drag before a rotated slider can claim it. A pan that
- * activates on contact therefore takes touches, and the slider serves TalkBack and the keyboard.
+ * activates on contact therefore drags the thumb, and the slider serves TalkBack and the keyboard.
+ * Away from the thumb, a tap sets the gain and a drag scrolls the screen.
  */
 export function BandSlider({
 	frequencyHz,
@@ -33,12 +37,21 @@ export function BandSlider({
 		onChange(touchedGainDb);
 	};
 
-	const gesture = Gesture.Pan()
+	const thumbY = getGainY(gainDb);
+	const dragGesture = Gesture.Pan()
 		.enabled(!isDisabled)
+		.hitSlop({
+			top: Math.min(0, THUMB_TOUCH_RADIUS - thumbY),
+			bottom: Math.min(0, thumbY + THUMB_TOUCH_RADIUS - PLOT_HEIGHT),
+		})
 		.minDistance(0)
 		.runOnJS(true)
-		.onBegin(handleTouch)
 		.onUpdate(handleTouch);
+	const tapGesture = Gesture.Tap()
+		.enabled(!isDisabled)
+		.maxDistance(MAX_TAP_DISTANCE)
+		.runOnJS(true)
+		.onStart(handleTouch);
 
 	return (
 		<View style={styles.band}>
@@ -53,7 +66,7 @@ export function BandSlider({
 				onValueChange={onChange}
 				style={styles.slider}
 			/>
-			<GestureDetector gesture={gesture}>
+			<GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
 				<View testID={`band-${frequencyHz}`} style={StyleSheet.absoluteFill} />
 			</GestureDetector>
 		</View>
