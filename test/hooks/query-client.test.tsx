@@ -1,5 +1,4 @@
 import { MutationObserver, QueryObserver } from '@tanstack/react-query';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { createChangeNotifier } from '@/src/application/change-notifier';
 import {
@@ -7,6 +6,7 @@ import {
 	FILE_BATCH_MUTATION_KEY,
 	invalidateQueriesOnChange,
 } from '@/src/hooks/query-client';
+import { setAppState } from '@/test/support/app-state';
 
 function observeTrackQuery() {
 	const queryClient = createQueryClient();
@@ -28,14 +28,7 @@ function observeTrackQuery() {
 	return { changes, fetchTracks, runFileBatch };
 }
 
-function setAppState(appState: AppStateStatus) {
-	AppState.currentState = appState;
-	jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
-}
-
 describe('invalidateQueriesOnChange', () => {
-	afterEach(() => setAppState('active'));
-
 	it('refetches a query when its topic is published', async () => {
 		const { changes, fetchTracks } = observeTrackQuery();
 

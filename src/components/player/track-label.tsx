@@ -7,6 +7,7 @@ import { AppText } from '@/src/components/ui/app-text';
 import type { PlayerTrack } from '@/src/domain/playback/player-state';
 import { UNKNOWN_ARTIST } from '@/src/domain/track';
 
+import { CloudBadge } from './cloud-badge';
 import { TrackArtwork } from './track-artwork';
 
 const DEFAULT_ARTWORK_SIZE = 44;
@@ -34,13 +35,17 @@ export function TrackLabel({
 				>
 					{track.title}
 				</AppText>
-				<AppText
-					color="onSurfaceVariant"
-					numberOfLines={1}
-					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-				>
-					{subtitle}
-				</AppText>
+				<View style={styles.subtitleRow}>
+					<CloudBadge track={track} />
+					<AppText
+						color="onSurfaceVariant"
+						numberOfLines={1}
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+						style={styles.text}
+					>
+						{subtitle}
+					</AppText>
+				</View>
 			</View>
 		</View>
 	);
@@ -48,5 +53,6 @@ export function TrackLabel({
 
 const styles = StyleSheet.create({
 	label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+	subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 	text: { flex: 1 },
 });

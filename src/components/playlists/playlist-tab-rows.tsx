@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
 import { RADIUS } from '@/lib/theme/shapes';
@@ -8,7 +8,7 @@ import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { OpenCollectionOutline } from '@/src/components/browse/open-collection-outline';
 import { OverflowButton } from '@/src/components/browse/overflow-button';
 import { DragHandle } from '@/src/components/reorder/drag-handle';
-import { getMoveActions } from '@/src/components/reorder/reorder-row';
+import { getMoveActions, getRowActionProps } from '@/src/components/reorder/row-actions';
 import { toPlaylistCollection, type Playlist } from '@/src/domain/playlists/playlist';
 import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import { useOpenCollection } from '@/src/hooks/browse/use-open-collection';
@@ -56,20 +56,16 @@ export function ReorderPlaylistRow({
 }: ReorderPlaylistRowProps): ReactElement {
 	const { colors } = useAppTheme();
 	const isDragged = useIsActive();
-	const moveActions = getMoveActions(index, playlistCount);
-
-	const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
-		const moveAction = moveActions.find(({ name }) => name === nativeEvent.actionName);
-		if (moveAction) onMove(playlist, moveAction.toIndex);
-	};
+	const moveActions = getMoveActions(index, playlistCount, (toIndex) =>
+		onMove(playlist, toIndex)
+	);
 
 	return (
 		<PlaylistRow
 			playlist={playlist}
 			artworkSize={ARTWORK_SIZE}
 			action={<DragHandle />}
-			accessibilityActions={moveActions.map(({ name, label }) => ({ name, label }))}
-			onAccessibilityAction={handleAccessibilityAction}
+			{...getRowActionProps(moveActions)}
 			style={[styles.row, isDragged && { backgroundColor: colors.surfaceContainerHigh }]}
 		/>
 	);

@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { ListRenderItem } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIST_BOTTOM_PADDING } from '@/lib/theme/layout';
-import { SPACING } from '@/lib/theme/spacing';
+import { DragList } from '@/src/components/reorder/drag-list';
 import { ErrorState } from '@/src/components/ui/error-state';
-import { triggerTickHaptic } from '@/src/components/ui/haptics';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import type { Playlist } from '@/src/domain/playlists/playlist';
 import { useMovePlaylist, usePlaylists } from '@/src/hooks/playlists/use-playlists';
@@ -20,28 +17,18 @@ import { BrowsePlaylistRow, ReorderPlaylistRow } from './playlist-tab-rows';
 import { PlaylistsHeading } from './playlists-heading';
 import { SmartPlaylistGrid } from './smart-playlist-grid';
 
-const DRAGGED_CELL_STYLE = { opacity: 1 };
-
 export function PlaylistsTab(): ReactElement {
 	const { data: playlists = [], isPending, error, refetch } = usePlaylists();
 	const movePlaylist = useMovePlaylist();
 	const insets = useSafeAreaInsets();
 	const [activeFlow, setActiveFlow] = useState<'create' | 'import' | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
-	// The vertical threshold leaves horizontal swipes to the tab pager.
-	const [dragGesture] = useState(() => Gesture.Pan().activeOffsetY([-SPACING.sm, SPACING.sm]));
 	useBackHandler(isReordering, () => setIsReordering(false));
 	if (error) return <ErrorState error={error} onRetry={refetch} />;
 
 	const handleCreate = (): void => setActiveFlow('create');
 	const handleImport = (): void => setActiveFlow('import');
 	const handleFlowClose = (): void => setActiveFlow(null);
-
-	const handleReorder = ({ from, to }: ReorderableListReorderEvent): void => {
-		const playlist = playlists[from];
-		triggerTickHaptic();
-		if (playlist) void movePlaylist(playlist, to);
-	};
 
 	const renderItem: ListRenderItem<Playlist> = ({ item, index }) =>
 		isReordering ? (
@@ -71,14 +58,11 @@ export function PlaylistsTab(): ReactElement {
 
 	return (
 		<>
-			<ReorderableList
+			<DragList
 				data={playlists}
 				keyExtractor={({ id }) => id}
 				renderItem={renderItem}
-				panGesture={dragGesture}
-				cellAnimations={DRAGGED_CELL_STYLE}
-				shouldUpdateActiveItem
-				onReorder={handleReorder}
+				onMove={movePlaylist}
 				ListHeaderComponent={header}
 				ListEmptyComponent={isPending ? <ListSkeleton rowCount={3} /> : emptyState}
 				contentContainerStyle={{ paddingBottom: insets.bottom + LIST_BOTTOM_PADDING }}

@@ -17,7 +17,6 @@ import { UNKNOWN_ARTIST } from '@/src/domain/track';
 interface QueueListRowProps extends ReorderRowControls {
 	readonly row: QueueRow;
 	readonly isCurrent: boolean;
-	readonly onLongPress: () => void;
 }
 
 export function QueueListRow({

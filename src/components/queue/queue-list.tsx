@@ -23,13 +23,9 @@ export function QueueList(): ReactElement {
 				row.itemId === currentItemId && hasUpcomingItems ? 'Up next' : null
 			}
 			onItemPress={playRow}
+			onItemLongPress={(row) => openItemActions(toTrackCollection(row.track))}
 			renderRow={(row, controls) => (
-				<QueueListRow
-					{...controls}
-					row={row}
-					isCurrent={row.itemId === currentItemId}
-					onLongPress={() => openItemActions(toTrackCollection(row.track))}
-				/>
+				<QueueListRow {...controls} row={row} isCurrent={row.itemId === currentItemId} />
 			)}
 		/>
 	);

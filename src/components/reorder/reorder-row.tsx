@@ -1,37 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { AccessibilityProps } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 
 import { DragHandle } from './drag-handle';
+import { getMoveActions, getRowActionProps, type RowActionProps } from './row-actions';
 import { SwipeToRemove } from './swipe-to-remove';
 
-const REMOVE_ACTION = { name: 'remove', label: 'Remove' };
-
 /** Props to spread onto a `ListRow`. */
-export interface ReorderRowControls extends Pick<
-	AccessibilityProps,
-	'accessibilityActions' | 'onAccessibilityAction'
-> {
+export interface ReorderRowControls extends RowActionProps {
 	readonly action: ReactNode;
 	readonly onPress?: () => void;
-}
-
-interface MoveAction {
-	readonly name: string;
-	readonly label: string;
-	readonly toIndex: number;
-}
-
-export function getMoveActions(index: number, itemCount: number): MoveAction[] {
-	return [
-		{ name: 'moveUp', label: 'Move up', toIndex: index - 1 },
-		{ name: 'moveDown', label: 'Move down', toIndex: index + 1 },
-		{ name: 'moveToTop', label: 'Move to top', toIndex: 0 },
-		{ name: 'moveToBottom', label: 'Move to bottom', toIndex: itemCount - 1 },
-	].filter(({ toIndex }) => toIndex !== index && toIndex >= 0 && toIndex < itemCount);
+	readonly onLongPress?: () => void;
 }
 
 interface ReorderRowProps {
@@ -42,6 +23,7 @@ interface ReorderRowProps {
 	readonly onMove: (toIndex: number) => void;
 	readonly onRemove: () => void;
 	readonly onPress?: () => void;
+	readonly onLongPress?: () => void;
 	readonly renderContent: (controls: ReorderRowControls) => ReactNode;
 }
 
@@ -52,11 +34,17 @@ export function ReorderRow({
 	onMove,
 	onRemove,
 	onPress,
+	onLongPress,
 	renderContent,
 }: ReorderRowProps): ReactElement {
 	const { colors } = useAppTheme();
 	const isDragged = useIsActive();
-	const moveActions = getMoveActions(index, itemCount);
+	const actions = [
+		...getMoveActions(index, itemCount, onMove),
+		{ name: 'remove', label: 'Remove', onSelect: onRemove },
+	];
+	if (onLongPress)
+		actions.push({ name: 'longpress', label: 'More options', onSelect: onLongPress });
 
 	const createControls = (isSwiping: () => boolean): ReorderRowControls => ({
 		action: <DragHandle />,
@@ -65,15 +53,8 @@ export function ReorderRow({
 			(() => {
 				if (!isSwiping()) onPress();
 			}),
-		accessibilityActions: [
-			...moveActions.map(({ name, label }) => ({ name, label })),
-			REMOVE_ACTION,
-		],
-		onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
-			const moveAction = moveActions.find(({ name }) => name === actionName);
-			if (moveAction) onMove(moveAction.toIndex);
-			if (actionName === REMOVE_ACTION.name) onRemove();
-		},
+		onLongPress,
+		...getRowActionProps(actions),
 	});
 
 	return (

@@ -1,26 +1,22 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ListRenderItem } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
-import { triggerTickHaptic } from '@/src/components/ui/haptics';
 import { getWindowPosition, WINDOW_SIZE } from '@/src/domain/list-window';
 import type { ListWindow, WindowContent } from '@/src/hooks/reorder/use-list-window';
 
+import { DragList } from './drag-list';
 import { ReorderRow, type ReorderRowControls } from './reorder-row';
 import { getHeadingHeight, getRowHeight, getRowOffsets } from './row-layout';
 import { WINDOW_BUTTON_HEIGHT, WindowButton } from './window-controls';
 
-/** A vertical threshold leaves horizontal movement to the swipe gesture of each row. */
-const DRAG_ACTIVATION_DISTANCE = 8;
 const MOUNTED_VIEWPORT_COUNT = 5;
-const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 export interface ReorderListProps<Item> {
 	readonly listWindow: ListWindow<Item>;
 	readonly getItemKey: (item: Item) => string;
 	readonly renderRow: (item: Item, controls: ReorderRowControls) => ReactNode;
 	readonly onItemPress?: (item: Item) => void;
+	readonly onItemLongPress?: (item: Item) => void;
 	/** Returns the title of a section that starts after `item`. */
 	readonly getHeadingAfter?: (item: Item) => string | null;
 }
@@ -36,15 +32,13 @@ export function WindowList<Item>({
 	getItemKey,
 	renderRow,
 	onItemPress,
+	onItemLongPress,
 	getHeadingAfter,
 	paddingBottom,
 }: WindowListProps<Item>): ReactElement {
 	const { itemCount, setPosition, moveItem, removeItem } = listWindow;
 	const { items, offset, anchorIndex } = content;
 	const { fontScale } = useWindowDimensions();
-	const [dragGesture] = useState(() =>
-		Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-	);
 
 	// Without `initialScrollIndex` the first rows stay mounted, so a jump to the top is never blank.
 	const [isPositioned, setIsPositioned] = useState(false);
@@ -60,12 +54,6 @@ export function WindowList<Item>({
 	);
 	const rowOffsets = getRowOffsets(rowHeights, hasEarlierItems ? WINDOW_BUTTON_HEIGHT : 0);
 
-	const handleReorder = ({ from, to }: ReorderableListReorderEvent): void => {
-		const item = items[from];
-		triggerTickHaptic();
-		if (item !== undefined) moveItem(item, offset + to);
-	};
-
 	const renderItem: ListRenderItem<Item> = ({ item, index }) => (
 		<View style={{ height: rowHeights[index] }}>
 			<ReorderRow
@@ -75,6 +63,7 @@ export function WindowList<Item>({
 				onMove={(toIndex) => moveItem(item, toIndex)}
 				onRemove={() => removeItem(item)}
 				onPress={onItemPress && (() => onItemPress(item))}
+				onLongPress={onItemLongPress && (() => onItemLongPress(item))}
 				renderContent={(controls) => renderRow(item, controls)}
 			/>
 		</View>
@@ -96,7 +85,7 @@ export function WindowList<Item>({
 	);
 
 	return (
-		<ReorderableList
+		<DragList
 			testID="reorder-list"
 			data={items}
 			keyExtractor={getItemKey}
@@ -109,10 +98,7 @@ export function WindowList<Item>({
 			initialScrollIndex={isPositioned ? undefined : initialScrollIndex}
 			onViewableItemsChanged={handleViewableItemsChanged}
 			windowSize={MOUNTED_VIEWPORT_COUNT}
-			panGesture={dragGesture}
-			cellAnimations={DRAGGED_CELL_STYLE}
-			shouldUpdateActiveItem
-			onReorder={handleReorder}
+			onMove={(item, toIndex) => moveItem(item, offset + toIndex)}
 			ListHeaderComponent={hasEarlierItems ? earlierButton : null}
 			ListFooterComponent={hasLaterItems ? laterButton : null}
 			contentContainerStyle={[{ paddingBottom }, initialScrollIndex > 0 && styles.scrollable]}

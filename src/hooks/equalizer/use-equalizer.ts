@@ -3,9 +3,8 @@ import { useStore } from 'zustand';
 
 import type { EqSettings } from '@/src/domain/equalizer/eq-settings';
 import type { EqScope, EqualizerState } from '@/src/domain/equalizer/equalizer-state';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 const APPLY_FAILURE_MESSAGE = "Couldn't apply the equalizer";
 
@@ -22,8 +21,7 @@ interface EqualizerActions {
 
 export function useEqualizerActions(): EqualizerActions {
 	const { equalizer } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, reportFailure } = useActionToasts();
 
 	return useMemo(() => {
 		function reportSave(operation: Promise<void>, successMessage: string): void {
@@ -51,7 +49,7 @@ export function useEqualizerActions(): EqualizerActions {
 /** Discards unsaved changes when the calling component unmounts. */
 export function useRevertOnUnmount(): void {
 	const { equalizer } = useServices();
-	const reportFailure = useFailureToast();
+	const { reportFailure } = useActionToasts();
 
 	useEffect(() => {
 		return () => void reportFailure(equalizer.revertSettings(), APPLY_FAILURE_MESSAGE);

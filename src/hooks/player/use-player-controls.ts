@@ -3,10 +3,8 @@ import { useMemo } from 'react';
 import type { AbRange, AbRangeError } from '@/src/domain/playback/ab-range';
 import type { SleepTimer } from '@/src/domain/playback/sleep-timer';
 import { AB_RANGE_ERROR_MESSAGES } from '@/src/domain/playback/time-entry';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
-
-import { useFailureToast } from './use-failure-toast';
 
 /** Each command shows its own failure and never rejects. */
 export interface PlayerControls {
@@ -24,8 +22,7 @@ export interface PlayerControls {
 
 export function usePlayerControls(): PlayerControls {
 	const { playback, catalog } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, reportFailure } = useActionToasts();
 
 	return useMemo(() => {
 		async function reportAbResult(operation: Promise<AbRangeError | null>): Promise<void> {

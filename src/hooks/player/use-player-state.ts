@@ -1,3 +1,4 @@
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -7,6 +8,7 @@ import {
 	type PlayerTrack,
 } from '@/src/domain/playback/player-state';
 import type { SleepTimer } from '@/src/domain/playback/sleep-timer';
+import { useIsScreenVisible } from '@/src/hooks/use-is-screen-visible';
 import { useServices } from '@/src/hooks/use-services';
 
 export function usePlayerState<Value>(selectValue: (state: PlayerState) => Value): Value {
@@ -21,9 +23,18 @@ export function useIsPlaying(): boolean {
 	return usePlayerState((state) => isPlaybackActive(state.status));
 }
 
-/** Progress changes four times a second: call this in a leaf component, or select a coarse value. */
+/**
+ * Progress changes four times a second: call this in a leaf component, or select a coarse value.
+ * A hidden screen is not subscribed, so that playback with the display off renders nothing.
+ */
 export function useProgress<Value>(selectValue: (progress: PlaybackProgress) => Value): Value {
-	return useStore(useServices().playback.progressStore, selectValue);
+	const { progressStore } = useServices().playback;
+	const isVisible = useIsScreenVisible();
+	const subscribeToProgress = useCallback(
+		(onChange: () => void) => (isVisible ? progressStore.subscribe(onChange) : () => {}),
+		[isVisible, progressStore]
+	);
+	return useSyncExternalStore(subscribeToProgress, () => selectValue(progressStore.getState()));
 }
 
 /** Returns a function that reads the progress without subscribing to it. */

@@ -1,26 +1,18 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { NamedCollection } from '@/src/domain/collection';
-import type { QueueRow, UndoAction } from '@/src/domain/playback/player-state';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import type { QueueRow } from '@/src/domain/playback/player-state';
 import { usePlayerState } from '@/src/hooks/player/use-player-state';
 import { useListWindow, type ListWindow } from '@/src/hooks/reorder/use-list-window';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 const QUEUE_TOPICS = ['tracks', 'trackVisibility'] as const;
-
-function useUndoToast(): (message: string, undo: UndoAction) => void {
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
-	return (message, undo) =>
-		showToast(message, { onUndo: () => reportFailure(undo(), "Couldn't undo") });
-}
 
 /** Returns a window of the queue that opens at the current item. */
 export function useQueueWindow(): ListWindow<QueueRow> {
 	const { playback } = useServices();
-	const showUndoToast = useUndoToast();
+	const { showUndoToast } = useActionToasts();
 	const queueRevision = usePlayerState((state) => state.queueRevision);
 	const itemCount = usePlayerState((state) => state.itemCount);
 	const currentIndex = usePlayerState((state) => state.currentIndex);
@@ -63,8 +55,7 @@ interface QueueActions {
 
 export function useQueueActions(): QueueActions {
 	const { playback } = useServices();
-	const reportFailure = useFailureToast();
-	const showUndoToast = useUndoToast();
+	const { reportFailure, showUndoToast } = useActionToasts();
 
 	return {
 		playRow: (row) =>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ChangeTopic } from '@/src/application/change-notifier';
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import { getWindowPosition, WINDOW_SIZE, type WindowPosition } from '@/src/domain/list-window';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 
 interface ListWindowOptions<Item> {
 	readonly queryKey: QueryKey;
@@ -36,7 +36,7 @@ export interface ListWindow<Item> {
 export function useListWindow<Item>(options: ListWindowOptions<Item>): ListWindow<Item> {
 	const { itemCount, topics, initialIndex = 0 } = options;
 	const queryClient = useQueryClient();
-	const reportFailure = useFailureToast();
+	const { reportFailure } = useActionToasts();
 	const [requestedPosition, setPosition] = useState(() =>
 		getWindowPosition(initialIndex, itemCount)
 	);

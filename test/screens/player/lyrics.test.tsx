@@ -33,7 +33,7 @@ describe('Lyrics', () => {
 		expect(screen.getByText('One\nTwo')).toBeOnTheScreen();
 	});
 
-	it('says when the song has none', async () => {
+	it('says when the track has none', async () => {
 		await renderLyrics(null);
 
 		expect(screen.getByText('No embedded lyrics')).toBeOnTheScreen();

@@ -116,7 +116,7 @@ describe('Now playing', () => {
 		expect(screen.getByRole('button', { name: 'Playback speed: 1.25×' })).toBeOnTheScreen();
 	});
 
-	it('names a song that cannot be played', async () => {
+	it('names a track that cannot be played', async () => {
 		const { engine } = await renderNowPlaying();
 		engine.failUri('Bravo');
 
@@ -125,7 +125,7 @@ describe('Now playing', () => {
 		expect(await screen.findByText("Can't play “Bravo”")).toBeOnTheScreen();
 	});
 
-	it('offers no rating or song actions for a file from another app', async () => {
+	it('offers no rating or track actions for a file from another app', async () => {
 		const { playback } = await renderNowPlaying();
 		const tags = {
 			title: 'Voice memo',

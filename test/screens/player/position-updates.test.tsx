@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
-import { pressButton, renderNowPlaying } from '@/test/support/player-screens';
+import { setAppState } from '@/test/support/app-state';
+import { pressButton, renderNowPlaying, renderPlayerApp } from '@/test/support/player-screens';
 
 type TestElement = typeof screen.root;
 
@@ -40,23 +41,45 @@ async function renderLyricsOverPlayer() {
 }
 
 describe('a position update', () => {
-	it('renders only the seek bar with its time labels and the progress line', async () => {
-		const { advanceTime } = await renderLyricsOverPlayer();
+	it('renders only the progress line in the Library', async () => {
+		const { advanceTime } = await renderPlayerApp();
+		await pressButton(/^Alpha/);
+		await advanceTime(4000);
 
-		expect(await getRenderedRegions(() => advanceTime(250))).toEqual([
-			'progress-line',
-			'seek-bar',
-		]);
+		expect(await getRenderedRegions(() => advanceTime(250))).toEqual(['progress-line']);
 	});
 
-	it('also renders the two lyric lines whose highlight changes', async () => {
+	it('renders only the seek bar with its time labels in Now playing', async () => {
+		const { advanceTime } = await renderNowPlaying();
+		await advanceTime(4000);
+
+		expect(await getRenderedRegions(() => advanceTime(250))).toEqual(['seek-bar']);
+	});
+
+	it('renders only the two lines whose highlight changes in Lyrics', async () => {
 		const { advanceTime } = await renderLyricsOverPlayer();
 
 		expect(await getRenderedRegions(() => advanceTime(1000))).toEqual([
 			'lyric-line One',
 			'lyric-line Two',
-			'progress-line',
-			'seek-bar',
 		]);
+	});
+
+	it('renders nothing in the background', async () => {
+		const { advanceTime } = await renderNowPlaying();
+		await advanceTime(4000);
+		await act(async () => setAppState('background'));
+
+		expect(await getRenderedRegions(() => advanceTime(250))).toEqual([]);
+	});
+
+	it('appears on returning to the foreground', async () => {
+		const { advanceTime } = await renderNowPlaying();
+		await act(async () => setAppState('background'));
+		await advanceTime(4000);
+
+		await act(async () => setAppState('active'));
+
+		expect(screen.getByTestId('elapsed-time')).toHaveTextContent('0:04');
 	});
 });

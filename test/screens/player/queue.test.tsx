@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { getEntryTrackIds } from '@/src/database/playlists/entry-repository';
 import {
 	dragSlider,
 	performRowAction,
@@ -31,7 +32,7 @@ describe('Queue', () => {
 		expect(await screen.findByText('1 of 3 · 13 min left')).toBeOnTheScreen();
 	});
 
-	it('plays a pressed song', async () => {
+	it('plays a pressed track', async () => {
 		const { engine } = await renderQueue();
 
 		await pressButton('Charlie, Moss');
@@ -39,7 +40,7 @@ describe('Queue', () => {
 		expect(engine.state.currentSource?.metadata.title).toBe('Charlie');
 	});
 
-	it('plays a dropped song in its new order', async () => {
+	it('plays a dropped track in its new order', async () => {
 		const { engine } = await renderQueue();
 
 		await fireEventAsync(screen.getByTestId('reorder-list'), 'reorder', { from: 2, to: 1 });
@@ -47,7 +48,7 @@ describe('Queue', () => {
 		await waitFor(() => expect(engine.state.nextSource?.metadata.title).toBe('Charlie'));
 	});
 
-	it('moves a song through a TalkBack action', async () => {
+	it('moves a track through a TalkBack action', async () => {
 		await renderQueue();
 
 		await performRowAction('Charlie, Moss', 'moveToTop');
@@ -55,7 +56,27 @@ describe('Queue', () => {
 		expect(await screen.findByText(/^2 of 3/)).toBeOnTheScreen();
 	});
 
-	it('restores a removed song on Undo', async () => {
+	it('opens the item sheet through a TalkBack action', async () => {
+		await renderQueue();
+
+		await performRowAction('Bravo, Moss', 'longpress');
+
+		expect(await screen.findByRole('button', { name: 'Add to playlist' })).toBeOnTheScreen();
+	});
+
+	it('saves the queue as a playlist', async () => {
+		const { services, sql, playback } = await renderQueue();
+
+		await pressButton('Save as playlist');
+		await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Evening');
+		await pressButton('Create');
+
+		await screen.findByText('Created “Evening”');
+		const [playlist] = await services.playlists.getPlaylists();
+		expect(await getEntryTrackIds(sql, playlist!.id)).toEqual(playback.getQueueTrackIds());
+	});
+
+	it('restores a removed track on Undo', async () => {
 		await renderQueue();
 		await performRowAction('Bravo, Moss', 'remove');
 		await waitFor(() => expect(getRowLabels()).toHaveLength(2));
@@ -65,7 +86,7 @@ describe('Queue', () => {
 		await waitFor(() => expect(getRowLabels()).toEqual(INITIAL_LABELS));
 	});
 
-	it('reports a failed removal and keeps the song', async () => {
+	it('reports a failed removal and keeps the track', async () => {
 		const { playback } = await renderQueue();
 		jest.spyOn(playback, 'removeQueueItem').mockRejectedValue(new Error('Disk full'));
 		jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
@@ -76,7 +97,7 @@ describe('Queue', () => {
 		await waitFor(() => expect(getRowLabels()).toEqual(INITIAL_LABELS));
 	});
 
-	it('keeps only the current song on Clear', async () => {
+	it('keeps only the current track on Clear', async () => {
 		await renderQueue();
 
 		await pressButton('Clear queue');
@@ -101,7 +122,7 @@ describe('Queue of 50,000 items', () => {
 		await openQueue();
 	}
 
-	it('opens at the current song', async () => {
+	it('opens at the current track', async () => {
 		await renderLongQueue();
 
 		expect(getRowLabels()[0]).toBe('Current song: Bravo, Moss');
@@ -127,7 +148,7 @@ describe('Queue of 50,000 items', () => {
 		expect(list.props.data).toHaveLength(300);
 	});
 
-	it('jumps to the last song', async () => {
+	it('jumps to the last track', async () => {
 		await renderLongQueue();
 
 		await dragSlider('Jump to', 500);
@@ -135,7 +156,7 @@ describe('Queue of 50,000 items', () => {
 		expect(await screen.findByRole('button', { name: 'Charlie, Moss' })).toBeOnTheScreen();
 	});
 
-	it('continues after the last loaded song', async () => {
+	it('continues after the last loaded track', async () => {
 		await renderLongQueue();
 
 		await pressButton('Show later songs');
@@ -143,7 +164,7 @@ describe('Queue of 50,000 items', () => {
 		expect(await screen.findByText('25,250 of 50,000')).toBeOnTheScreen();
 	});
 
-	it('shows the current song after Clear', async () => {
+	it('shows the current track after Clear', async () => {
 		await renderLongQueue();
 
 		await pressButton('Clear queue');

@@ -76,7 +76,7 @@ function TimeEntryForm({ onDismiss }: TimeEntryFormProps): ReactElement {
 			</View>
 			<DialogActions>
 				<Button label="Cancel" variant="text" onPress={onDismiss} />
-				<Button label="Set" variant="text" onPress={handleSave} />
+				<Button label="Set" onPress={handleSave} />
 			</DialogActions>
 		</>
 	);
@@ -92,6 +92,7 @@ export function TimeEntryDialog({ isVisible, onDismiss }: TimeEntryDialogProps):
 	return (
 		<Dialog
 			isVisible={isVisible}
+			isScrimPressable={false}
 			onDismiss={onDismiss}
 			title="Exact time"
 			message="Go to a position, or repeat from A to B. Enter times like 2:34 or 2:34.5."

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { SPACING } from '@/lib/theme/spacing';
+import { CloudBadge } from '@/src/components/player/cloud-badge';
 import { AppText } from '@/src/components/ui/app-text';
 import type { PlayerTrack } from '@/src/domain/playback/player-state';
 import { UNKNOWN_ARTIST } from '@/src/domain/track';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { RatingStars } from './rating-stars';
 
@@ -17,6 +19,7 @@ interface TrackHeadingProps {
 
 export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElement {
 	const { setRating } = usePlayerControls();
+	const { hasLargeText } = useWindowClass();
 
 	return (
 		<View>
@@ -27,15 +30,18 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 			>
 				{track.title}
 			</AppText>
-			<View style={styles.details}>
-				<AppText
-					variant="bodyLarge"
-					color="onSurfaceVariant"
-					numberOfLines={1}
-					style={styles.artist}
-				>
-					{track.artist ?? UNKNOWN_ARTIST}
-				</AppText>
+			<View style={hasLargeText ? styles.stackedDetails : styles.details}>
+				<View style={styles.artistRow}>
+					<CloudBadge track={track} />
+					<AppText
+						variant="bodyLarge"
+						color="onSurfaceVariant"
+						numberOfLines={1}
+						style={styles.artist}
+					>
+						{track.artist ?? UNKNOWN_ARTIST}
+					</AppText>
+				</View>
 				{track.id !== null && (
 					<RatingStars
 						rating={track.rating}
@@ -52,8 +58,11 @@ const styles = StyleSheet.create({
 		minHeight: TOUCH_TARGET_SIZE,
 		flexDirection: 'row',
 		alignItems: 'center',
+		justifyContent: 'space-between',
 		gap: SPACING.sm,
 		marginTop: -SPACING.md,
 	},
-	artist: { flex: 1 },
+	stackedDetails: { paddingBottom: SPACING.xs },
+	artistRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+	artist: { flexShrink: 1 },
 });
