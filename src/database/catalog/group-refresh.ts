@@ -6,14 +6,17 @@ import { getSearchText } from '@/src/domain/text-keys';
 import { GROUP_DEFINITIONS } from './group-definitions';
 import { buildDistinctArtQuery } from './track-queries';
 
-const STALE_KEYS = 'SELECT key FROM stale_groups WHERE kind = ?';
+const GROUPS_PER_TRANSACTION = 250;
+
+const STALE_KEYS = `SELECT key FROM stale_groups WHERE kind = ?
+	ORDER BY key LIMIT ${GROUPS_PER_TRANSACTION}`;
 const STALE_SUMMARIES = `group_summaries WHERE kind = ? AND key IN (${STALE_KEYS})`;
 
 export async function hasStaleGroups(sql: SqlReader, kind: GroupKind): Promise<boolean> {
-	return (await sql.getRow(`${STALE_KEYS} LIMIT 1`, [kind])) !== null;
+	return (await sql.getRow('SELECT 1 FROM stale_groups WHERE kind = ? LIMIT 1', [kind])) !== null;
 }
 
-/** Recomputes, in every library, the summaries of `kind` that triggers marked as stale. */
+/** Recomputes, in every library, one batch of the summaries of `kind` that are marked as stale. */
 export async function recomputeStaleGroups(
 	transaction: SqlTransaction,
 	kind: GroupKind
@@ -22,7 +25,10 @@ export async function recomputeStaleGroups(
 	await insertSummaries(transaction, kind);
 	await updateSearchText(transaction, kind);
 	// Last, because reads share the connection: while a key is stale they wait for this transaction.
-	await transaction.runStatement('DELETE FROM stale_groups WHERE kind = ?', [kind]);
+	await transaction.runStatement(
+		`DELETE FROM stale_groups WHERE kind = ? AND key IN (${STALE_KEYS})`,
+		[kind, kind]
+	);
 }
 
 async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Promise<void> {

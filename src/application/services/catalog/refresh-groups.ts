@@ -1,6 +1,6 @@
 import { hasStaleGroups, recomputeStaleGroups } from '@/src/database/catalog/group-refresh';
 import type { SqlClient } from '@/src/database/sql-client';
-import type { GroupKind } from '@/src/domain/catalog/group';
+import { GROUP_KIND_BY_LIST, type GroupKind } from '@/src/domain/catalog/group';
 import { logError } from '@/src/domain/log-error';
 
 /**
@@ -9,11 +9,17 @@ import { logError } from '@/src/domain/log-error';
  */
 export async function refreshGroups(sql: SqlClient, ...kinds: GroupKind[]): Promise<void> {
 	for (const kind of kinds) {
-		if (!(await hasStaleGroups(sql, kind))) continue;
 		try {
-			await sql.runTransaction((transaction) => recomputeStaleGroups(transaction, kind));
+			while (await hasStaleGroups(sql, kind)) {
+				await sql.runTransaction((transaction) => recomputeStaleGroups(transaction, kind));
+			}
 		} catch (error) {
 			logError(`Failed to recompute group summaries of kind ${kind}`, error);
 		}
 	}
+}
+
+/** Call after a bulk write, so that the first visit to a tab has nothing to recompute. */
+export function refreshAllGroups(sql: SqlClient): Promise<void> {
+	return refreshGroups(sql, ...Object.values(GROUP_KIND_BY_LIST));
 }

@@ -61,7 +61,8 @@ export const CATALOG_TRIGGERS = `
 		WHERE id = NEW.track_id;
 	END;
 
-	CREATE TRIGGER on_track_insert AFTER INSERT ON tracks BEGIN
+	CREATE TRIGGER on_track_insert AFTER INSERT ON tracks
+	WHEN NEW.source = 'cloud' OR EXISTS (SELECT 1 FROM computed_hidden_tracks WHERE id = NEW.id) BEGIN
 		INSERT INTO track_changes VALUES (NEW.id);
 	END;
 	CREATE TRIGGER on_track_content_update AFTER UPDATE OF ${CONTENT_COLUMNS} ON tracks
@@ -117,7 +118,7 @@ export const CATALOG_TRIGGERS = `
 	END;
 	CREATE TRIGGER on_cloud_status_update AFTER UPDATE OF status ON cloud_account
 	WHEN OLD.status <> NEW.status BEGIN
-		INSERT INTO track_changes SELECT id FROM tracks WHERE source = 'cloud';
+		INSERT INTO track_changes SELECT id FROM tracks WHERE source = 'cloud' AND is_available = 1;
 	END;
 
 	CREATE TRIGGER on_catalog_track_insert AFTER INSERT ON catalog_tracks BEGIN

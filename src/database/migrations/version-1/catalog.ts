@@ -84,8 +84,8 @@ const CATALOG_TRACKS_SCHEMA = `
 
 /**
  * One row for each album, artist, album artist, genre and directory of each library. Triggers only
- * record a changed group in `stale_groups`; the next read of its kind recomputes it, so a bulk write
- * aggregates nothing. Only albums have an artist, a year, a rating and a source.
+ * record a changed group in `stale_groups`; the next read of its kind, or the end of a scan,
+ * recomputes it. Only albums have an artist, a year, a rating and a source.
  */
 const GROUP_SUMMARIES_SCHEMA = `
 	CREATE TABLE group_summaries (
