@@ -45,7 +45,8 @@ export async function getTrackDurations(
 ): Promise<number[]> {
 	const row = await sql.getRow<{ durations: string }>(
 		`SELECT json_group_array(coalesce(duration_ms, 0)) AS durations
-		FROM json_each(?) AS queued LEFT JOIN tracks ON tracks.id = queued.value`,
+		FROM json_each(?) AS queued
+		LEFT JOIN tracks INDEXED BY track_durations ON tracks.id = queued.value`,
 		[JSON.stringify(trackIds)]
 	);
 	return row ? JSON.parse(row.durations) : [];

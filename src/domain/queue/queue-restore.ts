@@ -50,7 +50,7 @@ function reinsertSingleId(
 	const previousIndex = previousOrder.indexOf(restoredId);
 	const index = order.indexOf(previousOrder[previousIndex - 1] ?? START_OF_QUEUE) + 1;
 	if (index === 0 && previousIndex !== 0) return null;
-	return order.slice(0, index).concat(restoredId, order.slice(index));
+	return order.slice(0, index).concat([restoredId], order.slice(index));
 }
 
 function reinsertAllIds(

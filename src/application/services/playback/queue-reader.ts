@@ -2,11 +2,10 @@ import { getTrackDurations } from '@/src/database/repositories/playback-track-re
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import type { QueueRow } from '@/src/domain/playback/player-state';
 import {
-	getBatchTrackIds,
 	getFirstItemId,
 	getItem,
 	getOrderedTrackIds,
-	type Queue,
+	type QueueBatch,
 } from '@/src/domain/queue/queue';
 
 import { filterPlayableItems } from './playable-items';
@@ -22,17 +21,22 @@ export interface QueueReader {
 }
 
 export function createQueueReader(session: PlaybackSession): QueueReader {
-	const durationsByBatches = new WeakMap<Queue['batches'], readonly number[]>();
+	const durationsByBatch = new WeakMap<QueueBatch, readonly number[]>();
+
+	async function getBatchDurations(batch: QueueBatch): Promise<readonly number[]> {
+		const durations =
+			durationsByBatch.get(batch) ?? (await getTrackDurations(session.sql, batch.trackIds));
+		durationsByBatch.set(batch, durations);
+		return durations;
+	}
 
 	return {
 		getQueueRows: (range) => getQueueRows(session, range),
 		getQueueTrackIds: () => getOrderedTrackIds(session.queue),
 		async getUpcomingDurationMs() {
-			const { queue, sql } = session;
-			const durations =
-				durationsByBatches.get(queue.batches) ??
-				(await getTrackDurations(sql, getBatchTrackIds(queue)));
-			durationsByBatches.set(queue.batches, durations);
+			const { queue } = session;
+			const batchDurations = await Promise.all(queue.batches.map(getBatchDurations));
+			const durations = new Array<number>().concat(...batchDurations);
 			const firstItemId = getFirstItemId(queue);
 			return queue.itemIds
 				.slice(queue.currentIndex + 1)

@@ -60,6 +60,7 @@ export const TRACKS_SCHEMA = `
 		file_sort_key TEXT NOT NULL,
 		search_text TEXT NOT NULL
 	);
+	CREATE INDEX track_durations ON tracks (id, duration_ms);
 	CREATE INDEX tracks_by_album ON tracks (album_key);
 	CREATE INDEX tracks_by_directory ON tracks (directory_path, album_title_key);
 
