@@ -1,5 +1,4 @@
 import { listJournaledPaths } from '@/src/database/repositories/file-journal-repository';
-import type { SqlTransaction } from '@/src/database/sql-client';
 import {
 	deleteMoveCandidates,
 	getCandidateFingerprints,
@@ -11,8 +10,11 @@ import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import { isWithinDirectory } from '@/src/domain/path';
 import { matchMovedTracks } from '@/src/domain/scan/moved-tracks';
 
+import { commitInBatches } from './commit-in-batches';
 import { probeFile } from './probe-file';
 import type { ScanPass } from './scan-pass';
+
+const CHANGE_TOPICS = ['tracks', 'trackVisibility', 'playlists', 'eqProfiles'] as const;
 
 interface AbsenceCheck {
 	readonly missingPaths: readonly string[];
@@ -28,24 +30,20 @@ export function resolveMissingTracks(
 	pass: ScanPass,
 	unlocatedPaths: readonly string[]
 ): Promise<void> {
-	const { sql, storageMutex, reporter } = pass;
+	const { sql, storageMutex } = pass;
 	return storageMutex.runExclusive(async () => {
 		// For a while after a move, the media index can list both the old and the new path.
 		const suspectPaths = new Set([...unlocatedPaths, ...(await getPossibleMoveSources(sql))]);
 		const { missingPaths, unverifiedPaths } = await confirmAbsence(pass, suspectPaths);
-		// Without the permission, Android reports existing files as absent.
-		if (missingPaths.length > 0) await pass.requireReadAccess();
-
-		const { movedCount, removedCount } = await sql.runTransaction(async (transaction) => {
-			const counts = await relinkOrDeleteTracks(transaction, missingPaths);
-			await deleteMoveCandidates(transaction, unverifiedPaths);
-			return counts;
-		});
-		reporter.addToCount('movedCount', movedCount);
-		reporter.addToCount('removedCount', removedCount);
-		if (movedCount + removedCount > 0) {
-			await reporter.reportChange('tracks', 'trackVisibility', 'playlists', 'eqProfiles');
+		if (missingPaths.length > 0) {
+			// Without the permission, Android reports existing files as absent.
+			await pass.requireReadAccess();
+			await relinkOrDeleteTracks(pass, missingPaths);
 		}
+		// Last, so that the next scan can still match the moves that an interruption left over.
+		await sql.runTransaction((transaction) =>
+			deleteMoveCandidates(transaction, unverifiedPaths)
+		);
 	});
 }
 
@@ -66,18 +64,21 @@ async function confirmAbsence(pass: ScanPass, paths: ReadonlySet<string>): Promi
 }
 
 async function relinkOrDeleteTracks(
-	transaction: SqlTransaction,
+	pass: ScanPass,
 	missingPaths: readonly string[]
-): Promise<{ movedCount: number; removedCount: number }> {
-	if (missingPaths.length === 0) return { movedCount: 0, removedCount: 0 };
-
+): Promise<void> {
+	const { sql, reporter } = pass;
 	const missingPathSet = new Set(missingPaths);
-	const missingTracks = await getFingerprints(transaction, missingPaths);
-	const candidates = await getCandidateFingerprints(transaction);
+	const candidates = await getCandidateFingerprints(sql);
 	const newTracks = candidates.filter(({ uri }) => !missingPathSet.has(uri));
+	const missingTracks = await getFingerprints(sql, missingPaths);
 	const moves = matchMovedTracks(missingTracks, newTracks);
 
-	await mergeMovedTracks(transaction, moves);
-	await deleteTracks(transaction, missingPaths);
-	return { movedCount: moves.length, removedCount: missingTracks.length - moves.length };
+	await commitInBatches(pass, moves, CHANGE_TOPICS, mergeMovedTracks);
+	reporter.addToCount('movedCount', moves.length);
+
+	const movedPaths = new Set(moves.map(({ oldPath }) => oldPath));
+	const removedPaths = missingTracks.map(({ uri }) => uri).filter((uri) => !movedPaths.has(uri));
+	await commitInBatches(pass, removedPaths, CHANGE_TOPICS, deleteTracks);
+	reporter.addToCount('removedCount', removedPaths.length);
 }

@@ -1,4 +1,5 @@
 import type { MediaFile } from '@/src/application/ports/file-storage';
+import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
 import { updateLastScannedAt } from '@/src/database/libraries/library-repository';
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import {
@@ -37,6 +38,8 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 		await pass.storageMutex.runExclusive(() => pass.artwork.deleteUnreferencedImages());
 	}
 	await pass.sql.runTransaction((transaction) => updateLastScannedAt(transaction, Date.now()));
+	const hasChanges = Object.values(plan).some((items) => items.length > 0);
+	if (hasChanges) await refreshAllGroups(pass.sql);
 	return 'completed';
 }
 

@@ -1,4 +1,8 @@
-import type { ChangeNotifier, ChangeTopic } from '@/src/application/change-notifier';
+import type { ChangeNotifier } from '@/src/application/change-notifier';
+import {
+	createThrottledPublisher,
+	type ThrottledPublisher,
+} from '@/src/application/throttled-publisher';
 import type {
 	FileProblem,
 	ScanOutcome,
@@ -7,8 +11,6 @@ import type {
 } from '@/src/domain/scan/scan-state';
 
 const PROGRESS_INTERVAL_MS = 150;
-/** Each publication makes every mounted list query again. */
-const PUBLISH_INTERVAL_MS = 3000;
 
 type CountName = 'addedCount' | 'updatedCount' | 'movedCount' | 'removedCount';
 
@@ -20,14 +22,11 @@ export const INITIAL_PROGRESS: ScanProgress = {
 };
 
 /** Accumulates the totals of one scan, and limits how often the rest of the app hears of them. */
-export interface ScanReporter {
+export interface ScanReporter extends Omit<ThrottledPublisher, 'resetInterval'> {
 	reportPendingFiles(fileCount: number): void;
 	reportFileRead(path: string, problem: FileProblem['reason'] | null): void;
 	reportBatchCommitted(): void;
 	addToCount(countName: CountName, amount: number): void;
-	/** Publishes the first change at once, and later ones at most once per interval. */
-	reportChange(...topics: ChangeTopic[]): Promise<void>;
-	publishPendingTopics(): Promise<void>;
 	getResult(outcome: ScanOutcome): ScanResult;
 }
 
@@ -38,28 +37,20 @@ export function createScanReporter(
 	const progress = { ...INITIAL_PROGRESS };
 	const counts = { addedCount: 0, updatedCount: 0, movedCount: 0, removedCount: 0 };
 	const problemsByPath = new Map<string, FileProblem>();
-	const pendingTopics = new Set<ChangeTopic>();
+	const { resetInterval, ...publisher } = createThrottledPublisher(changes);
 	let progressEmittedAt = 0;
-	let publishedAt = 0;
 
 	function emitProgress(): void {
 		progressEmittedAt = Date.now();
 		onProgress({ ...progress });
 	}
 
-	async function publishPendingTopics(): Promise<void> {
-		if (pendingTopics.size === 0) return;
-		const topics = [...pendingTopics];
-		pendingTopics.clear();
-		await changes.publish(...topics);
-	}
-
 	return {
-		publishPendingTopics,
+		...publisher,
 		reportPendingFiles(fileCount) {
 			progress.totalFileCount = progress.readFileCount + fileCount;
 			// The first batch is published at once, so the Library shows it when the user goes there.
-			publishedAt = 0;
+			resetInterval();
 			emitProgress();
 		},
 		reportFileRead(path, reason) {
@@ -74,12 +65,6 @@ export function createScanReporter(
 		},
 		addToCount(countName, amount) {
 			counts[countName] += amount;
-		},
-		async reportChange(...topics) {
-			topics.forEach((topic) => pendingTopics.add(topic));
-			if (Date.now() - publishedAt < PUBLISH_INTERVAL_MS) return;
-			await publishPendingTopics();
-			publishedAt = Date.now();
 		},
 		getResult: (outcome) => ({
 			...counts,
