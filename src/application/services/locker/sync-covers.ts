@@ -13,7 +13,7 @@ const MAX_MOBILE_DOWNLOAD_COUNT = 100;
 
 /** Downloads one cover for each album to a file. What is left stays pending for the next sync. */
 export async function syncCovers(context: SyncContext): Promise<void> {
-	const { sql, store, changes, networkMonitor } = context;
+	const { sql, store, publisher, networkMonitor } = context;
 	const covers = await getPendingCovers(sql);
 	for (let offset = 0; offset < covers.length; offset += CONCURRENT_DOWNLOAD_COUNT) {
 		const isMobile = (await networkMonitor.getConnectionType()) === 'other';
@@ -26,7 +26,7 @@ export async function syncCovers(context: SyncContext): Promise<void> {
 		const results = await Promise.allSettled(
 			batch.map((cover) => downloadCover(context, cover))
 		);
-		await changes.publish('tracks');
+		await publisher.reportChange('tracks');
 		const failure = results.find((result) => result.status === 'rejected');
 		if (failure) throw failure.reason;
 	}

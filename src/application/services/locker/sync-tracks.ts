@@ -1,3 +1,5 @@
+import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
+import { createThrottledPublisher } from '@/src/application/throttled-publisher';
 import {
 	countPendingTracks,
 	getUnlistedUris,
@@ -20,16 +22,19 @@ import type { SyncContext } from './locker-context';
 import { syncCovers } from './sync-covers';
 
 /** Reports its progress and its failure through the store. */
-export async function runSync(context: SyncContext): Promise<void> {
-	const { store } = context;
+export async function runSync(options: Omit<SyncContext, 'publisher'>): Promise<void> {
+	const context = { ...options, publisher: createThrottledPublisher(options.changes) };
+	const { store, publisher } = context;
 	store.setState({ syncProgress: { phase: 'listing', completedCount: 0 }, syncFailure: null });
 	try {
 		await assertOnline(context.networkMonitor);
 		await applyListing(context, await stageListing(context));
 		await syncCovers(context);
+		await refreshAllGroups(context.sql);
 	} catch (error) {
 		await handleSyncError(context, error);
 	} finally {
+		await publisher.publishPendingTopics();
 		store.setState({ syncProgress: null });
 	}
 }
@@ -70,7 +75,7 @@ async function applyListing(context: SyncContext, listedUris: readonly string[])
 	});
 }
 
-async function indexStagedTracks({ sql, store, changes, signal }: SyncContext): Promise<void> {
+async function indexStagedTracks({ sql, store, publisher, signal }: SyncContext): Promise<void> {
 	const totalCount = await countPendingTracks(sql);
 	const addedAt = Date.now();
 	for (
@@ -83,10 +88,10 @@ async function indexStagedTracks({ sql, store, changes, signal }: SyncContext): 
 		await sql.runTransaction((transaction) =>
 			indexPendingTracks(transaction, TRACKS_PER_TRANSACTION, addedAt)
 		);
-		await changes.publish('tracks');
+		// Indexing also makes a hidden track available again.
+		await publisher.reportChange('tracks', 'trackVisibility');
 	}
-	// Indexing also makes a hidden track available again.
-	if (totalCount > 0) await changes.publish('trackVisibility');
+	await publisher.publishPendingTopics();
 }
 
 async function handleSyncError(context: SyncContext, error: unknown): Promise<void> {

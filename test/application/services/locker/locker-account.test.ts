@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
+import { createLockerTrack } from '@/test/fakes/fake-locker-client';
 import { connectLocker, CREDENTIAL } from '@/test/support/locker-fixture';
 import { startTestApp } from '@/test/support/test-app';
 
@@ -115,6 +116,22 @@ describe('disconnect', () => {
 		await locker.disconnect();
 
 		expect(await getTitles()).toEqual(['Local']);
+	});
+
+	it('hides a locker of several batches, which returns at the next sign-in', async () => {
+		const tracks = Array.from({ length: 600 }, (_, index) =>
+			createLockerTrack(`Track ${index}`)
+		);
+		const { app, locker } = await createLockerFixture(tracks);
+		const countTracks = () => app.services.catalog.countTracks({ kind: 'library' });
+		await connectLocker(app);
+
+		await locker.disconnect();
+		const disconnectedTrackCount = await countTracks();
+		await connectLocker(app);
+
+		expect(disconnectedTrackCount).toBe(1);
+		expect(await countTracks()).toBe(601);
 	});
 
 	it('cancels a sync that hangs', async () => {
