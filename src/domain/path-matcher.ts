@@ -53,12 +53,16 @@ function findLongestSuffix<Candidate extends PathCandidate>(
 	root: SuffixNode<Candidate>,
 	path: string
 ): PathMatch<Candidate> {
+	const segments = path.split('/').reverse();
 	let node = root;
 	let segmentCount = 0;
-	for (const segment of path.split('/').reverse()) {
+	for (const segment of segments) {
 		node.children ??= groupBySegment(node.candidates, segmentCount);
 		const child = node.children.get(getGroupingKey(segment));
 		if (!child) break;
+		const [candidate] = child.candidates;
+		if (candidate && child.candidates.length === 1)
+			return { candidate, segmentCount: countCommonSegments(segments, candidate.uri) };
 		node = child;
 		segmentCount += 1;
 	}
@@ -66,6 +70,18 @@ function findLongestSuffix<Candidate extends PathCandidate>(
 		candidate: node === root ? null : selectUniqueCandidate(node.candidates),
 		segmentCount,
 	};
+}
+
+function countCommonSegments(reversedSegments: readonly string[], uri: string): number {
+	const uriSegments = uri.split('/').reverse();
+	const mismatchIndex = reversedSegments.findIndex((segment, index) => {
+		const other = uriSegments[index];
+		return (
+			other === undefined ||
+			(other !== segment && getGroupingKey(other) !== getGroupingKey(segment))
+		);
+	});
+	return mismatchIndex < 0 ? reversedSegments.length : mismatchIndex;
 }
 
 function groupBySegment<Candidate extends PathCandidate>(
