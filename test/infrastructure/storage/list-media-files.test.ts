@@ -53,10 +53,9 @@ describe('listMediaFiles', () => {
 
 	it('prefers the indexed entry of a video container', async () => {
 		addLiveFiles('a.3GP');
-		vi.spyOn(SpindleStorage, 'queryAudioIndex').mockResolvedValue({
-			paths: [VIDEO_PATH],
-			modificationTimesSec: [1],
-			durationsMs: [1500],
+		mediaLibrary.getAssetsAsync.mockResolvedValue({
+			assets: [{ uri: `file://${VIDEO_PATH}`, duration: 1.5 }],
+			hasNextPage: false,
 		});
 
 		expect(await createDeviceFileStorage().listMediaFiles()).toMatchObject([
