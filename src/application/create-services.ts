@@ -85,7 +85,7 @@ export function createServices({ database, ...adapters }: Adapters): Services {
 	const artFetch = createArtFetchService({ ...context, artwork });
 	const playback = createPlaybackService({ ...context, catalog, locker });
 	const equalizer = createEqualizerService({ ...context, playback });
-	const files = createFileService({ ...context, catalog, libraries, fileJournal });
+	const files = createFileService({ ...context, catalog, libraries, fileJournal, scan });
 	const tags = createTagService({ ...context, catalog, fileJournal });
 	const playlists = createPlaylistService({ ...context, catalog });
 	const backup = createBackupService({ ...context, scan });

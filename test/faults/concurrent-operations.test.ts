@@ -3,7 +3,12 @@ import { describe, expect, it, vi } from 'vitest';
 import { parseBackup } from '@/src/domain/backup/parse-backup';
 import { BACKUP_V1_TEXT } from '@/test/support/backup-fixture';
 import { addCleanupTask } from '@/test/support/cleanup';
-import { getTrackId, startAppWithFiles, toMusicPath } from '@/test/support/file-fixtures';
+import {
+	getTrackId,
+	getTrackTitles,
+	startAppWithFiles,
+	toMusicPath,
+} from '@/test/support/file-fixtures';
 import { getVisibleTitles } from '@/test/support/scan-fixture';
 import type { TestApp } from '@/test/support/test-app';
 
@@ -35,6 +40,16 @@ async function startScanningApp() {
 	return app;
 }
 
+async function scanWithConcurrentRename(app: TestApp, relativePath: string, newName: string) {
+	const { storage } = app.device.adapters;
+	const staleListing = await storage.listMediaFiles();
+	vi.spyOn(storage, 'listMediaFiles').mockImplementationOnce(async () => {
+		await app.services.files.renameEntry(toMusicPath(relativePath), newName);
+		return staleListing;
+	});
+	await app.services.scan.scanLibrary();
+}
+
 describe('during a scan', () => {
 	it('the tracks and albums can be browsed', async () => {
 		const app = await startScanningApp();
@@ -61,6 +76,30 @@ describe('during a scan', () => {
 		const { id } = await playlists.createPlaylist('Mix', LIBRARY.collection);
 
 		expect(await playlists.countEntries(id)).toEqual({ playableCount: 2, hiddenCount: 0 });
+	});
+});
+
+describe('a scan whose listing predates a rename', () => {
+	it.each([
+		['album/a.mp3', 'b.mp3', 'album/b.mp3'],
+		['album/a.mp3', 'A.mp3', 'album/A.mp3'],
+		['album', 'other', 'other/a.mp3'],
+		['album', 'ALBUM', 'ALBUM/a.mp3'],
+	])('does not undo that of %s to %s', async (relativePath, newName, expectedPath) => {
+		const app = await startAppWithFiles({ 'album/a.mp3': 'A' });
+
+		await scanWithConcurrentRename(app, relativePath, newName);
+
+		expect(await getTrackTitles(app)).toEqual({ [expectedPath]: 'A' });
+	});
+
+	it('adds a new file whose directory was renamed', async () => {
+		const app = await startAppWithFiles({});
+		await app.device.addTaggedFile(toMusicPath('album/a.mp3'), { title: 'A' });
+
+		await scanWithConcurrentRename(app, 'album', 'other');
+
+		expect(await getTrackTitles(app)).toEqual({ 'other/a.mp3': 'A' });
 	});
 });
 

@@ -1,5 +1,6 @@
 import type { CatalogService } from '@/src/application/services/catalog/catalog-service';
 import type { LibraryService } from '@/src/application/services/libraries/library-service';
+import type { ScanService } from '@/src/application/services/scan/scan-service';
 import type { CollectionRef } from '@/src/domain/collection';
 import { FileValidationError } from '@/src/domain/files/failure-reason';
 import type { DirectoryListing, FileRoot } from '@/src/domain/files/file-entry';
@@ -47,10 +48,12 @@ export interface FileService {
 type FileServiceDependencies = PasteDependencies & {
 	readonly catalog: Pick<CatalogService, 'getTrackIds'>;
 	readonly libraries: Pick<LibraryService, 'getActiveLibrary'>;
+	readonly scan: Pick<ScanService, 'store' | 'rescanInBackground'>;
 };
 
 export function createFileService(dependencies: FileServiceDependencies): FileService {
-	const { catalog, changes, fileJournal, libraries, permissions, sql, storage } = dependencies;
+	const { catalog, changes, fileJournal, libraries, permissions, scan, sql, storage } =
+		dependencies;
 	const getRootPaths = (): readonly string[] => libraries.getActiveLibrary().directories;
 
 	async function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
@@ -82,8 +85,12 @@ export function createFileService(dependencies: FileServiceDependencies): FileSe
 			requireValidName(name);
 			const newName = preserveAudioExtension(await requireEntry(storage, path), name);
 			requireValidName(newName);
-			if (newName !== getFileName(path))
-				await runChange(() => fileJournal.renameEntry(path, newName));
+			if (newName === getFileName(path)) return;
+			await runChange(async () => {
+				await fileJournal.renameEntry(path, newName);
+				// A running scan has listed the old name, so it needs another pass.
+				if (scan.store.getState().progress) scan.rescanInBackground();
+			});
 		},
 		pasteFiles: (clipboard, path, options) =>
 			runChange(() => pasteFiles(dependencies, clipboard, path, options)),
