@@ -1,4 +1,5 @@
 import type { ChangeNotifier } from '@/src/application/change-notifier';
+import { createThrottledPublisher } from '@/src/application/throttled-publisher';
 import { toFileFailure } from '@/src/domain/files/failure-reason';
 import type {
 	FileFailure,
@@ -8,9 +9,6 @@ import type {
 import { getFileName } from '@/src/domain/path';
 
 import { FILE_CHANGE_TOPICS } from './file-journal';
-
-/** Keeps the queue current during a long batch without refetching every list for each file. */
-const PUBLISH_INTERVAL_MS = 2000;
 
 export interface FileTask {
 	readonly path: string;
@@ -23,9 +21,9 @@ export async function runFileBatch(
 	tasks: readonly FileTask[],
 	{ signal, onProgress }: FileOperationOptions = {}
 ): Promise<FileOperationResult> {
+	const { reportChange } = createThrottledPublisher(changes);
 	const failures: FileFailure[] = [];
 	let processedCount = 0;
-	let publishedAt = Date.now();
 
 	for (const task of tasks) {
 		if (signal?.aborted) break;
@@ -40,10 +38,7 @@ export async function runFileBatch(
 			failures.push(toFileFailure(task.path, error));
 		}
 		processedCount += 1;
-		if (Date.now() - publishedAt >= PUBLISH_INTERVAL_MS) {
-			await changes.publish(...FILE_CHANGE_TOPICS);
-			publishedAt = Date.now();
-		}
+		if (processedCount < tasks.length) await reportChange(...FILE_CHANGE_TOPICS);
 	}
 
 	return {
