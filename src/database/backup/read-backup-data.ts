@@ -1,7 +1,7 @@
 import { getLibraries } from '@/src/database/libraries/library-repository';
 import { getEntryTrackIds } from '@/src/database/playlists/entry-repository';
 import { getPlaylists } from '@/src/database/playlists/playlist-repository';
-import { getEqProfile } from '@/src/database/repositories/eq-profile-repository';
+import { getEqProfile } from '@/src/database/equalizer/eq-profile-repository';
 import type { SqlReader } from '@/src/database/sql-client';
 import type {
 	Backup,

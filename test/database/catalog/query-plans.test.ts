@@ -4,7 +4,7 @@ import { createNodeDatabase } from '@/dev/node/node-database';
 import { getTrackIds } from '@/src/database/catalog/track-queries';
 import { selectTracks } from '@/src/database/catalog/track-selections';
 import { migrateDatabase } from '@/src/database/migrations/migrate-database';
-import { getBlacklistPage } from '@/src/database/repositories/blacklist-repository';
+import { getBlacklistPage } from '@/src/database/blacklist/blacklist-repository';
 import { createSqlClient, type SqlReader } from '@/src/database/sql-client';
 import { SORT_FIELDS } from '@/src/domain/catalog/library-list';
 import type { CollectionRef } from '@/src/domain/collection';

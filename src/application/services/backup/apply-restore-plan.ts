@@ -14,8 +14,8 @@ import {
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import { appendEntries, deleteAllEntries } from '@/src/database/playlists/entry-repository';
 import { insertPlaylist } from '@/src/database/playlists/playlist-repository';
-import { insertBlacklistEntries } from '@/src/database/repositories/blacklist-repository';
-import { saveEqProfile } from '@/src/database/repositories/eq-profile-repository';
+import { insertBlacklistEntries } from '@/src/database/blacklist/blacklist-repository';
+import { saveEqProfile } from '@/src/database/equalizer/eq-profile-repository';
 import type { SqlTransaction } from '@/src/database/sql-client';
 import { upsertTracks } from '@/src/database/tracks/track-index-repository';
 import type { DeviceTrack } from '@/src/domain/backup/match-tracks';

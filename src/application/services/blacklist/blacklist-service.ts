@@ -6,7 +6,7 @@ import {
 	deleteBlacklistEntries,
 	getBlacklistPage,
 	insertBlacklistEntries,
-} from '@/src/database/repositories/blacklist-repository';
+} from '@/src/database/blacklist/blacklist-repository';
 import type { SqlTransaction } from '@/src/database/sql-client';
 import {
 	getGroupBlacklistKeys,

@@ -7,7 +7,7 @@ import {
 	deleteEqProfile,
 	getEqProfile,
 	saveEqProfile,
-} from '@/src/database/repositories/eq-profile-repository';
+} from '@/src/database/equalizer/eq-profile-repository';
 import { FLAT_EQ_SETTINGS } from '@/src/domain/equalizer/eq-presets';
 import type { EffectSupport, EqSettings } from '@/src/domain/equalizer/eq-settings';
 import {

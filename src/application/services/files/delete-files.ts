@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/src/application/ports/file-storage';
 import type { ServiceContext } from '@/src/application/service-context';
-import { listPlayableFilesById } from '@/src/database/repositories/file-track-repository';
+import { listPlayableFilesById } from '@/src/database/files/file-track-repository';
 import type { SqlReader } from '@/src/database/sql-client';
 import type {
 	DeletePlan,

@@ -3,7 +3,7 @@ import type { ServiceContext } from '@/src/application/service-context';
 import {
 	insertJournalEntry,
 	listJournalEntries,
-} from '@/src/database/repositories/file-journal-repository';
+} from '@/src/database/files/file-journal-repository';
 import type { JournalEntry } from '@/src/domain/files/journal-entry';
 import { createId } from '@/src/domain/id';
 import { logError } from '@/src/domain/log-error';

@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/src/application/ports/file-storage';
 import type { ServiceContext } from '@/src/application/service-context';
-import { listPlayableFilesInDirectory } from '@/src/database/repositories/file-track-repository';
+import { listPlayableFilesInDirectory } from '@/src/database/files/file-track-repository';
 import { sortEntries, type DirectoryListing, type FileRoot } from '@/src/domain/files/file-entry';
 import { getFileName, getPathKey, isWithinDirectory } from '@/src/domain/path';
 import type { FileInfo } from '@/src/domain/storage';

@@ -1,7 +1,7 @@
 import { createDirectoryCache } from '@/src/application/services/scan/directory-cache';
 import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
 import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
-import { listTrackPathsWithin } from '@/src/database/repositories/file-track-repository';
+import { listTrackPathsWithin } from '@/src/database/files/file-track-repository';
 import {
 	insertMoveCandidates,
 	moveAndMergeTracks,

@@ -1,7 +1,7 @@
 import type { FileStorage } from '@/src/application/ports/file-storage';
 import type { ServiceContext } from '@/src/application/service-context';
 import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
-import { deleteJournalEntry } from '@/src/database/repositories/file-journal-repository';
+import { deleteJournalEntry } from '@/src/database/files/file-journal-repository';
 import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import {
 	getBackupPath,

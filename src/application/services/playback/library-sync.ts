@@ -1,4 +1,4 @@
-import { isTrackAvailable } from '@/src/database/repositories/playback-track-repository';
+import { isTrackAvailable } from '@/src/database/playback/playback-track-repository';
 import { selectItem, type Queue } from '@/src/domain/queue/queue';
 import { getSkipSearch } from '@/src/domain/queue/queue-search';
 

@@ -1,4 +1,4 @@
-import { getPlayableIndexes } from '@/src/database/repositories/playback-track-repository';
+import { getPlayableIndexes } from '@/src/database/playback/playback-track-repository';
 import { getItem, type Queue, type QueueItem } from '@/src/domain/queue/queue';
 import { listSearchIndexes, type QueueSearch } from '@/src/domain/queue/queue-search';
 import { getMountedRootPaths } from '@/src/domain/storage';

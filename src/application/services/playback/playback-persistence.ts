@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { recordPlay } from '@/src/database/repositories/playback-track-repository';
-import { getStoredQueue, updateStoredQueue } from '@/src/database/repositories/queue-repository';
+import { recordPlay } from '@/src/database/playback/playback-track-repository';
+import { getStoredQueue, updateStoredQueue } from '@/src/database/playback/queue-repository';
 import { logError } from '@/src/domain/log-error';
 import { EMPTY_QUEUE, type Queue } from '@/src/domain/queue/queue';
 

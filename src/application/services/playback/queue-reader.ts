@@ -1,4 +1,4 @@
-import { getTrackDurations } from '@/src/database/repositories/playback-track-repository';
+import { getTrackDurations } from '@/src/database/playback/playback-track-repository';
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import type { QueueRow } from '@/src/domain/playback/player-state';
 import {

@@ -1,4 +1,4 @@
-import { getExcludedIndexes } from '@/src/database/repositories/playback-track-repository';
+import { getExcludedIndexes } from '@/src/database/playback/playback-track-repository';
 import {
 	getBatchTrackIds,
 	getCurrentItem,

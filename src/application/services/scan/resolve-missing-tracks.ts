@@ -1,4 +1,4 @@
-import { listJournaledPaths } from '@/src/database/repositories/file-journal-repository';
+import { listJournaledPaths } from '@/src/database/files/file-journal-repository';
 import {
 	deleteMoveCandidates,
 	getCandidateFingerprints,

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '@/src/application/service-context';
 import type { FileJournal } from '@/src/application/services/files/file-journal';
 import { runFileBatch } from '@/src/application/services/files/run-file-batch';
-import { insertBlacklistEntries } from '@/src/database/repositories/blacklist-repository';
+import { insertBlacklistEntries } from '@/src/database/blacklist/blacklist-repository';
 import {
 	listBlacklistedTrackIds,
 	listCloudTitles,

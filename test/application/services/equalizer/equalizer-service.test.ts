@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createRecordingAudioEffects } from '@/dev/fakes/recording-audio-effects';
 import { createEqualizerService } from '@/src/application/services/equalizer/equalizer-service';
-import { getEqProfile, saveEqProfile } from '@/src/database/repositories/eq-profile-repository';
+import { getEqProfile, saveEqProfile } from '@/src/database/equalizer/eq-profile-repository';
 import { FLAT_EQ_SETTINGS } from '@/src/domain/equalizer/eq-presets';
 import type { EqSettings } from '@/src/domain/equalizer/eq-settings';
 import { hasUnsavedChanges, type EqScope } from '@/src/domain/equalizer/equalizer-state';

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import type { FileStorage } from '@/src/application/ports/file-storage';
-import { listJournalEntries } from '@/src/database/repositories/file-journal-repository';
+import { listJournalEntries } from '@/src/database/files/file-journal-repository';
 import { createFaultyStorage, FAULT_KINDS, type FaultKind } from '@/test/fakes/faulty-storage';
 import {
 	getTrackId,

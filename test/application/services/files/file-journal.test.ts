@@ -4,7 +4,7 @@ import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import {
 	insertJournalEntry,
 	listJournalEntries,
-} from '@/src/database/repositories/file-journal-repository';
+} from '@/src/database/files/file-journal-repository';
 import {
 	getTrackTitles,
 	listDiskEntries,

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { listJournalEntries } from '@/src/database/repositories/file-journal-repository';
+import { listJournalEntries } from '@/src/database/files/file-journal-repository';
 import { applyTagEdits } from '@/src/infrastructure/tags/apply-tag-edits';
 import { createFaultyStorage, FAULT_KINDS } from '@/test/fakes/faulty-storage';
 import {
