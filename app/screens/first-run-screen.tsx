@@ -19,5 +19,14 @@ export function FirstRunScreen({ navigation }: RootScreenProps<'FirstRun'>): Rea
 		else handleDecline();
 	};
 
-	return <FirstRunIntro onGrant={handleGrant} onDecline={handleDecline} />;
+	// A backup's tracks are matched against the files on this device, which needs access.
+	const handleRestore = async (): Promise<void> => {
+		if (await requestAccess())
+			navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Backup' }] });
+		else handleDecline();
+	};
+
+	return (
+		<FirstRunIntro onGrant={handleGrant} onRestore={handleRestore} onDecline={handleDecline} />
+	);
 }

@@ -13,24 +13,30 @@ import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsSwitchRow } from '@/src/components/ui/settings-switch-row';
 import { useThemeSettings } from '@/src/hooks/theme/use-theme-settings';
 import { useSetting, useUpdateSettings } from '@/src/hooks/use-settings';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 export function ThemeScreen(): ReactElement {
 	const { colorIndex, colorName, mode, setColorIndex, setMode } = useThemeSettings();
 	const isArtColorEnabled = useSetting('isArtColorEnabled');
 	const updateSettings = useUpdateSettings();
+	const { isTwoPane } = useWindowClass();
 
 	return (
 		<Screen isWidthLimited>
 			<ScreenHeader title="Theme" />
 			<ScreenScrollView>
-				<View style={styles.picker}>
-					<ThemePreview colorName={colorName} />
-					<SegmentedButtons
-						options={THEME_MODE_OPTIONS}
-						value={mode}
-						onChange={setMode}
-					/>
-					<SwatchGrid selectedIndex={colorIndex} onSelect={setColorIndex} />
+				<View style={[styles.picker, isTwoPane && styles.pickerRow]}>
+					<View style={isTwoPane && styles.column}>
+						<ThemePreview colorName={colorName} />
+					</View>
+					<View style={[styles.controls, isTwoPane && styles.column]}>
+						<SegmentedButtons
+							options={THEME_MODE_OPTIONS}
+							value={mode}
+							onChange={setMode}
+						/>
+						<SwatchGrid selectedIndex={colorIndex} onSelect={setColorIndex} />
+					</View>
 				</View>
 				<SettingsGroup>
 					<SettingsSwitchRow
@@ -52,4 +58,7 @@ const styles = StyleSheet.create({
 		paddingTop: SPACING.sm,
 		paddingBottom: SPACING.lg,
 	},
+	pickerRow: { flexDirection: 'row' },
+	column: { flex: 1 },
+	controls: { gap: SPACING.lg },
 });

@@ -46,6 +46,7 @@ export type ColorScheme = Readonly<Record<ColorRole, `#${string}`>>;
 
 export const TRANSPARENT = 'transparent';
 export const DISABLED_OPACITY = 0.38;
+export const RIPPLE_OPACITY = 0.12;
 
 const schemeCache = new Map<string, ColorScheme>();
 

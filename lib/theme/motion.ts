@@ -2,7 +2,7 @@ import { Easing } from 'react-native-reanimated';
 
 export const DURATION_MS = { short: 200, medium: 300, long: 400 } as const;
 
-export const EMPHASIZED_EASING = Easing.bezier(0.2, 0, 0, 1);
+const EMPHASIZED_EASING = Easing.bezier(0.2, 0, 0, 1);
 
 /** Configurations for `withTiming`, which skips the animation under reduced motion. */
 export const TIMING = {

@@ -30,3 +30,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Limits font scaling in headers and navigation bars, whose text cannot wrap. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+export const LARGE_TEXT_MIN_FONT_SCALE = 1.5;

@@ -9,6 +9,8 @@ const MINUTES_PER_HOUR = 60;
 /** Decimal units, as in Android's own storage screens. */
 const BYTES_PER_KILOBYTE = 1000;
 
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
+
 const numberFormat = new Intl.NumberFormat('en-GB');
 
 function padTwoDigits(value: number): string {
@@ -77,5 +79,10 @@ export function formatRelativeDateTime(timestampMs: number, nowMs = Date.now()):
 export function joinDetails(
 	parts: readonly (string | number | false | null | undefined)[]
 ): string {
-	return parts.filter(Boolean).join(' · ');
+	return parts.filter(Boolean).map(String).map(isolateRightToLeftText).join(' · ');
+}
+
+/** Unicode isolates keep right-to-left `text` from reordering the numbers and parts beside it. */
+function isolateRightToLeftText(text: string): string {
+	return RIGHT_TO_LEFT_CHARACTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
 }

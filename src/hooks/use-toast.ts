@@ -13,6 +13,7 @@ export interface ToastOptions {
 }
 
 export interface Toast {
+	readonly id: number;
 	readonly message: string;
 	readonly action?: ToastAction;
 }
@@ -30,10 +31,14 @@ interface ToastState {
 
 export const useToastState = create<ToastState>(() => ({ toast: null, bottomOffset: 0 }));
 
+let lastToastId = 0;
+
 const toastControls: ToastControls = {
 	showToast: (message, { onUndo, action } = {}) => {
 		const undoAction = onUndo && { label: 'Undo', onPress: onUndo };
-		useToastState.setState({ toast: { message, action: undoAction ?? action } });
+		useToastState.setState({
+			toast: { id: ++lastToastId, message, action: undoAction ?? action },
+		});
 	},
 	dismissToast: () => useToastState.setState({ toast: null }),
 };

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { RAIL_MIN_WIDTH, REGULAR_MIN_HEIGHT, TWO_PANE_MIN_WIDTH } from '@/lib/theme/layout';
+import { LARGE_TEXT_MIN_FONT_SCALE } from '@/lib/theme/typography';
 
 export interface WindowClass {
 	readonly width: number;
@@ -10,16 +11,23 @@ export interface WindowClass {
 	readonly isLandscape: boolean;
 	/** True for a phone in landscape or in split screen. */
 	readonly isCompactHeight: boolean;
+	/** True when the system font scale leaves no room for decoration or side-by-side text. */
+	readonly hasLargeText: boolean;
 }
 
 export function useWindowClass(): WindowClass {
-	const { width, height } = useWindowDimensions();
+	const { width, height, fontScale } = useWindowDimensions();
+	const isTwoPane = width >= TWO_PANE_MIN_WIDTH;
+	const isCompactHeight = height < REGULAR_MIN_HEIGHT;
+
 	return {
 		width,
 		height,
-		isTwoPane: width >= TWO_PANE_MIN_WIDTH,
-		hasRail: width >= RAIL_MIN_WIDTH,
+		isTwoPane,
+		// On a phone in landscape, a bottom bar would leave room for a single list row.
+		hasRail: width >= RAIL_MIN_WIDTH || (isTwoPane && isCompactHeight),
 		isLandscape: width > height,
-		isCompactHeight: height < REGULAR_MIN_HEIGHT,
+		isCompactHeight,
+		hasLargeText: fontScale >= LARGE_TEXT_MIN_FONT_SCALE,
 	};
 }

@@ -86,4 +86,8 @@ describe('joinDetails', () => {
 	it('skips absent parts', () => {
 		expect(joinDetails(['Halden', null, '', false, 2024])).toBe('Halden · 2024');
 	});
+
+	it('isolates a right-to-left part', () => {
+		expect(joinDetails(['نور', '3 songs'])).toBe('\u200e\u2068نور\u2069 · 3 songs');
+	});
 });

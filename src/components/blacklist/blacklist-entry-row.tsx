@@ -6,10 +6,12 @@ import { SPACING } from '@/lib/theme/spacing';
 import { Artwork } from '@/src/components/ui/artwork';
 import { Button } from '@/src/components/ui/button';
 import type { IconName } from '@/src/components/ui/icon';
+import { IconButton } from '@/src/components/ui/icon-button';
 import { ListRow } from '@/src/components/ui/list-row';
 import type { BlacklistEntry, BlacklistType } from '@/src/domain/blacklist';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import { useBlacklistActions } from '@/src/hooks/blacklist/use-blacklist-actions';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const TYPE_APPEARANCES: Readonly<Record<BlacklistType, { label: string; icon: IconName }>> = {
 	artist: { label: 'Artist', icon: 'account-music' },
@@ -23,13 +25,17 @@ interface BlacklistEntryRowProps {
 
 export function BlacklistEntryRow({ entry }: BlacklistEntryRowProps): ReactElement {
 	const { restoreEntry } = useBlacklistActions();
+	const { hasLargeText } = useWindowClass();
 	const { label, icon } = TYPE_APPEARANCES[entry.type];
 	const isArtist = entry.type === 'artist';
 	const subtitle = joinDetails([
 		label,
 		isArtist ? formatCount(entry.trackCount, 'song') : entry.artist,
 	]);
-	const handleRestore = (): void => restoreEntry(entry);
+	const restoreAction = {
+		accessibilityLabel: `Restore ${entry.name}`,
+		onPress: () => restoreEntry(entry),
+	};
 
 	return (
 		<ListRow
@@ -46,12 +52,11 @@ export function BlacklistEntryRow({ entry }: BlacklistEntryRowProps): ReactEleme
 				/>
 			}
 			action={
-				<Button
-					variant="text"
-					label="Restore"
-					accessibilityLabel={`Restore ${entry.name}`}
-					onPress={handleRestore}
-				/>
+				hasLargeText ? (
+					<IconButton {...restoreAction} icon="eye-outline" color="primary" />
+				) : (
+					<Button {...restoreAction} variant="text" label="Restore" />
+				)
 			}
 		/>
 	);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/src/components/ui/button';
 import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
-import { Dialog } from '@/src/components/ui/dialog';
+import { MessageDialog } from '@/src/components/ui/message-dialog';
 import type { NamedCollection } from '@/src/domain/collection';
 import { formatCount } from '@/src/domain/format';
 import { useTrackCountToHide } from '@/src/hooks/blacklist/use-blacklist';
@@ -24,12 +23,10 @@ export function HideTracksDialog({
 
 	if (error || trackCount === 0) {
 		return (
-			<Dialog
-				isVisible
+			<MessageDialog
 				title={error ? "Couldn't count the songs" : 'Nothing to hide'}
 				message={error?.message ?? `There are no songs in ${scope}.`}
 				onDismiss={onDismiss}
-				actions={<Button variant="text" label="OK" onPress={onDismiss} />}
 			/>
 		);
 	}

@@ -6,6 +6,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { AppText } from '@/src/components/ui/app-text';
 import { IconBadge } from '@/src/components/ui/icon-badge';
+import { Subtitle } from '@/src/components/ui/subtitle';
 import { Touchable } from '@/src/components/ui/touchable';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { UNKNOWN_ARTIST } from '@/src/domain/track';
@@ -38,6 +39,7 @@ export const AlbumCard = memo(function AlbumCard({
 		target: album,
 		onPress: () => openCollection(album.collection),
 	});
+	const labelParts = [album.name, subtitle, album.isCloud && 'cloud album'];
 	const selectedStyle = isSelected && [
 		styles.selectedArtwork,
 		{ backgroundColor: colors.secondaryContainer },
@@ -48,7 +50,7 @@ export const AlbumCard = memo(function AlbumCard({
 			<Touchable
 				{...pressHandlers}
 				testID="album-card"
-				accessibilityLabel={`${album.name}, ${subtitle}`}
+				accessibilityLabel={labelParts.filter(Boolean).join(', ')}
 				aria-selected={isSelected}
 				style={styles.card}
 			>
@@ -63,9 +65,7 @@ export const AlbumCard = memo(function AlbumCard({
 				<AppText variant="titleMedium" numberOfLines={1}>
 					{album.name}
 				</AppText>
-				<AppText color="onSurfaceVariant" numberOfLines={1}>
-					{subtitle}
-				</AppText>
+				<Subtitle text={subtitle} icon={album.isCloud ? 'cloud-outline' : undefined} />
 			</Touchable>
 			<View style={styles.outlineBounds}>
 				<OpenCollectionOutline

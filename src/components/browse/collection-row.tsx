@@ -39,6 +39,7 @@ export const CollectionRow = memo(function CollectionRow({
 				testID="collection-row"
 				title={name}
 				subtitle={formatCollectionSubtitle(summary)}
+				subtitleIcon={summary.isCloud ? 'cloud-outline' : undefined}
 				leading={leading}
 				action={<OverflowButton itemName={name} onPress={handleOpenActions} />}
 				onPress={() => openCollection(collection)}

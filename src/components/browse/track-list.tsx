@@ -16,7 +16,7 @@ interface TrackCellProps {
 	readonly track: TrackSummary;
 	readonly index: number;
 	readonly album?: CollectionDetails;
-	readonly onPlay: (startIndex: number) => void;
+	readonly onPlay: (startIndex: number, startTrackId: string) => void;
 }
 
 const TrackCell = memo(function TrackCell({
@@ -25,7 +25,7 @@ const TrackCell = memo(function TrackCell({
 	album,
 	onPlay,
 }: TrackCellProps): ReactElement {
-	const handlePress = (): void => onPlay(index);
+	const handlePress = (): void => onPlay(index, track.id);
 	if (!album) return <TrackRow track={track} onPress={handlePress} />;
 	const disc = album.discs.find(({ startIndex }) => startIndex === index);
 
@@ -61,7 +61,8 @@ export function TrackList({
 	const { playCollection } = usePlayActions();
 
 	const handlePlay = useCallback(
-		(startIndex: number) => playCollection({ collection, name }, { startIndex, sortOrder }),
+		(startIndex: number, startTrackId: string) =>
+			playCollection({ collection, name }, { startIndex, startTrackId, sortOrder }),
 		[playCollection, collection, name, sortOrder]
 	);
 

@@ -7,6 +7,7 @@ import { formatDuration } from '@/src/domain/format';
 import type { TrackSummary } from '@/src/domain/track';
 import { useSelectableItem } from '@/src/hooks/browse/use-selectable-item';
 import { useIsCurrentTrack } from '@/src/hooks/playback/use-is-current-track';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { OverflowButton } from './overflow-button';
 import { TrackNumber, TrackThumbnail } from './track-leading';
@@ -27,6 +28,7 @@ export function TrackRow({
 	subtitle = formatTrackSubtitle(track),
 	isNumbered,
 }: TrackRowProps): ReactElement {
+	const { hasLargeText } = useWindowClass();
 	const isCurrent = useIsCurrentTrack(track.id);
 	const selectableItem = useSelectableItem({
 		kind: 'tracks',
@@ -56,7 +58,7 @@ export function TrackRow({
 			subtitle={subtitle}
 			subtitleIcon={isCloud ? 'cloud-outline' : undefined}
 			leading={<Leading track={track} isCurrent={isCurrent} />}
-			trailing={duration}
+			trailing={!hasLargeText && duration}
 			action={
 				!isSelectionMode && (
 					<OverflowButton itemName={track.title} onPress={selectableItem.onLongPress} />

@@ -19,6 +19,7 @@ import type { DetailLayout } from './detail-layout';
 import { DetailSkeleton } from './detail-skeleton';
 import { DetailTopBar } from './detail-top-bar';
 import { EmptyPlaylistState } from './empty-playlist-state';
+import { useEdgeToEdgeStyle } from './use-edge-to-edge-style';
 
 interface DetailContentProps {
 	readonly details: CollectionDetails;
@@ -36,6 +37,7 @@ export function DetailContent({
 	const { collection, name } = details;
 	const { collapseOffset, paddingHorizontal, topBarHeight } = layout;
 	const selection = useSelection(useTrackSelectionSource(collection));
+	const edgeToEdgeStyle = useEdgeToEdgeStyle();
 	const scrollOffset = useSharedValue(0);
 	usePrioritizedArtFetch(collection.kind === 'album' ? collection.albumKey : null);
 
@@ -62,7 +64,7 @@ export function DetailContent({
 
 	return (
 		<SelectionContext value={selection}>
-			<Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}>
+			<Animated.View style={[edgeToEdgeStyle, backdropStyle]}>
 				<TintedBackdrop height={layout.backdropHeight} />
 			</Animated.View>
 			<DetailTopBar
@@ -89,6 +91,5 @@ export function DetailContent({
 }
 
 const styles = StyleSheet.create({
-	backdrop: { pointerEvents: 'none' },
 	emptyState: { flex: 1 },
 });

@@ -16,11 +16,11 @@ import { DetailSubtitle } from './detail-subtitle';
 const MAX_LARGE_TITLE_LENGTH = 24;
 const MAX_MEDIUM_TITLE_LENGTH = 40;
 
-function getTitleVariant(title: string, hasLargeTitle: boolean): TextVariant {
+function getTitleVariant(title: string, { isShort, isHorizontal }: DetailLayout): TextVariant {
+	const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
+	if (isShort) return isLongTitle ? 'headlineSmall' : 'headlineMedium';
 	if (title.length > MAX_MEDIUM_TITLE_LENGTH) return 'headlineMedium';
-	return hasLargeTitle && title.length <= MAX_LARGE_TITLE_LENGTH
-		? 'displayLarge'
-		: 'displaySmall';
+	return isHorizontal && !isLongTitle ? 'displayLarge' : 'displaySmall';
 }
 
 interface DetailHeaderProps {
@@ -28,57 +28,65 @@ interface DetailHeaderProps {
 	readonly layout: DetailLayout;
 }
 
-export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactElement {
+function PlayButtons({ summary, layout }: DetailHeaderProps): ReactElement {
 	const { collection, name } = summary;
-	const { isHorizontal, artworkSize, paddingTop } = layout;
 	const { playCollection } = usePlayActions();
 	const handlePlay = (isShuffled: boolean): void =>
 		playCollection({ collection, name }, { isShuffled });
 
 	return (
-		<View style={[styles.header, isHorizontal && styles.horizontalHeader, { paddingTop }]}>
-			<CollectionArtwork summary={summary} size={artworkSize} style={styles.artwork} />
-			<View style={isHorizontal ? styles.textBesideArtwork : styles.textBelowArtwork}>
-				<AppText
-					accessibilityRole="header"
-					variant={getTitleVariant(name, layout.hasLargeTitle)}
-					isCentered={!isHorizontal}
-					numberOfLines={3}
-					style={isHorizontal && styles.titleBesideArtwork}
-					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-				>
-					{name}
-				</AppText>
-				<DetailSubtitle summary={summary} isCentered={!isHorizontal} />
-				{summary.trackCount > 0 && (
-					<View style={[styles.buttons, !isHorizontal && styles.centeredButtons]}>
-						<Button label="Play" icon="play" onPress={() => handlePlay(false)} />
-						<Button
-							label="Shuffle"
-							icon="shuffle-variant"
-							variant="tonal"
-							onPress={() => handlePlay(true)}
-						/>
-					</View>
-				)}
+		<View style={[styles.buttons, !layout.isHorizontal && styles.centeredButtons]}>
+			<Button label="Play" icon="play" onPress={() => handlePlay(false)} />
+			<Button
+				label="Shuffle"
+				icon="shuffle-variant"
+				variant="tonal"
+				onPress={() => handlePlay(true)}
+			/>
+		</View>
+	);
+}
+
+export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactElement {
+	const { isWide, isShort, isHorizontal, artworkSize, paddingTop } = layout;
+	const buttons = <PlayButtons summary={summary} layout={layout} />;
+
+	return (
+		<View style={[styles.header, { paddingTop }]}>
+			<View
+				style={[
+					styles.summary,
+					isHorizontal && styles.horizontalSummary,
+					isShort && styles.shortSummary,
+				]}
+			>
+				<CollectionArtwork summary={summary} size={artworkSize} style={styles.artwork} />
+				<View style={isHorizontal ? styles.textBesideArtwork : styles.textBelowArtwork}>
+					<AppText
+						accessibilityRole="header"
+						variant={getTitleVariant(summary.name, layout)}
+						isCentered={!isHorizontal}
+						numberOfLines={isShort ? 2 : 3}
+						style={isHorizontal && styles.titleBesideArtwork}
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+					>
+						{summary.name}
+					</AppText>
+					<DetailSubtitle summary={summary} isCentered={!isHorizontal} />
+					{!isShort && buttons}
+				</View>
+				{isShort && isWide && buttons}
 			</View>
+			{isShort && !isWide && buttons}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	header: {
-		alignItems: 'center',
-		gap: SPACING.md,
-		paddingHorizontal: SPACING.lg,
-		paddingBottom: SPACING.md,
-	},
-	horizontalHeader: {
-		flexDirection: 'row',
-		alignItems: 'flex-end',
-		gap: SPACING.xl,
-		paddingBottom: SPACING.lg,
-	},
+	header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+	summary: { alignItems: 'center', gap: SPACING.md },
+	horizontalSummary: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
+	shortSummary: { alignItems: 'center', gap: SPACING.lg },
 	artwork: { boxShadow: SHADOW.artwork },
 	textBesideArtwork: { flex: 1 },
 	titleBesideArtwork: { marginRight: SPACING.xxl },

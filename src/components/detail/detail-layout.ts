@@ -1,15 +1,16 @@
-import { HEADER_HEIGHT, MAX_CONTENT_WIDTH } from '@/lib/theme/layout';
+import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, REGULAR_MIN_HEIGHT } from '@/lib/theme/layout';
 import { SPACING } from '@/lib/theme/spacing';
 
 const MAX_ARTWORK_SIZE = 216;
 const MAX_ARTWORK_WIDTH_RATIO = 0.54;
 const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
 const MIN_WIDE_WIDTH = 560;
-const MIN_HORIZONTAL_WIDTH = 400;
-const MAX_SHORT_HEIGHT = 480;
+const SHORT_ARTWORK_SIZE = 88;
 
 export interface DetailLayout {
-	readonly hasLargeTitle: boolean;
+	readonly isWide: boolean;
+	/** True when the artwork is a thumbnail, and the buttons are apart from the title. */
+	readonly isShort: boolean;
 	/** True when the title is beside the artwork rather than below it. */
 	readonly isHorizontal: boolean;
 	readonly artworkSize: number;
@@ -36,24 +37,27 @@ export function getDetailLayout({
 	hasBackButton,
 }: DetailViewport): DetailLayout {
 	const isWide = width >= MIN_WIDE_WIDTH;
-	const isShort = height <= MAX_SHORT_HEIGHT;
-	const isHorizontal = isWide || (isShort && width >= MIN_HORIZONTAL_WIDTH);
-	const artworkSize = Math.round(
+	const isShort = height < REGULAR_MIN_HEIGHT;
+	const isHorizontal = isWide || isShort;
+	const regularArtworkSize = Math.round(
 		Math.min(
 			MAX_ARTWORK_SIZE,
 			width * MAX_ARTWORK_WIDTH_RATIO,
 			height * MAX_ARTWORK_HEIGHT_RATIO
 		)
 	);
+	const artworkSize = isShort ? SHORT_ARTWORK_SIZE : regularArtworkSize;
 	const topBarHeight = topInset + HEADER_HEIGHT;
 	// Centred artwork fits between the top bar's buttons; artwork at the left edge must clear them.
 	const paddingBelowBar = isHorizontal ? topBarHeight : topBarHeight - SPACING.md;
+	const panePaddingTop = isShort ? SPACING.lg : SPACING.xl + SPACING.xs;
 
 	return {
-		hasLargeTitle: isWide && !isShort,
+		isWide,
+		isShort,
 		isHorizontal,
 		artworkSize,
-		paddingTop: hasBackButton ? paddingBelowBar : topInset + SPACING.xl + SPACING.xs,
+		paddingTop: hasBackButton ? paddingBelowBar : topInset + panePaddingTop,
 		paddingHorizontal: isWide ? Math.max((width - MAX_CONTENT_WIDTH) / 2, SPACING.md) : 0,
 		topBarHeight,
 		backdropHeight: topInset + (isHorizontal ? artworkSize : artworkSize * 2),

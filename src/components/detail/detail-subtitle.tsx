@@ -17,7 +17,7 @@ import { useOpenCollection } from '@/src/hooks/browse/use-open-collection';
 import { COLLECTION_KIND_LABELS } from './collection-kind-labels';
 
 /** Enlarges the link's touch target without adding to the height of its line. */
-const LINK_PADDING = (TOUCH_TARGET_SIZE - TYPOGRAPHY.labelLarge.lineHeight) / 2;
+const LINK_PADDING = (TOUCH_TARGET_SIZE - TYPOGRAPHY.titleMedium.lineHeight) / 2;
 
 function AlbumArtistLink({ album }: { readonly album: CollectionSummary }): ReactElement {
 	const artist = useRelatedCollections(album.collection)?.artists[0];
@@ -29,7 +29,7 @@ function AlbumArtistLink({ album }: { readonly album: CollectionSummary }): Reac
 			onPress={artist && (() => openCollection(artist.collection))}
 			style={styles.link}
 		>
-			<AppText variant="labelLarge" color="primary" numberOfLines={2}>
+			<AppText variant="titleMedium" color="primary" numberOfLines={1}>
 				{album.artist ?? UNKNOWN_ARTIST}
 			</AppText>
 		</Touchable>
@@ -55,27 +55,22 @@ interface DetailSubtitleProps {
 }
 
 export function DetailSubtitle({ summary, isCentered }: DetailSubtitleProps): ReactElement {
-	const isAlbum = summary.collection.kind === 'album';
-	const statistics = formatStatistics(summary);
-
 	return (
-		<View style={[styles.row, isCentered && styles.centeredRow]}>
-			{isAlbum && <AlbumArtistLink album={summary} />}
-			<AppText color="onSurfaceVariant" isCentered={isCentered} style={styles.statistics}>
-				{isAlbum ? ` · ${statistics}` : statistics}
+		<View style={{ alignItems: isCentered ? 'center' : 'flex-start' }}>
+			{summary.collection.kind === 'album' && <AlbumArtistLink album={summary} />}
+			<AppText color="onSurfaceVariant" isCentered={isCentered}>
+				{formatStatistics(summary)}
 			</AppText>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: 'row', flexWrap: 'wrap' },
-	centeredRow: { justifyContent: 'center' },
 	link: {
-		flexShrink: 1,
+		maxWidth: '100%',
+		zIndex: 1,
 		marginVertical: -LINK_PADDING,
 		paddingVertical: LINK_PADDING,
 		borderRadius: RADIUS.thumbnail,
 	},
-	statistics: { flexShrink: 1 },
 });

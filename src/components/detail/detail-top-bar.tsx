@@ -15,6 +15,7 @@ import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import type { Selection } from '@/src/hooks/browse/use-selection';
 
 import type { DetailLayout } from './detail-layout';
+import { useEdgeToEdgeStyle } from './use-edge-to-edge-style';
 
 const FADE_DISTANCE = SPACING.xxl;
 
@@ -37,6 +38,7 @@ export function DetailTopBar({
 	const { collapseOffset, topBarHeight } = layout;
 	const { openItemActions } = useItemActions();
 	const backgroundColor = useAppTheme().colors.surfaceContainerHigh;
+	const edgeToEdgeStyle = useEdgeToEdgeStyle();
 	const barStyle = [styles.bar, { paddingTop: topBarHeight - HEADER_HEIGHT }];
 	const hasActions = summary.trackCount > 0 || summary.collection.kind === 'playlist';
 
@@ -62,9 +64,7 @@ export function DetailTopBar({
 
 	return (
 		<View style={barStyle}>
-			<Animated.View
-				style={[StyleSheet.absoluteFill, { backgroundColor }, backgroundStyle]}
-			/>
+			<Animated.View style={[edgeToEdgeStyle, { backgroundColor }, backgroundStyle]} />
 			<ScreenHeader
 				navigationIcon={onBack ? 'back' : 'none'}
 				onNavigate={onBack}

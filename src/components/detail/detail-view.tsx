@@ -48,22 +48,43 @@ export function DetailView({
 		if (successor !== undefined) reportMissing(successor);
 	}, [successor]);
 
+	const handleRetry = (): void => {
+		void refetch();
+		tracks.reloadItems();
+	};
+
+	const renderFallback = (): ReactElement => {
+		if (details === undefined && !error) return <DetailSkeleton layout={layout} />;
+		return (
+			<View style={[styles.fallback, { paddingTop: layout.topBarHeight }]}>
+				{error ? (
+					<ErrorState
+						title="Couldn't load this page"
+						error={error}
+						onRetry={handleRetry}
+					/>
+				) : (
+					<MissingCollectionState kind={collection.kind} onBack={onBack} />
+				)}
+			</View>
+		);
+	};
+
 	const renderContent = (): ReactElement => {
 		if (details) {
 			return (
 				<DetailContent details={details} tracks={tracks} layout={layout} onBack={onBack} />
 			);
 		}
-		if (details === undefined && !error) return <DetailSkeleton layout={layout} />;
 		return (
-			<View style={[styles.fallback, { paddingTop: topInset }]}>
-				{onBack && <ScreenHeader onNavigate={onBack} />}
-				{error ? (
-					<ErrorState error={error} onRetry={() => void refetch()} />
-				) : (
-					<MissingCollectionState kind={collection.kind} onBack={onBack} />
+			<>
+				{onBack && (
+					<View style={[styles.backButton, { top: topInset }]}>
+						<ScreenHeader onNavigate={onBack} />
+					</View>
 				)}
-			</View>
+				{renderFallback()}
+			</>
 		);
 	};
 
@@ -78,4 +99,5 @@ export function DetailView({
 
 const styles = StyleSheet.create({
 	fallback: { flex: 1 },
+	backButton: { position: 'absolute', zIndex: 1 },
 });

@@ -9,7 +9,7 @@ import { IconBadge } from '@/src/components/ui/icon-badge';
 import { CoverFan } from './cover-fan';
 import { IllustratedLayout } from './illustrated-layout';
 
-const CONTENT_HEIGHT = 500;
+const CONTENT_HEIGHT = 450;
 
 const SAMPLE_COVERS = [
 	require('@/assets/first-run/low-sun.jpg'),
@@ -32,10 +32,11 @@ const EXPLANATIONS = [
 
 interface FirstRunIntroProps {
 	readonly onGrant: () => void;
+	readonly onRestore: () => void;
 	readonly onDecline: () => void;
 }
 
-export function FirstRunIntro({ onGrant, onDecline }: FirstRunIntroProps): ReactElement {
+export function FirstRunIntro({ onGrant, onRestore, onDecline }: FirstRunIntroProps): ReactElement {
 	return (
 		<IllustratedLayout
 			contentHeight={CONTENT_HEIGHT}
@@ -43,7 +44,10 @@ export function FirstRunIntro({ onGrant, onDecline }: FirstRunIntroProps): React
 			actions={
 				<>
 					<Button label="Grant access" onPress={onGrant} />
-					<Button label="Not now" variant="text" onPress={onDecline} />
+					<View style={styles.secondaryActions}>
+						<Button label="Restore a backup" variant="text" onPress={onRestore} />
+						<Button label="Not now" variant="text" onPress={onDecline} />
+					</View>
 				</>
 			}
 		>
@@ -66,4 +70,5 @@ export function FirstRunIntro({ onGrant, onDecline }: FirstRunIntroProps): React
 const styles = StyleSheet.create({
 	explanation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 	text: { flex: 1 },
+	secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { Screen } from '@/src/components/ui/screen';
@@ -28,14 +29,13 @@ export function IllustratedLayout({
 	children,
 	actions,
 }: IllustratedLayoutProps): ReactElement {
-	const { width, height, isLandscape } = useWindowClass();
+	const { width, height, isLandscape, isCompactHeight, hasLargeText } = useWindowClass();
+	const insets = useSafeAreaInsets();
+	const spareHeight = height - insets.top - insets.bottom - contentHeight;
+	const isDense = spareHeight < MIN_ILLUSTRATION_SIZE;
 	const availableSize = isLandscape
 		? width * LANDSCAPE_WIDTH_RATIO
-		: Math.min(
-				width * PORTRAIT_WIDTH_RATIO,
-				Math.max(height - contentHeight, MIN_ILLUSTRATION_SIZE)
-			);
-	const isShortWindow = height < MAX_LANDSCAPE_COLUMN_HEIGHT;
+		: Math.min(width * PORTRAIT_WIDTH_RATIO, Math.max(spareHeight, MIN_ILLUSTRATION_SIZE));
 	const illustration = (
 		<View style={styles.illustration}>
 			{renderIllustration(Math.min(availableSize, MAX_ILLUSTRATION_SIZE))}
@@ -47,11 +47,13 @@ export function IllustratedLayout({
 			<View style={styles.row}>
 				{isLandscape && <View style={styles.sidePane}>{illustration}</View>}
 				<View style={[styles.column, isLandscape && styles.landscapeColumn]}>
-					<ScrollView contentContainerStyle={styles.content}>
-						{!isLandscape && illustration}
+					<ScrollView
+						contentContainerStyle={[styles.content, isDense && styles.denseContent]}
+					>
+						{!isLandscape && !hasLargeText && illustration}
 						{children}
 					</ScrollView>
-					<View style={[styles.actions, isShortWindow && styles.actionRow]}>
+					<View style={[styles.actions, isCompactHeight && styles.actionRow]}>
 						{actions}
 					</View>
 				</View>
@@ -65,13 +67,13 @@ const styles = StyleSheet.create({
 	sidePane: { width: '42%' },
 	column: { flex: 1, height: '100%', maxWidth: MAX_COLUMN_WIDTH },
 	landscapeColumn: { maxHeight: MAX_LANDSCAPE_COLUMN_HEIGHT },
-	illustration: { alignItems: 'center', paddingBottom: SPACING.md },
+	illustration: { alignItems: 'center' },
 	content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
+	denseContent: { gap: SPACING.md, paddingVertical: SPACING.sm },
 	actions: {
 		gap: SPACING.xs,
 		paddingHorizontal: SPACING.xl,
-		paddingTop: SPACING.sm,
-		paddingBottom: SPACING.lg,
+		paddingVertical: SPACING.md,
 	},
-	actionRow: { flexDirection: 'row', flexWrap: 'wrap' },
+	actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { AppText } from '@/src/components/ui/app-text';
 import { Artwork } from '@/src/components/ui/artwork';
 import { Touchable } from '@/src/components/ui/touchable';
@@ -37,7 +38,12 @@ export function ArtistCarousel({ artists }: ArtistCarouselProps): ReactElement {
 						size={ARTIST_CARD_WIDTH}
 						shape="circle"
 					/>
-					<AppText variant="titleSmall" isCentered numberOfLines={2}>
+					<AppText
+						variant="titleSmall"
+						isCentered
+						numberOfLines={2}
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+					>
 						{artist.name}
 					</AppText>
 				</Touchable>

@@ -52,7 +52,9 @@ interface GenreGridProps {
 }
 
 export function GenreGrid({ title, genres }: GenreGridProps): ReactElement | null {
-	const columnCount = useWindowClass().isTwoPane ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
+	const { isTwoPane, hasLargeText } = useWindowClass();
+	const regularColumnCount = isTwoPane ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
+	const columnCount = hasLargeText ? regularColumnCount / 2 : regularColumnCount;
 	if (genres.length === 0) return null;
 
 	return (

@@ -11,6 +11,7 @@ import { Artwork } from '@/src/components/ui/artwork';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { RecordDisc } from '@/src/components/ui/record-disc';
 import { Scallop } from '@/src/components/ui/scallop';
+import { Subtitle } from '@/src/components/ui/subtitle';
 import { Touchable } from '@/src/components/ui/touchable';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
@@ -24,6 +25,7 @@ interface HeroCardProps {
 	readonly caption: string;
 	readonly title: string;
 	readonly subtitle: string;
+	readonly subtitleIcon?: IconName;
 	readonly artPath: string | null;
 	/** Determines the colors of the cover's placeholder. */
 	readonly albumName: string;
@@ -40,6 +42,7 @@ function HeroCardContent({
 	caption,
 	title,
 	subtitle,
+	subtitleIcon,
 	artPath,
 	albumName,
 	playAction,
@@ -84,9 +87,7 @@ function HeroCardContent({
 					>
 						{title}
 					</AppText>
-					<AppText color="onSurfaceVariant" numberOfLines={2}>
-						{subtitle}
-					</AppText>
+					<Subtitle text={subtitle} icon={subtitleIcon} />
 				</View>
 			</Touchable>
 			<Touchable

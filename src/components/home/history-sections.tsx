@@ -24,7 +24,7 @@ const MOST_PLAYED_ROW_COUNT = 5;
 
 interface SmartPlaylistActions {
 	readonly seeAllAction: ButtonAction;
-	readonly playFromIndex: (startIndex: number) => void;
+	readonly playFromTrack: (startIndex: number, startTrackId: string) => void;
 }
 
 function useSmartPlaylistActions(smartRule: SmartRule): SmartPlaylistActions {
@@ -41,7 +41,8 @@ function useSmartPlaylistActions(smartRule: SmartRule): SmartPlaylistActions {
 			accessibilityLabel: `See all: ${playlist.name}`,
 			onPress: () => openCollection(playlist.collection),
 		},
-		playFromIndex: (startIndex) => playCollection(playlist, { startIndex }),
+		playFromTrack: (startIndex, startTrackId) =>
+			playCollection(playlist, { startIndex, startTrackId }),
 	};
 }
 
@@ -51,7 +52,7 @@ interface HistorySectionProps {
 }
 
 export function RecentlyPlayedSection({ tracks }: HistorySectionProps): ReactElement {
-	const { seeAllAction, playFromIndex } = useSmartPlaylistActions('recentPlayed');
+	const { seeAllAction, playFromTrack } = useSmartPlaylistActions('recentPlayed');
 	const { openItemActions } = useItemActions();
 
 	return (
@@ -59,7 +60,7 @@ export function RecentlyPlayedSection({ tracks }: HistorySectionProps): ReactEle
 			{tracks.map((track, index) => (
 				<Touchable
 					key={track.id}
-					onPress={() => playFromIndex(index)}
+					onPress={() => playFromTrack(index, track.id)}
 					onLongPress={() => openItemActions(toTrackCollection(track))}
 					style={styles.card}
 				>
@@ -77,14 +78,18 @@ export function RecentlyPlayedSection({ tracks }: HistorySectionProps): ReactEle
 }
 
 export function MostPlayedSection({ tracks }: HistorySectionProps): ReactElement | null {
-	const { seeAllAction, playFromIndex } = useSmartPlaylistActions('top25');
+	const { seeAllAction, playFromTrack } = useSmartPlaylistActions('top25');
 	if (tracks.length === 0) return null;
 
 	return (
 		<>
 			<SectionHeading title="Most played" action={seeAllAction} />
 			{tracks.slice(0, MOST_PLAYED_ROW_COUNT).map((track, index) => (
-				<TrackRow key={track.id} track={track} onPress={() => playFromIndex(index)} />
+				<TrackRow
+					key={track.id}
+					track={track}
+					onPress={() => playFromTrack(index, track.id)}
+				/>
 			))}
 		</>
 	);

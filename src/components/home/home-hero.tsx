@@ -17,12 +17,14 @@ function ResumeCard({ track }: { readonly track: PlayerTrack }): ReactElement {
 	const navigation = useAppNavigation();
 	const isPlaying = useIsPlaying();
 	const { togglePlayback } = usePlayerControls();
+	const isCloud = track.id !== null && track.source === 'cloud';
 
 	return (
 		<HeroCard
 			caption={isPlaying ? 'Now playing' : 'Continue listening'}
 			title={track.title}
 			subtitle={track.artist ?? UNKNOWN_ARTIST}
+			subtitleIcon={isCloud ? 'cloud-outline' : undefined}
 			artPath={track.artPath}
 			albumName={track.album ?? UNKNOWN_ALBUM}
 			playAction={{
@@ -45,6 +47,7 @@ function FeaturedAlbumCard({ album }: { readonly album: CollectionSummary }): Re
 			caption="Album of the day"
 			title={album.name}
 			subtitle={formatCollectionSubtitle(album)}
+			subtitleIcon={album.isCloud ? 'cloud-outline' : undefined}
 			artPath={album.artPaths[0] ?? null}
 			albumName={album.name}
 			playAction={{

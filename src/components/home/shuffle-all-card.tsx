@@ -11,6 +11,7 @@ import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
 import type { HomeSections } from '@/src/domain/catalog/home-sections';
 import { formatCount } from '@/src/domain/format';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const COVER_COUNT = 3;
 const COVER_SIZE = 36;
@@ -21,6 +22,7 @@ interface ShuffleAllCardProps {
 
 export function ShuffleAllCard({ sections }: ShuffleAllCardProps): ReactElement {
 	const { colors } = useAppTheme();
+	const { hasLargeText } = useWindowClass();
 	const { playCollection } = usePlayActions();
 	const albums = sections.suggestedAlbums
 		.filter(({ artPaths }) => artPaths.length > 0)
@@ -45,7 +47,7 @@ export function ShuffleAllCard({ sections }: ShuffleAllCardProps): ReactElement 
 			title="Shuffle all"
 			subtitle={formatCount(sections.trackCount, 'song')}
 			leading={<IconBadge icon="shuffle-variant" tone="primary" />}
-			trailing={covers}
+			trailing={!hasLargeText && covers}
 			onPress={() => playCollection(ALL_TRACKS, { isShuffled: true })}
 			style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
 		/>

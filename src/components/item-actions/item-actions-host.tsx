@@ -43,11 +43,11 @@ export function ItemActionsHost({ request, onClose }: ItemActionsHostProps): Rea
 	};
 
 	const handleCommand = (command: ItemCommand): void => {
-		request.onActionChosen?.();
 		if (command.type === 'startFlow' || command.type === 'chooseArtist') {
 			setFollowUp(command);
 			return;
 		}
+		request.onActionRun?.();
 		onClose();
 		runCommand(command);
 	};
@@ -65,5 +65,5 @@ export function ItemActionsHost({ request, onClose }: ItemActionsHostProps): Rea
 		);
 	}
 	const Flow = ITEM_FLOWS[followUp.flowName];
-	return <Flow target={target} onClose={onClose} />;
+	return <Flow target={target} onConfirm={request.onActionRun} onClose={onClose} />;
 }

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
 	tile: {
 		flex: 1,
 		alignItems: 'center',
+		justifyContent: 'center',
 		gap: SPACING.xs,
 		paddingHorizontal: SPACING.xs,
 		paddingTop: SPACING.lg,

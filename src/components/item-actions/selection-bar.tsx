@@ -20,7 +20,7 @@ export function SelectionBar({ selection }: SelectionBarProps): ReactElement {
 		clearSelection();
 	};
 	const handleOpenActions = (): void =>
-		openItemActions(toSelectedCollection(selection), { onActionChosen: clearSelection });
+		openItemActions(toSelectedCollection(selection), { onActionRun: clearSelection });
 
 	return (
 		<SelectionHeader

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar, type TabBarProps, type TabDescriptor } from 'react-native-tab-view';
 
-import { TRANSPARENT, withAlpha } from '@/lib/theme/colors';
+import { RIPPLE_OPACITY, TRANSPARENT, withAlpha } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
@@ -12,7 +12,6 @@ import { Icon } from '@/src/components/ui/icon';
 import type { LibraryTab } from './library-tabs';
 
 const INDICATOR_HEIGHT = 3;
-const RIPPLE_OPACITY = 0.12;
 
 /** The tab bar renders a focused and an unfocused label for each tab, and crossfades them. */
 export const LIBRARY_TAB_OPTIONS: TabDescriptor<LibraryTab> = {

@@ -10,17 +10,17 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
-import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
-import { useAppTheme } from '@/lib/theme/use-app-theme';
 import type { SectionSource } from '@/src/hooks/browse/use-section-label';
 
+import { ScrollThumb } from './scroll-thumb';
 import { SectionBubble } from './section-bubble';
+import { useScrollActivity } from './use-scroll-activity';
 import { useThumbDrag } from './use-thumb-drag';
 
 const HANDLE_HEIGHT = 64;
-/** A wider handle would cover the icon of the overflow button in the row beside it. */
-const HANDLE_WIDTH = 24;
+/** Leaves the overflow button of the adjacent row pressable while the list is at rest. */
+const IDLE_HANDLE_WIDTH = 24;
 const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -40,7 +40,6 @@ export function FastScroller({
 	onDrag,
 	style,
 }: FastScrollerProps): ReactElement {
-	const { colors } = useAppTheme();
 	const [height, setHeight] = useState(0);
 	const travelDistance = Math.max(height - HANDLE_HEIGHT, 1);
 	const { gesture, isDragging, dragProgress, sampledProgress } = useThumbDrag({
@@ -48,6 +47,8 @@ export function FastScroller({
 		travelDistance,
 		onDrag,
 	});
+
+	const isExpanded = useScrollActivity(scrollProgress) || isDragging;
 
 	const positionStyle = useAnimatedStyle(() => {
 		const progress = isDragging ? dragProgress.get() : scrollProgress.get();
@@ -65,9 +66,6 @@ export function FastScroller({
 			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 			style={[styles.container, style]}
 		>
-			{isDragging && (
-				<View style={[styles.rail, { backgroundColor: colors.surfaceContainerHighest }]} />
-			)}
 			<Animated.View style={[styles.thumbRow, positionStyle]}>
 				{sectionSource && sampledProgress !== null && (
 					<SectionBubble
@@ -82,15 +80,9 @@ export function FastScroller({
 						accessibilityLabel="Fast scroll"
 						accessibilityActions={ACCESSIBILITY_ACTIONS}
 						onAccessibilityAction={handleAccessibilityAction}
-						style={[styles.handle, isDragging && styles.draggedHandle]}
+						style={[styles.handle, isExpanded && styles.expandedHandle]}
 					>
-						<View
-							style={[
-								styles.thumb,
-								isDragging && styles.draggedThumb,
-								{ backgroundColor: colors.primary },
-							]}
-						/>
+						<ScrollThumb isExpanded={isExpanded} />
 					</View>
 				</GestureDetector>
 			</Animated.View>
@@ -100,23 +92,13 @@ export function FastScroller({
 
 const styles = StyleSheet.create({
 	container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-	rail: {
-		position: 'absolute',
-		top: SPACING.sm,
-		bottom: SPACING.sm,
-		right: SPACING.xxs,
-		width: SPACING.sm,
-		borderRadius: RADIUS.full,
-	},
 	thumbRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end' },
 	handle: {
-		width: HANDLE_WIDTH,
+		width: IDLE_HANDLE_WIDTH,
 		height: HANDLE_HEIGHT,
 		alignItems: 'flex-end',
 		paddingVertical: SPACING.sm,
 		paddingRight: SPACING.xxs,
 	},
-	draggedHandle: { width: TOUCH_TARGET_SIZE },
-	thumb: { flex: 1, width: 6, borderRadius: RADIUS.full },
-	draggedThumb: { width: SPACING.sm },
+	expandedHandle: { width: TOUCH_TARGET_SIZE },
 });

@@ -31,6 +31,10 @@ export function EmptyLibraryState(): ReactElement {
 	const message = hasDirectories
 		? "There are no songs to show in this library's folders. If they are on an SD card, check that it is inserted."
 		: 'Choose the folders where you keep your music.';
+	const restoreAction = {
+		label: 'Restore a backup',
+		onPress: () => navigation.navigate('Backup'),
+	};
 	return (
 		<EmptyState
 			icon="folder-music-outline"
@@ -40,6 +44,7 @@ export function EmptyLibraryState(): ReactElement {
 				label: 'Choose folders',
 				onPress: () => navigation.navigate('DirectoryPicker'),
 			}}
+			secondaryAction={hasDirectories ? undefined : restoreAction}
 		/>
 	);
 }

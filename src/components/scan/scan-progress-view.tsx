@@ -17,7 +17,7 @@ import { ScanHeadline } from './scan-headline';
 import { ScanProblems } from './scan-problems';
 import { SpinningRecord } from './spinning-record';
 
-const CONTENT_HEIGHT = 630;
+const CONTENT_HEIGHT = 610;
 
 export function ScanProgressView(): ReactElement {
 	const navigation = useAppNavigation();

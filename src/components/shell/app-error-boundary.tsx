@@ -15,7 +15,8 @@ function RenderErrorScreen({ error, resetErrorBoundary }: FallbackProps): ReactE
 				isError
 				icon="alert-circle-outline"
 				title="This screen stopped working"
-				message={`Your music and playlists aren't affected.\n\n${getErrorMessage(error)}`}
+				message="Your music and playlists aren't affected."
+				errorDetail={getErrorMessage(error)}
 				action={{ label: 'Back to Spindle', onPress: resetErrorBoundary }}
 			/>
 		</Screen>

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
 		padding: MINI_PLAYER_MARGIN,
 		pointerEvents: 'box-none',
 	},
-	player: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+	player: { width: '100%', maxWidth: MAX_CONTENT_WIDTH - 2 * MINI_PLAYER_MARGIN },
 });

@@ -6,7 +6,6 @@ import { getThemeSeed } from '@/lib/theme/theme-id';
 import { ErrorState } from '@/src/components/ui/error-state';
 import { Screen } from '@/src/components/ui/screen';
 import { UiProvider } from '@/src/components/ui/ui-provider';
-import { getErrorMessage } from '@/src/domain/error-message';
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
 
 import { SystemBars } from './system-bars';
@@ -20,13 +19,17 @@ interface StartupErrorScreenProps {
 export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactElement {
 	const isDark = useColorScheme() === 'dark';
 	const theme = getAppTheme(getThemeSeed(DEFAULT_SETTINGS.themeId).color, isDark);
-	const explanation = `Nothing was deleted. Check that your phone has free space, then try again.\n\n${getErrorMessage(error)}`;
 
 	return (
 		<UiProvider theme={theme}>
 			<SystemBars />
 			<Screen>
-				<ErrorState title="Can't open your library" error={explanation} onRetry={onRetry} />
+				<ErrorState
+					title="Can't open your library"
+					error={error}
+					advice="Nothing was deleted. Check that your phone has free space, then try again."
+					onRetry={onRetry}
+				/>
 			</Screen>
 		</UiProvider>
 	);

@@ -1,3 +1,5 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
 import { UiProvider, type UiProviderProps } from '@/src/components/ui/ui-provider';
@@ -6,13 +8,16 @@ import { useActiveTheme } from '@/src/hooks/theme/use-active-theme';
 import { SystemBars } from './system-bars';
 
 export function ThemedRoot({
+	onReady,
 	children,
-	...navigationProps
-}: Omit<UiProviderProps, 'theme'>): ReactElement {
+}: Omit<UiProviderProps, 'theme'>): ReactElement | null {
 	const theme = useActiveTheme();
+	// Otherwise each icon loads the font after it mounts, and the first screen appears without icons.
+	const [isIconFontLoaded, iconFontError] = useFonts(MaterialCommunityIcons.font);
+	if (!isIconFontLoaded && !iconFontError) return null;
 
 	return (
-		<UiProvider {...navigationProps} theme={theme}>
+		<UiProvider theme={theme} onReady={onReady}>
 			<SystemBars />
 			{children}
 		</UiProvider>

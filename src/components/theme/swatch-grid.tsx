@@ -9,10 +9,8 @@ import { THEME_SEEDS, type ThemeSeed } from '@/lib/theme/theme-id';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { Icon } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
-import { useWindowClass } from '@/src/hooks/use-window-class';
 
-const NARROW_COLUMN_COUNT = 5;
-const WIDE_COLUMN_COUNT = 10;
+const COLUMN_COUNT = 5;
 
 interface SwatchProps {
 	readonly seed: ThemeSeed;
@@ -64,12 +62,10 @@ interface SwatchGridProps {
 }
 
 export function SwatchGrid({ selectedIndex, onSelect }: SwatchGridProps): ReactElement {
-	const columnCount = useWindowClass().isTwoPane ? WIDE_COLUMN_COUNT : NARROW_COLUMN_COUNT;
-
 	return (
 		<View accessibilityRole="radiogroup" accessibilityLabel="Colour" style={styles.grid}>
 			{THEME_SEEDS.map((seed, colorIndex) => (
-				<View key={seed.name} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+				<View key={seed.name} style={styles.cell}>
 					<Swatch
 						seed={seed}
 						isSelected={colorIndex === selectedIndex}
@@ -83,7 +79,7 @@ export function SwatchGrid({ selectedIndex, onSelect }: SwatchGridProps): ReactE
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-	cell: { padding: SPACING.xs },
+	cell: { width: `${100 / COLUMN_COUNT}%`, padding: SPACING.xs },
 	tile: { aspectRatio: 1, padding: SPACING.sm, borderWidth: 2, borderRadius: RADIUS.group },
 	disc: {
 		flex: 1,

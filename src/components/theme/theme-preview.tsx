@@ -6,19 +6,70 @@ import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
 import { AppText } from '@/src/components/ui/app-text';
-import { Artwork } from '@/src/components/ui/artwork';
 import { Icon } from '@/src/components/ui/icon';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
 import { Scallop } from '@/src/components/ui/scallop';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
+import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { useHomeSections } from '@/src/hooks/home/use-home-sections';
 
-const PREVIEW_ROW_INDEXES = [0, 1];
+const TRACK_OPACITY = 0.24;
+
+interface PreviewRowProps {
+	readonly album: CollectionSummary | undefined;
+	readonly isActive?: boolean;
+}
+
+function PreviewRow({ album, isActive }: PreviewRowProps): ReactElement {
+	const leading = album ? (
+		<CollectionArtwork summary={album} size={THUMBNAIL_SIZE} />
+	) : (
+		<IconBadge icon="music-note" shape="square" size={THUMBNAIL_SIZE} />
+	);
+
+	return (
+		<ListRow
+			title={album?.name ?? 'Album'}
+			subtitle={album?.artist ?? 'Artist'}
+			isActive={isActive}
+			leading={leading}
+			trailing={
+				isActive ? (
+					<Icon name="poll" color="primary" />
+				) : (
+					<Icon name="star" color="tertiary" />
+				)
+			}
+		/>
+	);
+}
 
 interface ThemePreviewProps {
 	readonly colorName: string;
+}
+
+function PreviewBanner({ colorName }: ThemePreviewProps): ReactElement {
+	const { primary, primaryContainer } = useAppTheme().colors;
+	const trackColor = withAlpha(primary, TRACK_OPACITY);
+
+	return (
+		<View style={[styles.banner, { backgroundColor: primaryContainer }]}>
+			<View style={styles.bannerText}>
+				<AppText variant="headlineMedium" color="onPrimaryContainer">
+					{colorName}
+				</AppText>
+				<View style={[styles.track, { backgroundColor: trackColor }]}>
+					<View style={[styles.track, styles.progress, { backgroundColor: primary }]} />
+				</View>
+			</View>
+			<Scallop size={56} color={primary}>
+				<Icon name="music-note" size={28} color="onPrimary" />
+			</Scallop>
+		</View>
+	);
 }
 
 /** A non-interactive sample of the active theme, with the user's covers when there are any. */
@@ -35,65 +86,15 @@ export function ThemePreview({ colorName }: ThemePreviewProps): ReactElement {
 			style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
 		>
 			<View aria-hidden>
-				{PREVIEW_ROW_INDEXES.map((index) => {
-					if (isPending) return <ListSkeleton key={index} rowCount={1} />;
-					const album = albums?.[index];
-					const artPath = album?.artPaths[0];
-					return (
-						<ListRow
-							key={index}
-							title={album?.name ?? 'Album'}
-							subtitle={album?.artist ?? 'Artist'}
-							isActive={index === 0}
-							leading={
-								artPath ? (
-									<Artwork
-										artPath={artPath}
-										name={album.name}
-										size={THUMBNAIL_SIZE}
-									/>
-								) : (
-									<IconBadge
-										icon="music-note"
-										shape="square"
-										size={THUMBNAIL_SIZE}
-									/>
-								)
-							}
-							trailing={
-								index === 0 ? (
-									<Icon name="poll" color="primary" />
-								) : (
-									<Icon name="star" color="tertiary" />
-								)
-							}
-						/>
-					);
-				})}
-				<View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
-					<View style={styles.bannerText}>
-						<AppText variant="headlineMedium" color="onPrimaryContainer">
-							{colorName}
-						</AppText>
-						<View
-							style={[
-								styles.track,
-								{ backgroundColor: withAlpha(colors.primary, 0.24) },
-							]}
-						>
-							<View
-								style={[
-									styles.track,
-									styles.progress,
-									{ backgroundColor: colors.primary },
-								]}
-							/>
-						</View>
-					</View>
-					<Scallop size={56} color={colors.primary}>
-						<Icon name="music-note" size={28} color="onPrimary" />
-					</Scallop>
-				</View>
+				{isPending ? (
+					<ListSkeleton rowCount={2} />
+				) : (
+					<>
+						<PreviewRow album={albums?.[0]} isActive />
+						<PreviewRow album={albums?.[1]} />
+					</>
+				)}
+				<PreviewBanner colorName={colorName} />
 			</View>
 		</View>
 	);

@@ -5,6 +5,10 @@ import type { ColorRole } from '@/lib/theme/colors';
 import { TYPOGRAPHY, type TextVariant } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 
+/** Scaled further, a single word of a heading would be wider than a phone. */
+const HEADING_MAX_FONT_SCALE = 1.7;
+const HEADING_MIN_FONT_SIZE = 20;
+
 interface AppTextProps extends TextProps {
 	readonly variant?: TextVariant;
 	readonly color?: ColorRole;
@@ -22,9 +26,11 @@ export function AppText({
 	...textProps
 }: AppTextProps): ReactElement {
 	const { colors } = useAppTheme();
+	const isHeading = TYPOGRAPHY[variant].fontSize >= HEADING_MIN_FONT_SIZE;
 
 	return (
 		<Text
+			maxFontSizeMultiplier={isHeading ? HEADING_MAX_FONT_SCALE : undefined}
 			{...textProps}
 			style={[
 				TYPOGRAPHY[variant],

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 interface BottomActionBarProps {
 	readonly children: ReactNode;
@@ -11,10 +13,18 @@ interface BottomActionBarProps {
 
 export function BottomActionBar({ children }: BottomActionBarProps): ReactElement {
 	const { colors } = useAppTheme();
-	const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+	const { isTwoPane, isCompactHeight } = useWindowClass();
+	const paddingTop = isCompactHeight ? SPACING.sm : SPACING.lg;
+	const paddingBottom = useSafeAreaInsets().bottom + paddingTop;
 
 	return (
-		<View style={[styles.bar, { paddingBottom, backgroundColor: colors.surfaceContainer }]}>
+		<View
+			style={[
+				styles.bar,
+				isTwoPane && styles.roundedBar,
+				{ paddingTop, paddingBottom, backgroundColor: colors.surfaceContainerHigh },
+			]}
+		>
 			{children}
 		</View>
 	);
@@ -26,6 +36,7 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		justifyContent: 'space-between',
 		gap: SPACING.lg,
-		padding: SPACING.lg,
+		paddingHorizontal: SPACING.lg,
 	},
+	roundedBar: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
 });

@@ -5,6 +5,7 @@ import { DISABLED_OPACITY } from '@/lib/theme/colors';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 
 import { AppText } from './app-text';
@@ -57,6 +58,7 @@ export function Chip({
 						variant="labelLarge"
 						color={contentColor}
 						numberOfLines={1}
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 						style={styles.label}
 					>
 						{label}

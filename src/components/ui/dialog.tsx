@@ -34,10 +34,15 @@ function DialogSurface({ title, message, children, actions }: DialogSurfaceProps
 	const insets = useSafeAreaInsets();
 
 	return (
-		<KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+		<KeyboardAvoidingView
+			behavior="padding"
+			pointerEvents="box-none"
+			style={styles.keyboardArea}
+		>
 			<Animated.View
 				entering={FadeIn.duration(DURATION_MS.short)}
 				exiting={FadeOut.duration(DURATION_MS.short)}
+				pointerEvents="box-none"
 				style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}
 			>
 				<View
@@ -93,14 +98,13 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-	keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+	keyboardArea: { flex: 1 },
 	safeArea: {
 		flex: 1,
 		alignItems: 'center',
 		justifyContent: 'center',
 		paddingHorizontal: SPACING.xl,
 		paddingVertical: SPACING.sm,
-		pointerEvents: 'box-none',
 	},
 	surface: {
 		flexShrink: 1,

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from './confirm-dialog';
 
@@ -17,7 +18,10 @@ export function DiscardGuard({
 }: DiscardGuardProps): ReactElement | null {
 	const navigation = useNavigation();
 	const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-	usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+	usePreventRemove(isEnabled, ({ data }) => {
+		Keyboard.dismiss();
+		setBlockedAction(data.action);
+	});
 	if (!blockedAction) return null;
 
 	const handleConfirm = (): void => {

@@ -1,69 +1,53 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIST_BOTTOM_PADDING } from '@/lib/theme/layout';
 import { SPACING } from '@/lib/theme/spacing';
-import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
-import { Icon, type IconName } from './icon';
-import { Scallop } from './scallop';
+import { ScreenHero, type ScreenHeroProps } from './screen-hero';
 
-const MAX_TEXT_WIDTH = 340;
-
-interface EmptyStateProps {
-	readonly icon: IconName;
-	readonly title: string;
-	readonly message: string;
+interface EmptyStateProps extends Omit<ScreenHeroProps, 'children'> {
+	/** The technical cause of an error, in small print below the actions. */
+	readonly errorDetail?: string;
 	readonly action?: ButtonAction;
 	readonly secondaryAction?: ButtonAction;
-	readonly isError?: boolean;
 }
 
 export function EmptyState({
-	icon,
-	title,
-	message,
+	errorDetail,
 	action,
 	secondaryAction,
-	isError,
+	...heroProps
 }: EmptyStateProps): ReactElement {
-	const { colors } = useAppTheme();
+	const { isCompactHeight } = useWindowClass();
+	const paddingBottom = useSafeAreaInsets().bottom + LIST_BOTTOM_PADDING;
 
 	return (
-		<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-			<Scallop size={120} color={isError ? colors.errorContainer : colors.primaryContainer}>
-				<Icon
-					name={icon}
-					size={48}
-					color={isError ? 'onErrorContainer' : 'onPrimaryContainer'}
-				/>
-			</Scallop>
-			<View accessibilityLiveRegion="polite" style={styles.group}>
-				<AppText accessibilityRole="header" variant="headlineMedium" isCentered>
-					{title}
-				</AppText>
-				<AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
-					{message}
-				</AppText>
-			</View>
-			<View style={styles.group}>
-				{action && <Button {...action} />}
-				{secondaryAction && <Button {...secondaryAction} variant="text" />}
-			</View>
+		<ScrollView
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={[styles.content, { paddingBottom }]}
+		>
+			<ScreenHero {...heroProps}>
+				<View style={[styles.actions, isCompactHeight && styles.actionRow]}>
+					{action && <Button {...action} />}
+					{secondaryAction && <Button {...secondaryAction} variant="text" />}
+				</View>
+				{Boolean(errorDetail) && (
+					<AppText selectable variant="bodySmall" color="onSurfaceVariant" isCentered>
+						{errorDetail}
+					</AppText>
+				)}
+			</ScreenHero>
 		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: {
-		flexGrow: 1,
-		alignItems: 'center',
-		justifyContent: 'center',
-		gap: SPACING.xl,
-		padding: SPACING.xl,
-		paddingBottom: LIST_BOTTOM_PADDING,
-	},
-	group: { maxWidth: MAX_TEXT_WIDTH, gap: SPACING.sm },
+	content: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.sm },
+	actions: { justifyContent: 'center', gap: SPACING.sm, paddingTop: SPACING.xs },
+	actionRow: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -12,7 +12,6 @@ interface IconButtonProps {
 	readonly icon: IconName;
 	readonly accessibilityLabel: string;
 	readonly onPress: () => void;
-	readonly onLongPress?: () => void;
 	readonly color?: ColorRole;
 	readonly iconSize?: number;
 	readonly isSelected?: boolean;

@@ -82,6 +82,7 @@ export function LabeledSlider({
 const styles = StyleSheet.create({
 	labels: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 	label: { flex: 1 },
-	slider: { height: TOUCH_TARGET_SIZE, marginTop: -SPACING.sm },
+	// The style applies to a wrapper view; in a row, the native slider stretches to its height.
+	slider: { flexDirection: 'row', height: TOUCH_TARGET_SIZE, marginTop: -SPACING.sm },
 	disabled: { opacity: DISABLED_OPACITY },
 });

@@ -13,8 +13,9 @@ import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 
 import { AppText } from './app-text';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
 import { IconBadge } from './icon-badge';
+import { Subtitle } from './subtitle';
 import { Touchable } from './touchable';
 
 interface ListRowProps extends AccessibilityProps {
@@ -72,14 +73,7 @@ export function ListRow({
 					>
 						{title}
 					</AppText>
-					{Boolean(subtitle) && (
-						<View style={styles.subtitle}>
-							{subtitleIcon && <Icon name={subtitleIcon} size={16} />}
-							<AppText color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
-								{subtitle}
-							</AppText>
-						</View>
-					)}
+					{subtitle ? <Subtitle text={subtitle} icon={subtitleIcon} /> : null}
 				</View>
 				{typeof trailing === 'string' ? (
 					<AppText
@@ -112,5 +106,4 @@ const styles = StyleSheet.create({
 	compactContent: { minHeight: COMPACT_ROW_HEIGHT },
 	contentBeforeAction: { paddingRight: SPACING.xs },
 	text: { flex: 1 },
-	subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -9,8 +9,9 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Scallop } from './scallop';
 
-const BADGE_SIZE = 96;
+const BADGE_SIZE = 104;
 const ICON_SIZE = 44;
+const MAX_TEXT_WIDTH = 440;
 const MIN_WINDOW_HEIGHT_FOR_BADGE = 600;
 
 export interface ScreenHeroProps {
@@ -29,7 +30,8 @@ export function ScreenHero({
 	children,
 }: ScreenHeroProps): ReactElement {
 	const { colors } = useAppTheme();
-	const isBadgeVisible = useWindowClass().height >= MIN_WINDOW_HEIGHT_FOR_BADGE;
+	const { height, hasLargeText } = useWindowClass();
+	const isBadgeVisible = height >= MIN_WINDOW_HEIGHT_FOR_BADGE && !hasLargeText;
 
 	return (
 		<View style={styles.hero}>
@@ -65,5 +67,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.xl,
 		paddingVertical: SPACING.sm,
 	},
-	text: { gap: SPACING.xs },
+	text: { maxWidth: MAX_TEXT_WIDTH, gap: SPACING.xs },
 });

@@ -5,6 +5,7 @@ import { DISABLED_OPACITY } from '@/lib/theme/colors';
 import { ROW_HEIGHT } from '@/lib/theme/layout';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -37,6 +38,7 @@ export function SettingsRow({
 	...accessibilityProps
 }: SettingsRowProps): ReactElement {
 	const { colors } = useAppTheme();
+	const { hasLargeText } = useWindowClass();
 
 	return (
 		<Touchable
@@ -46,7 +48,9 @@ export function SettingsRow({
 			style={{ backgroundColor: colors.surfaceContainer }}
 		>
 			<View style={[styles.content, isDisabled && styles.disabled]}>
-				{icon && <IconBadge icon={icon} tone={isDestructive ? 'error' : 'secondary'} />}
+				{icon && !hasLargeText && (
+					<IconBadge icon={icon} tone={isDestructive ? 'error' : 'secondary'} />
+				)}
 				<View style={styles.text}>
 					<AppText variant="titleMedium" color={isDestructive ? 'error' : 'onSurface'}>
 						{title}

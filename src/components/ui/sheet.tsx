@@ -9,6 +9,7 @@ import { DURATION_MS, TIMING } from '@/lib/theme/motion';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { AppText } from './app-text';
 import { Overlay } from './overlay';
@@ -23,14 +24,21 @@ interface SheetProps {
 function SheetSurface({ onDismiss, title, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
 	const { colors } = useAppTheme();
 	const insets = useSafeAreaInsets();
+	const { width, height } = useWindowClass();
 
 	useEffect(() => {
 		Keyboard.dismiss();
 	}, []);
 
 	return (
-		<Animated.View exiting={SlideOutDown.duration(DURATION_MS.medium)} style={styles.column}>
+		<Animated.View
+			exiting={SlideOutDown.duration(DURATION_MS.medium)}
+			pointerEvents="box-none"
+			style={styles.column}
+		>
 			<BottomSheet
+				// An open sheet keeps its previous position after a rotation unless it is remounted.
+				key={`${width}x${height}`}
 				accessible={false}
 				enablePanDownToClose
 				animationConfigs={TIMING.medium}
@@ -79,7 +87,6 @@ const styles = StyleSheet.create({
 		width: '100%',
 		maxWidth: MAX_SHEET_WIDTH,
 		alignSelf: 'center',
-		pointerEvents: 'box-none',
 	},
 	background: {
 		borderRadius: 0,

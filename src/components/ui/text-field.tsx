@@ -11,6 +11,7 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import type { ColorRole } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 
 import { AppText } from './app-text';
@@ -54,10 +55,16 @@ export function TextField({
 				accessibilityLabel={label}
 				accessibilityHint={supportingText}
 				{...inputProps}
+				// Paper clips a larger floating label.
+				maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 				mode="outlined"
 				label={label}
 				error={hasError}
-				right={trailingAction && <TextInput.Icon {...trailingAction} />}
+				right={
+					trailingAction && (
+						<TextInput.Icon {...trailingAction} forceTextInputFocus={false} />
+					)
+				}
 				outlineStyle={styles.outline}
 				style={[{ backgroundColor: colors[surface] }, style]}
 			/>

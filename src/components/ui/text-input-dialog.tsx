@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import type { KeyboardTypeOptions } from 'react-native';
 
 import { getErrorMessage } from '@/src/domain/error-message';
 
@@ -12,7 +11,6 @@ interface TextInputFormProps {
 	readonly label: string;
 	readonly initialValue?: string;
 	readonly confirmLabel: string;
-	readonly keyboardType?: KeyboardTypeOptions;
 	/** Returns the error to show, or null when `text` is valid. */
 	readonly validate?: (text: string) => string | null | undefined;
 	/** The dialog is dismissed once this resolves. A rejection is shown under the field. */
@@ -24,7 +22,6 @@ function TextInputForm({
 	label,
 	initialValue = '',
 	confirmLabel,
-	keyboardType,
 	validate,
 	onSubmit,
 	onDismiss,
@@ -55,7 +52,6 @@ function TextInputForm({
 				label={label}
 				value={field.value}
 				errorText={fieldState.error?.message}
-				keyboardType={keyboardType}
 				returnKeyType="done"
 				surface="surfaceContainerHigh"
 				onChangeText={field.onChange}
@@ -76,13 +72,11 @@ function TextInputForm({
 interface TextInputDialogProps extends TextInputFormProps {
 	readonly isVisible: boolean;
 	readonly title: string;
-	readonly message?: string;
 }
 
 export function TextInputDialog({
 	isVisible,
 	title,
-	message,
 	...formProps
 }: TextInputDialogProps): ReactElement {
 	return (
@@ -90,7 +84,6 @@ export function TextInputDialog({
 			isVisible={isVisible}
 			isScrimPressable={false}
 			title={title}
-			message={message}
 			onDismiss={formProps.onDismiss}
 		>
 			<TextInputForm {...formProps} />

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +15,7 @@ import { DURATION_MS } from '@/lib/theme/motion';
 import { RADIUS, SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
-import { useToast, useToastState } from '@/src/hooks/use-toast';
+import { useToast, useToastState, type Toast } from '@/src/hooks/use-toast';
 
 import { AppText } from './app-text';
 import { Touchable } from './touchable';
@@ -25,10 +26,10 @@ const ACTION_TIMEOUT_MS = 8000;
 /** Clears the mini player, and the action bar of screens that have one instead. */
 const BASE_BOTTOM_OFFSET = MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN + SPACING.lg;
 
-export function ToastHost(): ReactElement {
+function ToastView({ message, action }: Toast): ReactElement {
 	const { colors } = useAppTheme();
-	const { toast, bottomOffset } = useToastState();
 	const { dismissToast } = useToast();
+	const bottomOffset = useToastState((state) => state.bottomOffset);
 	const keyboard = useKeyboardState();
 	const insets = useSafeAreaInsets();
 	const bottom = keyboard.isVisible
@@ -36,50 +37,57 @@ export function ToastHost(): ReactElement {
 		: insets.bottom + BASE_BOTTOM_OFFSET + bottomOffset;
 
 	useEffect(() => {
-		if (!toast) return undefined;
-		AccessibilityInfo.announceForAccessibility(toast.message);
-		const timer = setTimeout(
-			dismissToast,
-			toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS
-		);
-		return () => clearTimeout(timer);
-	}, [toast, dismissToast]);
-
-	// The process outlives the activity during playback; a toast must not reappear with the next one.
-	useEffect(() => dismissToast, [dismissToast]);
+		AccessibilityInfo.announceForAccessibility(message);
+		const timeoutId = setTimeout(dismissToast, action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+		return () => clearTimeout(timeoutId);
+	}, [message, action, dismissToast]);
 
 	const handleActionPress = (): void => {
 		dismissToast();
-		toast?.action?.onPress();
+		action?.onPress();
 	};
 
 	return (
-		<View style={[styles.host, { bottom }]}>
-			{toast && (
-				<Animated.View
-					accessibilityRole="alert"
-					entering={FadeInDown.duration(DURATION_MS.short)}
-					exiting={FadeOut.duration(DURATION_MS.short)}
-					style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
-				>
-					<AppText color="inverseOnSurface" numberOfLines={4} style={styles.message}>
-						{toast.message}
-					</AppText>
-					{toast.action && (
-						<Touchable onPress={handleActionPress} style={styles.action}>
-							<AppText variant="labelLarge" color="inversePrimary">
-								{toast.action.label}
-							</AppText>
-						</Touchable>
-					)}
-				</Animated.View>
-			)}
+		<View style={[styles.anchor, { bottom }]}>
+			<Animated.View
+				accessibilityRole="alert"
+				entering={FadeInDown.duration(DURATION_MS.short)}
+				exiting={FadeOut.duration(DURATION_MS.short)}
+				style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
+			>
+				<AppText color="inverseOnSurface" numberOfLines={4} style={styles.message}>
+					{message}
+				</AppText>
+				{action && (
+					<Touchable onPress={handleActionPress} style={styles.action}>
+						<AppText variant="labelLarge" color="inversePrimary">
+							{action.label}
+						</AppText>
+					</Touchable>
+				)}
+			</Animated.View>
 		</View>
 	);
 }
 
+/** Each toast has its own portal, so it is above the open overlays and under those opened later. */
+export function ToastHost(): ReactElement | null {
+	const toast = useToastState((state) => state.toast);
+	const { dismissToast } = useToast();
+
+	// The process outlives the activity during playback; a toast must not reappear with the next one.
+	useEffect(() => dismissToast, [dismissToast]);
+
+	if (!toast) return null;
+	return (
+		<Portal key={toast.id}>
+			<ToastView {...toast} />
+		</Portal>
+	);
+}
+
 const styles = StyleSheet.create({
-	host: {
+	anchor: {
 		position: 'absolute',
 		left: SPACING.md,
 		right: SPACING.md,

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
+import { RIPPLE_OPACITY, withAlpha } from '@/lib/theme/colors';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
+
 import { triggerLongPressHaptic } from './haptics';
+
+/** Pressable does not expose `onLongPress` to TalkBack or Switch Access. */
+const LONG_PRESS_ACTIONS = [{ name: 'longpress' }];
 
 interface TouchableProps extends ViewProps {
 	readonly onPress?: () => void;
@@ -18,6 +24,9 @@ export function Touchable({
 	children,
 	...viewProps
 }: TouchableProps): ReactElement {
+	// Without explicit colors, Paper parses and converts them on each render of each list row.
+	const rippleColor = withAlpha(useAppTheme().colors.onSurface, RIPPLE_OPACITY);
+
 	if (!onPress && !onLongPress) {
 		return (
 			<View accessible {...viewProps}>
@@ -34,8 +43,12 @@ export function Touchable({
 	return (
 		<TouchableRipple
 			accessibilityRole="button"
+			accessibilityActions={onLongPress && LONG_PRESS_ACTIONS}
+			onAccessibilityAction={onLongPress && handleLongPress}
 			{...viewProps}
 			borderless
+			rippleColor={rippleColor}
+			underlayColor={rippleColor}
 			disabled={disabled}
 			onPress={onPress && (() => onPress())}
 			onLongPress={onLongPress && handleLongPress}

@@ -1,9 +1,5 @@
-import {
-	NavigationContainer,
-	type LinkingOptions,
-	type NavigationContainerRef,
-} from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -18,35 +14,24 @@ import { ToastHost } from './toast-host';
 
 export interface UiProviderProps {
 	readonly theme: AppTheme;
-	readonly navigationRef?: Ref<NavigationContainerRef<ReactNavigation.RootParamList>>;
-	readonly linking?: LinkingOptions<ReactNavigation.RootParamList>;
 	readonly onReady?: () => void;
 	readonly children: ReactNode;
 }
 
 /** The navigation container is above the overlay host, so sheets and dialogs can navigate. */
-export function UiProvider({
-	theme,
-	navigationRef,
-	linking,
-	onReady,
-	children,
-}: UiProviderProps): ReactElement {
+export function UiProvider({ theme, onReady, children }: UiProviderProps): ReactElement {
 	const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
 
 	return (
 		<GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
 			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 				<KeyboardProvider>
-					<NavigationContainer
-						ref={navigationRef}
-						theme={navigationTheme}
-						linking={linking}
-						onReady={onReady}
-					>
+					<NavigationContainer theme={navigationTheme} onReady={onReady}>
 						<PaperProvider theme={theme}>
-							<OverlayHost>{children}</OverlayHost>
-							<ToastHost />
+							<OverlayHost>
+								{children}
+								<ToastHost />
+							</OverlayHost>
 						</PaperProvider>
 					</NavigationContainer>
 				</KeyboardProvider>

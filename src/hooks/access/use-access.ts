@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import type { PermissionStatus } from '@/src/domain/storage';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
 
 interface AccessActions {
@@ -17,7 +17,7 @@ export function useReadStatus(): PermissionStatus {
 export function useAccessActions(): AccessActions {
 	const { access } = useServices();
 	const previousStatus = useReadStatus();
-	const reportFailure = useFailureToast();
+	const { reportFailure } = useActionToasts();
 
 	const openSystemSettings = (): Promise<void> =>
 		reportFailure(access.openSystemSettings(), "Couldn't open system settings");

@@ -1,9 +1,8 @@
 import { isSingleBlacklistItem, type BlacklistEntry } from '@/src/domain/blacklist';
 import type { NamedCollection } from '@/src/domain/collection';
 import { formatCount } from '@/src/domain/format';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 /** Each action reports its outcome in a toast, and finishes even if its caller unmounts. */
 export interface BlacklistActions {
@@ -14,8 +13,7 @@ export interface BlacklistActions {
 
 export function useBlacklistActions(): BlacklistActions {
 	const { blacklist } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, showUndoToast, reportFailure } = useActionToasts();
 
 	function runChange(change: Promise<unknown>): void {
 		void reportFailure(change, "Couldn't change the blacklist");
@@ -26,16 +24,12 @@ export function useBlacklistActions(): BlacklistActions {
 		const subject = isSingleBlacklistItem(collection)
 			? `“${name}”`
 			: formatCount(entryIds.length, collection.kind === 'albums' ? 'album' : 'song');
-		showToast(`${subject} hidden`, {
-			onUndo: () => runChange(blacklist.removeEntries(entryIds)),
-		});
+		showUndoToast(`${subject} hidden`, () => blacklist.removeEntries(entryIds));
 	}
 
 	async function restoreEntry({ id, type, key, name }: BlacklistEntry): Promise<void> {
 		await blacklist.removeEntries([id]);
-		showToast(`“${name}” restored`, {
-			onUndo: () => runChange(blacklist.addEntries({ type, keys: [key] })),
-		});
+		showUndoToast(`“${name}” restored`, () => blacklist.addEntries({ type, keys: [key] }));
 	}
 
 	async function restoreAllEntries(): Promise<void> {

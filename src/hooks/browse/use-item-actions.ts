@@ -13,8 +13,8 @@ export interface ItemActionsOptions {
 	readonly onPlay?: () => void;
 	/** Adds the Select action. */
 	readonly onSelect?: () => void;
-	/** Called when any action is chosen, but not when the sheet is dismissed. */
-	readonly onActionChosen?: () => void;
+	/** Called when an action runs, but not when the sheet or the action's dialog is dismissed. */
+	readonly onActionRun?: () => void;
 }
 
 /** The sheet is mounted at the root, so a request carries the navigation context of its caller. */

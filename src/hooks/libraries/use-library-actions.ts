@@ -1,7 +1,6 @@
 import type { Library } from '@/src/domain/libraries/library';
-import { useFailureToast } from '@/src/hooks/player/use-failure-toast';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 /** `createLibrary` and `renameLibrary` reject on failure; the others show a toast. */
 interface LibraryActions {
@@ -13,8 +12,7 @@ interface LibraryActions {
 
 export function useLibraryActions(): LibraryActions {
 	const { libraries } = useServices();
-	const { showToast } = useToast();
-	const reportFailure = useFailureToast();
+	const { showToast, reportFailure } = useActionToasts();
 
 	return {
 		createLibrary: libraries.createLibrary,

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 
-import { logError } from '@/src/domain/log-error';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
-import { useToast } from '@/src/hooks/use-toast';
 
 interface SearchResultRef {
 	readonly query: string;
@@ -15,23 +13,16 @@ interface SearchResultRef {
 export function usePlaySearchResult(): (result: SearchResultRef) => void {
 	const { catalog } = useServices();
 	const { playCollection } = usePlayActions();
-	const { showToast } = useToast();
+	const { reportFailure } = useActionToasts();
 
-	const { mutate } = useMutation({
-		mutationFn: ({ query }: SearchResultRef) => catalog.searchTrackIds(query),
-		onSuccess: (trackIds, { query, trackId }) => {
-			Keyboard.dismiss();
-			const startIndex = Math.max(trackIds.indexOf(trackId), 0);
-			playCollection(
-				{ collection: { kind: 'tracks', trackIds }, name: `Search for “${query}”` },
-				{ startIndex }
-			);
-		},
-		onError: (error) => {
-			logError('searchTrackIds failed', error);
-			showToast("Couldn't play this song");
-		},
-	});
+	async function playResult({ query, trackId }: SearchResultRef): Promise<void> {
+		Keyboard.dismiss();
+		const trackIds = await catalog.searchTrackIds(query);
+		playCollection(
+			{ collection: { kind: 'tracks', trackIds }, name: `Search for “${query}”` },
+			{ startIndex: 0, startTrackId: trackId }
+		);
+	}
 
-	return mutate;
+	return (result) => void reportFailure(playResult(result), "Couldn't play this song");
 }
