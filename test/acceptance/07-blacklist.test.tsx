@@ -2,14 +2,10 @@ import fs from 'node:fs';
 
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import {
-	getQueueTitles,
-	longPressButton,
-	openTab,
-	pressButton,
-} from '@/test/screens/browse/browse-fixture';
+import { getQueueTitles } from '@/test/screens/browse/browse-fixture';
 import { renderApp } from '@/test/support/render-app';
 import { MUSIC_PATH } from '@/test/support/scan-fixture';
+import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
 import { scanDirectories, startTestApp } from '@/test/support/test-app';
 
 const HALDEN_TAGS = { artist: 'Halden', albumArtist: 'Halden', album: 'Pines', genres: ['Folk'] };

@@ -1,12 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-	getTrackTitles,
-	longPressButton,
-	openTab,
-	pressButton,
-	renderLibrary,
-} from './browse/browse-fixture';
+import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
+
+import { getTrackTitles, renderLibrary } from './browse/browse-fixture';
 
 async function chooseBlacklist(tabName: string, itemName: RegExp) {
 	await openTab(tabName);

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { PermissionState } from '@/dev/fakes/fake-storage-permissions';
-import { pressByRole } from '@/test/support/first-run-screens';
 import { renderApp } from '@/test/support/render-app';
 import { addUntaggedFiles, MUSIC_PATH } from '@/test/support/scan-fixture';
+import { pressByRole } from '@/test/support/screen-actions';
 import { createTestApp, type TestApp } from '@/test/support/test-app';
 
 function createFreshInstall(permissionState: Partial<PermissionState> = {}) {
@@ -69,9 +69,25 @@ describe('First run', () => {
 
 		expect(await screen.findByRole('checkbox', { name: 'Music, 2 songs' })).toBeOnTheScreen();
 	});
+
+	it('opens the Backup screen on "Restore a backup"', async () => {
+		await renderApp(createFreshInstall({ readStatus: 'undetermined' }));
+
+		await pressByRole('button', 'Restore a backup');
+
+		expect(await screen.findByRole('header', { name: 'Backup' })).toBeOnTheScreen();
+	});
+
+	it('offers a restore in a library without directories', async () => {
+		await renderApp(createFreshInstall());
+
+		await pressByRole('button', 'Back');
+
+		expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
+	});
 });
 
-describe('Choose folders', () => {
+describe('Directory picker', () => {
 	it('disables Save until a directory is ticked', async () => {
 		await renderApp(createFreshInstall());
 

@@ -1,9 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { INTERNAL_ROOT } from '@/dev/volume-roots';
-import { pressByRole, scanDirectoryFromPicker } from '@/test/support/first-run-screens';
+import { scanDirectoryFromPicker } from '@/test/support/first-run-screens';
 import { renderApp } from '@/test/support/render-app';
 import { createRatedTrackFixture, MUSIC_PATH } from '@/test/support/scan-fixture';
+import { pressByRole } from '@/test/support/screen-actions';
 
 /** Opens the switcher with the libraries "Phone", which has one track, and an empty "Podcasts". */
 async function openSwitcher() {

@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-export async function pressByRole(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
-	await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
-}
+import { pressByRole } from './screen-actions';
+
+export { pressByRole };
 
 /** Ticks `directoryName` in the picker, saves, and opens the Library once the scan has ended. */
 export async function scanDirectoryFromPicker(directoryName: string) {

@@ -48,6 +48,12 @@ timeoutManager.setTimeoutProvider({
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The real services update the screen from I/O callbacks and timers, which no act() scope can
+// enclose. React then schedules as it does on a device, and tests wait with `findBy` queries.
+beforeEach(() => {
+	Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
 	await cleanupAsync();
 	await runCleanupTasks();

@@ -1,9 +1,10 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { Dialog } from '@/src/components/ui/dialog';
 import { Sheet } from '@/src/components/ui/sheet';
+import { pressSystemBack } from '@/test/support/screen-actions';
 
 import { renderUi } from './render-ui';
 
@@ -31,16 +32,12 @@ async function renderDialogOverSheet(onDialogDismiss?: () => void) {
 	return onSheetDismiss;
 }
 
-function pressBack() {
-	return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-}
-
 describe('Overlay', () => {
 	it('dismisses only the top overlay on Back', async () => {
 		const onDialogDismiss = jest.fn();
 		const onSheetDismiss = await renderDialogOverSheet(onDialogDismiss);
 
-		await pressBack();
+		await pressSystemBack();
 
 		expect(onDialogDismiss).toHaveBeenCalledTimes(1);
 		expect(onSheetDismiss).not.toHaveBeenCalled();
@@ -49,7 +46,7 @@ describe('Overlay', () => {
 	it('consumes Back when the top overlay cannot be dismissed', async () => {
 		const onSheetDismiss = await renderDialogOverSheet();
 
-		await pressBack();
+		await pressSystemBack();
 
 		expect(onSheetDismiss).not.toHaveBeenCalled();
 	});

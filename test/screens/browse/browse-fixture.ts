@@ -1,5 +1,4 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { PHONE_SIZE, renderApp } from '@/test/support/render-app';
 import { SEED_DIRECTORY, type TrackSeed } from '@/test/support/seed-tracks';
@@ -24,21 +23,12 @@ export async function renderLibrary(seeds = TRACK_SEEDS, windowSize = PHONE_SIZE
 	return app;
 }
 
-export async function pressButton(name: string | RegExp) {
-	await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-export async function longPressButton(name: string | RegExp) {
-	await fireEventAsync(await screen.findByRole('button', { name }), 'longPress');
-}
-
-export async function openTab(name: string) {
-	await fireEventAsync.press(await screen.findByRole('tab', { name }));
-}
-
-export async function pressSystemBack() {
-	await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-}
+export {
+	longPressButton,
+	openTab,
+	pressButton,
+	pressSystemBack,
+} from '@/test/support/screen-actions';
 
 /** Returns the first text of each mounted row or card, which is its title. */
 export function getItemTitles(testID: 'collection-row' | 'album-card') {

@@ -1,14 +1,13 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getAlbumKey } from '@/src/domain/text-keys';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 import { seedTracks } from '@/test/support/seed-tracks';
 
 import {
 	getItemTitles,
 	getQueueTitles,
 	getTrackTitles,
-	openTab,
-	pressButton,
 	renderLibrary,
 	TRACK_SEEDS,
 } from './browse-fixture';

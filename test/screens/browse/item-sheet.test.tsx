@@ -1,12 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import {
-	getQueueTitles,
-	longPressButton,
-	openTab,
-	pressButton,
-	renderLibrary,
-} from './browse-fixture';
+import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
+
+import { getQueueTitles, renderLibrary } from './browse-fixture';
 
 const COMMON_ACTIONS = [
 	'Play',
@@ -46,6 +42,18 @@ describe('Long-press sheet', () => {
 		expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual(
 			expect.arrayContaining(COMMON_ACTIONS)
 		);
+	});
+
+	it('opens on the long press accessibility action', async () => {
+		await renderLibrary();
+		await openTab('Albums');
+		const albumCard = await screen.findByRole('button', { name: /^Low Sun/ });
+
+		await fireEventAsync(albumCard, 'accessibilityAction', {
+			nativeEvent: { actionName: 'longpress' },
+		});
+
+		expect(await screen.findByText('Play next')).toBeOnTheScreen();
 	});
 
 	it('inserts a track after the current one on Play next', async () => {

@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 import { startTestApp } from '@/test/support/test-app';
 
@@ -8,8 +9,6 @@ import {
 	getItemTitles,
 	getQueueTitles,
 	getTrackTitles,
-	openTab,
-	pressButton,
 	renderLibrary,
 	TRACK_SEEDS,
 } from './browse-fixture';

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-	getQueueTitles,
 	longPressButton,
 	openTab,
 	pressButton,
 	pressSystemBack,
-	renderLibrary,
-} from './browse-fixture';
+} from '@/test/support/screen-actions';
+
+import { getQueueTitles, renderLibrary } from './browse-fixture';
 
 async function renderSelection(tabName: string, itemName: RegExp) {
 	const app = await renderLibrary();
@@ -22,6 +22,11 @@ async function addSelectionToQueue() {
 	await pressButton('More options for selection');
 	await pressButton('Add to queue');
 	await screen.findByText(/added to the queue$/);
+}
+
+async function blacklistSelection() {
+	await pressButton('More options for selection');
+	await pressButton('Blacklist');
 }
 
 describe('Multi-select', () => {
@@ -68,8 +73,19 @@ describe('Multi-select', () => {
 		expect(screen.getByText('1 selected')).toBeOnTheScreen();
 	});
 
+	it('keeps the selection when the dialog of an action is cancelled', async () => {
+		await renderSelection('Songs', /^Vacancy/);
+		await pressButton(/^Afterglow/);
+
+		await blacklistSelection();
+		await pressButton('Cancel');
+
+		expect(screen.getByText('2 selected')).toBeOnTheScreen();
+	});
+
 	it.each([
 		['system Back', pressSystemBack],
+		['a confirmed flow', blacklistSelection],
 		['an action', addSelectionToQueue],
 		['deselecting the last track', () => pressButton(/^Vacancy/)],
 		['a tab change', () => openTab('Albums')],

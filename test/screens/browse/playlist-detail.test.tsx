@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
-import { getTrackTitles, openTab, pressButton, renderLibrary, TRACK_SEEDS } from './browse-fixture';
+import { getTrackTitles, renderLibrary, TRACK_SEEDS } from './browse-fixture';
 
 async function renderPlaylist(seedIndexes: number[]) {
 	const app = await startSeededApp(TRACK_SEEDS);

@@ -1,16 +1,10 @@
 import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { renderApp, TABLET_SIZE } from '@/test/support/render-app';
+import { openTab, pressButton, pressSystemBack } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
-import {
-	getTrackTitles,
-	openTab,
-	pressButton,
-	pressSystemBack,
-	renderLibrary,
-	TRACK_SEEDS,
-} from './browse-fixture';
+import { getTrackTitles, renderLibrary, TRACK_SEEDS } from './browse-fixture';
 
 function getDetailPane() {
 	return within(screen.getByTestId('detail-pane'));
