@@ -1,5 +1,7 @@
 import { getAudiblePositionsSec, recordPlayedElements } from './support/audio-probe';
 import { completeFirstRun } from './support/complete-first-run';
+import { applyVariant } from './support/device-variants';
+import { openTab } from './support/library-actions';
 import { getButton, pressButtons, startDrag } from './support/player-actions';
 import { expect, test } from './support/preview-test';
 
@@ -9,7 +11,7 @@ test.beforeEach(async ({ page, preview }) => {
 });
 
 test('browsing from an artist to a track ends in audible playback', async ({ page }) => {
-	await page.getByRole('tab', { name: 'Artists', exact: true }).click();
+	await openTab(page, 'Artists');
 	await pressButtons(page, /^Marlow Drive/, /^Low Sun, 2024/);
 	await expect(page.getByRole('heading', { name: 'Low Sun' })).toBeVisible();
 
@@ -28,4 +30,24 @@ test('the fast scroller reaches the last track and shows its letter', async ({ p
 
 	await expect(page.getByTestId('section-bubble')).toHaveText('A');
 	await expect(getButton(page, /^Afterglow/)).toBeInViewport();
+});
+
+test('a press on the scrim closes a sheet', async ({ page }) => {
+	await pressButtons(page, 'Sort');
+
+	await getButton(page, 'Dismiss').click({ position: { x: 195, y: 100 } });
+
+	await expect(page.getByText('Sort by')).toBeHidden();
+});
+
+test('a toast does not cover the buttons of a dialog opened after it', async ({ page }) => {
+	await applyVariant(page, 'small');
+	await openTab(page, 'Genres');
+	await pressButtons(page, 'More options for Ambient', 'Blacklist', 'Hide');
+	await pressButtons(page, 'More options for Electronic', 'Blacklist');
+
+	// Without `force`, Playwright would wait for the toast to disappear.
+	await getButton(page, 'Hide').click({ force: true });
+
+	await expect(page.getByText('11 songs hidden')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from
 import type { Database } from '@/src/database/database';
 import { createExpoDatabase } from '@/src/infrastructure/database/expo-database';
 
+import { trackPendingCall } from './pending-calls';
 import { getDatabaseState, previewOptions } from './preview-options';
 
 const DATABASE_NAME = 'spindle.db';
@@ -13,16 +14,16 @@ export function createBrowserDatabase(): Database {
 	const snapshotImport = databaseSnapshotUrl && importSnapshot(databaseSnapshotUrl);
 
 	return {
-		...database,
+		runStatement: (sql, parameters) => trackPendingCall(database.runStatement(sql, parameters)),
 		// The first call of every startup is a script.
 		async executeScript(sql) {
 			await snapshotImport;
-			return database.executeScript(sql);
+			return trackPendingCall(database.executeScript(sql));
 		},
 		async getRows(sql, parameters) {
 			while (getDatabaseState() === 'stalled') await waitForHashChange();
 			if (getDatabaseState() === 'failing') throw new Error('disk I/O error');
-			return database.getRows(sql, parameters);
+			return trackPendingCall(database.getRows(sql, parameters));
 		},
 	};
 }

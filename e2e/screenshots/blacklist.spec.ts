@@ -2,12 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
+import { captureLoadingAndError } from '../support/database-state';
+import { openTab } from '../support/library-actions';
+import { getButton, longPress, pressButtons } from '../support/player-actions';
 import { expect, test } from '../support/preview-test';
 
 async function chooseBlacklist(page: Page, tabName: string, itemName: string) {
-	await page.getByRole('tab', { name: tabName, exact: true }).click();
-	await page.getByRole('button', { name: new RegExp(`^${itemName}`) }).click({ delay: 800 });
-	await page.getByRole('button', { name: 'Blacklist' }).click();
+	await openTab(page, tabName);
+	await longPress(getButton(page, new RegExp(`^${itemName}`)));
+	await pressButtons(page, 'Blacklist');
 }
 
 test('Blacklist', async ({ page, preview }) => {
@@ -23,7 +26,7 @@ test('Blacklist', async ({ page, preview }) => {
 	await page.getByRole('button', { name: 'Hide', exact: true }).click();
 
 	await page.getByRole('button', { name: 'Settings' }).click();
-	await page.getByRole('button', { name: /^Blacklist/ }).click();
+	await captureLoadingAndError(page, 'blacklist', () => pressButtons(page, /^Blacklist/));
 	await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 15_000 });
 	await captureScreen(page, 'blacklist', ALL_VARIANTS);
 

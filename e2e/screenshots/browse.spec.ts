@@ -1,49 +1,38 @@
-import { rename } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
-import { INTERNAL_ROOT } from '@/dev/volume-roots';
-
 import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
-import { pressButtons, startDrag } from '../support/player-actions';
+import { captureLoadingAndError } from '../support/database-state';
+import { applyVariant } from '../support/device-variants';
+import { addEdgeCaseTracks, RIGHT_TO_LEFT_TAGS } from '../support/edge-case-tracks';
+import { openTab } from '../support/library-actions';
+import { getButton, longPress, pressButtons, startDrag } from '../support/player-actions';
 import { expect, test } from '../support/preview-test';
-
-async function openTab(page: Page, name: string) {
-	await page.getByRole('tab', { name, exact: true }).click();
-}
 
 test('Library tabs', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
 	await pressButtons(page, /^Afterglow/);
-	await captureScreen(page, 'library-songs', ['light', 'dark', 'small']);
+	await captureScreen(page, 'library-songs', ALL_VARIANTS);
 
 	await startDrag(page.getByRole('slider', { name: 'Fast scroll' }), 0, 220);
 	await captureScreen(page, 'library-fast-scroll');
 	await page.mouse.up();
 
-	await openTab(page, 'Albums');
-	await captureScreen(page, 'library-albums', ['light', 'dark', 'small']);
+	await captureLoadingAndError(page, 'library-albums', () => openTab(page, 'Albums'));
+	await captureScreen(page, 'library-albums', ['light', 'dark', 'small', 'large-text']);
 	await pressButtons(page, 'Sort');
-	await captureScreen(page, 'library-sort');
+	await captureScreen(page, 'library-sort', ['light', 'large-text', 'landscape']);
 	await page.keyboard.press('Escape');
 
 	for (const tabName of ['Artists', 'Genres', 'Folders']) {
 		await openTab(page, tabName);
 		await captureScreen(page, `library-${tabName.toLowerCase()}`);
 	}
-});
-
-test('Two panes', async ({ page, preview }) => {
-	await completeFirstRun(page, preview);
-	await pressButtons(page, /^Afterglow/);
 
 	for (const [tabName, itemName] of [
 		['Albums', 'Coast Road'],
 		['Artists', 'Ines Calder'],
 		['Playlists', 'Top rated'],
 	] as const) {
-		await page.setViewportSize({ width: 1280, height: 800 });
+		await applyVariant(page, 'tablet');
 		await openTab(page, tabName);
 		await pressButtons(page, new RegExp(`^${itemName}`));
 		await expect(page.getByRole('heading', { name: itemName })).toBeVisible();
@@ -53,7 +42,10 @@ test('Two panes', async ({ page, preview }) => {
 
 test('Detail screens', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
-	await pressButtons(page, 'More options for Afterglow', 'Go to album', 'Play');
+	await pressButtons(page, 'More options for Afterglow');
+	await getButton(page, 'Go to album').waitFor();
+	await captureLoadingAndError(page, 'detail', () => pressButtons(page, 'Go to album'));
+	await pressButtons(page, 'Play');
 	await captureScreen(page, 'detail-album', ALL_VARIANTS);
 
 	await page.getByRole('link', { name: 'Marlow Drive' }).click();
@@ -68,34 +60,46 @@ test('Detail screens', async ({ page, preview }) => {
 	await page.getByRole('heading', { name: 'Disc 1' }).hover();
 	await page.mouse.wheel(0, 400);
 	await captureScreen(page, 'detail-discs');
+
+	await pressButtons(page, 'More options', 'Blacklist');
+	await getButton(page, 'Go back').waitFor();
+	await captureScreen(page, 'detail-missing', ['light']);
 });
 
 test('Long-press sheet and selection', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
 	await pressButtons(page, 'More options for Anchor Light');
+	await getButton(page, 'Select').waitFor();
 	await captureScreen(page, 'item-sheet', ALL_VARIANTS);
 
 	await pressButtons(page, 'Select', /^Afterglow/);
-	await captureScreen(page, 'selection-songs', ['light', 'dark', 'small']);
+	await captureScreen(page, 'selection-songs', ['light', 'dark', 'small', 'large-text']);
 
 	await openTab(page, 'Albums');
-	await page.getByRole('button', { name: /^Confetti/ }).click({ delay: 800 });
+	await longPress(getButton(page, /^Confetti/));
 	await pressButtons(page, 'Select', /^Coast Road/);
 	await captureScreen(page, 'selection-albums');
 	await pressButtons(page, 'More options for selection');
+	await getButton(page, 'Play next').waitFor();
 	await captureScreen(page, 'selection-sheet');
 });
 
-test('A long bidirectional name without artwork', async ({ page, preview }) => {
-	const directoryName =
-		'A year of unfinished piano sketches, تسجيلات البيانو القديمة, second edition';
-	await rename(
-		preview.getHostPath(`${INTERNAL_ROOT}/Recordings`),
-		preview.getHostPath(`${INTERNAL_ROOT}/${directoryName}`)
-	);
+test('Long titles, right-to-left titles and missing artwork', async ({ page, preview }) => {
+	await addEdgeCaseTracks(preview);
 	await completeFirstRun(page, preview);
-	await openTab(page, 'Folders');
-	await pressButtons(page, /^A year of/);
-	await expect(page.getByRole('heading', { name: directoryName })).toBeVisible();
-	await captureScreen(page, 'detail-long-name', ALL_VARIANTS);
+	await pressButtons(page, /^More options for A Concerto/);
+	await getButton(page, 'Go to album').waitFor();
+	await captureScreen(page, 'long-title-sheet', ['light', 'small']);
+
+	await pressButtons(page, 'Go to album', 'Play');
+	await captureScreen(page, 'long-title-album', ALL_VARIANTS);
+	await pressButtons(page, 'Back');
+	await openTab(page, 'Home');
+	await captureScreen(page, 'long-title-home', ['light', 'tablet']);
+
+	await openTab(page, 'Search');
+	await page.getByLabel('Search your music').fill(RIGHT_TO_LEFT_TAGS.artist);
+	await captureScreen(page, 'right-to-left-search', ['light']);
+	await page.getByTestId('collection-row').first().click();
+	await captureScreen(page, 'right-to-left-album', ['dark']);
 });

@@ -18,7 +18,7 @@ test('Settings, Theme and About', async ({ page, preview }) => {
 	await aboutRow.scrollIntoViewIfNeeded();
 	await captureScreen(page, 'settings-scrolled');
 	await aboutRow.click();
-	await captureScreen(page, 'about');
+	await captureScreen(page, 'about', ['light', 'dark', 'large-text']);
 
 	await page.getByRole('button', { name: /^Oswald/ }).click();
 	await expect(page.getByText(/^SIL OPEN FONT LICENSE/)).toBeVisible();

@@ -34,10 +34,10 @@ export async function waitForStableLayout(page: Page) {
 	);
 }
 
-/** Waits until no skeleton is in the viewport and every image and tint has loaded. */
+/** Waits until no skeleton is in the viewport and every query, image and tint has loaded. */
 export async function waitForContent(page: Page) {
 	const isLoading = async () =>
-		(await page.evaluate(hasLoadingElement)) || !!pendingSeedColorRequests.get(page)?.size;
+		(await page.evaluate(isPageLoading)) || !!pendingSeedColorRequests.get(page)?.size;
 
 	while (await isLoading()) {
 		await expect.poll(isLoading, 'a skeleton, image or tint is still loading').toBe(false);
@@ -46,7 +46,8 @@ export async function waitForContent(page: Page) {
 }
 
 /** Runs in the browser. */
-function hasLoadingElement() {
+function isPageLoading() {
+	if (document.body.hasAttribute('data-has-pending-calls')) return true;
 	const skeletons = document.querySelectorAll('[aria-label="Loading"]');
 	const pendingImages = [...document.images].filter((image) => !image.complete);
 
