@@ -46,12 +46,13 @@ interface RestoreReportProps {
 export function RestoreReport({ file, plan, status }: RestoreReportProps): ReactElement {
 	const readStatus = useReadStatus();
 	const { requestAccess } = useAccessActions();
+	const isRestored = status === 'restored';
 	const subtitle = `${file.name}\nSaved ${formatRelativeDateTime(file.backup.createdAt)}`;
 
 	return (
 		<ScreenScrollView>
 			<RestoreHeading {...HEADLINES[status]} subtitle={subtitle} />
-			{readStatus !== 'granted' && status !== 'restored' && (
+			{readStatus !== 'granted' && !isRestored && (
 				<SettingsGroup>
 					<SettingsRow
 						icon="folder-lock-outline"
@@ -61,10 +62,10 @@ export function RestoreReport({ file, plan, status }: RestoreReportProps): React
 					/>
 				</SettingsGroup>
 			)}
-			<SummaryGroup title="Privacy" rows={summarizePrivacyChanges(plan)} />
+			<SummaryGroup title="Privacy" rows={summarizePrivacyChanges(plan, isRestored)} />
 			<UnmatchedItemsGroup plan={plan} />
 			<SummaryGroup
-				title={status === 'restored' ? 'What changed' : 'What will change'}
+				title={isRestored ? 'What changed' : 'What will change'}
 				rows={summarizeChanges(plan)}
 			/>
 		</ScreenScrollView>

@@ -50,21 +50,25 @@ export function summarizeChanges(plan: RestorePlan): SummaryRow[] {
 }
 
 /** Returns a row for each changed setting that sends data outside the app. */
-export function summarizePrivacyChanges({ changedSettings }: RestorePlan): SummaryRow[] {
+export function summarizePrivacyChanges(
+	{ changedSettings }: RestorePlan,
+	isRestored: boolean
+): SummaryRow[] {
+	const verb = isRestored ? 'Turned on' : 'Turns on';
 	const { artFetch = 'off', isLockScreenExtensionEnabled } = changedSettings;
 	const rows: SummaryRow[] = [];
 	if (artFetch !== 'off') {
 		const networkText = artFetch === 'wifi' ? 'Wi-Fi' : 'Wi-Fi and mobile data';
 		rows.push({
 			icon: 'earth',
-			title: 'Turns on Fetch missing art',
+			title: `${verb} Fetch missing art`,
 			subtitle: `Album and artist names are sent online to find covers, over ${networkText}.`,
 		});
 	}
 	if (isLockScreenExtensionEnabled) {
 		rows.push({
 			icon: 'cellphone-lock',
-			title: 'Turns on Lock screen extension',
+			title: `${verb} Lock screen extension`,
 			subtitle: 'DashClock widgets can see the song that is playing.',
 		});
 	}

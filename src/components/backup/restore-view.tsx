@@ -29,7 +29,13 @@ export function RestoreView({ file, onClose }: RestoreViewProps): ReactElement {
 
 	const plan = restore.data ?? preview.data;
 	if (preview.error)
-		return <ErrorState error={getFailureReason(preview.error)} onRetry={preview.refetch} />;
+		return (
+			<ErrorState
+				title="Couldn't check the backup"
+				error={getFailureReason(preview.error)}
+				onRetry={preview.refetch}
+			/>
+		);
 	if (!plan) return <ListSkeleton />;
 
 	if (restore.isSuccess || summarizeChanges(plan).length === 0) {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BottomActionBar } from '@/src/components/ui/bottom-action-bar';
 import { Button } from '@/src/components/ui/button';
@@ -84,9 +83,7 @@ export function EqualizerEditor({ support, isDisabled }: EqualizerEditorProps): 
 						onChange={previewSettings}
 					/>
 				</ScrollView>
-				<View style={isTwoPane && styles.insetSaveBar}>
-					<SaveBar isDisabled={isDisabled} />
-				</View>
+				<SaveBar isDisabled={isDisabled} />
 			</View>
 		</View>
 	);
@@ -96,10 +93,5 @@ const styles = StyleSheet.create({
 	columns: { flex: 1, flexDirection: 'row' },
 	column: { flex: 1 },
 	content: { gap: SPACING.sm, paddingBottom: SPACING.lg },
-	insetSaveBar: {
-		borderTopLeftRadius: RADIUS.sheet,
-		borderTopRightRadius: RADIUS.sheet,
-		overflow: 'hidden',
-	},
 	secondaryAction: { flexShrink: 1 },
 });

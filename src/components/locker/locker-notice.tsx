@@ -6,6 +6,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { AppText } from '@/src/components/ui/app-text';
 import { Icon } from '@/src/components/ui/icon';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const TONES = {
 	warning: { icon: 'alert-outline', container: 'surfaceContainer', content: 'onSurfaceVariant' },
@@ -23,6 +24,7 @@ interface LockerNoticeProps {
 
 export function LockerNotice({ tone, message }: LockerNoticeProps): ReactElement {
 	const { colors } = useAppTheme();
+	const { hasLargeText } = useWindowClass();
 	const { icon, container, content } = TONES[tone];
 
 	return (
@@ -30,7 +32,7 @@ export function LockerNotice({ tone, message }: LockerNoticeProps): ReactElement
 			accessibilityLiveRegion={tone === 'error' ? 'assertive' : 'none'}
 			style={[styles.notice, { backgroundColor: colors[container] }]}
 		>
-			<Icon name={icon} color={content} />
+			{!hasLargeText && <Icon name={icon} color={content} />}
 			<AppText color={content} style={styles.message}>
 				{message}
 			</AppText>

@@ -24,7 +24,8 @@ export function PlaylistsTab(): ReactElement {
 	const [activeFlow, setActiveFlow] = useState<'create' | 'import' | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
 	useBackHandler(isReordering, () => setIsReordering(false));
-	if (error) return <ErrorState error={error} onRetry={refetch} />;
+	if (error)
+		return <ErrorState title="Couldn't load your playlists" error={error} onRetry={refetch} />;
 
 	const handleCreate = (): void => setActiveFlow('create');
 	const handleImport = (): void => setActiveFlow('import');

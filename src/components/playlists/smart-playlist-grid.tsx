@@ -15,8 +15,12 @@ import { formatCount } from '@/src/domain/format';
 import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import { useOpenCollection } from '@/src/hooks/browse/use-open-collection';
 import { useSmartPlaylistTrackCount } from '@/src/hooks/playlists/use-playlists';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { BLANK_SUBTITLE } from './playlist-row';
+
+/** In a shorter window, tall cards would push the user playlists out of view. */
+const TALL_CARD_MIN_WINDOW_HEIGHT = 700;
 
 interface CardAppearance {
 	readonly icon: IconName;
@@ -45,30 +49,42 @@ const CARD_APPEARANCES: Readonly<Record<SmartRule, CardAppearance>> = {
 
 function SmartPlaylistCard({ smartRule }: { readonly smartRule: SmartRule }): ReactElement {
 	const { colors } = useAppTheme();
+	const { height, hasLargeText } = useWindowClass();
 	const openCollection = useOpenCollection();
 	const { openItemActions } = useItemActions();
 	const trackCount = useSmartPlaylistTrackCount(smartRule);
 	const { icon, containerRole, contentRole } = CARD_APPEARANCES[smartRule];
 	const collection: CollectionRef = { kind: 'smartPlaylist', smartRule };
 	const name = SMART_PLAYLIST_NAMES[smartRule];
+	const subtitle = trackCount === undefined ? BLANK_SUBTITLE : formatCount(trackCount, 'song');
+	const isCompact = hasLargeText || height < TALL_CARD_MIN_WINDOW_HEIGHT;
 
 	return (
 		<View style={styles.cell}>
 			<Touchable
 				onPress={() => openCollection(collection)}
 				onLongPress={() => openItemActions({ collection, name })}
-				style={[styles.card, { backgroundColor: colors[containerRole] }]}
+				style={[
+					styles.card,
+					isCompact && styles.compactCard,
+					{ backgroundColor: colors[containerRole] },
+				]}
 			>
-				<Icon name={icon} size={28} color={contentRole} />
-				<View>
-					<AppText variant="titleMedium" color={contentRole}>
-						{name}
+				{!isCompact && <Icon name={icon} size={28} color={contentRole} />}
+				<AppText
+					variant={isCompact ? 'titleSmall' : 'titleMedium'}
+					color={contentRole}
+					style={!isCompact && styles.nameBelowIcon}
+				>
+					{name}
+				</AppText>
+				<View style={styles.footer}>
+					<AppText color={contentRole} style={styles.subtitle}>
+						{subtitle}
 					</AppText>
-					<AppText color={contentRole}>
-						{trackCount === undefined
-							? BLANK_SUBTITLE
-							: formatCount(trackCount, 'song')}
-					</AppText>
+					{isCompact && !hasLargeText && (
+						<Icon name={icon} size={20} color={contentRole} />
+					)}
 				</View>
 			</Touchable>
 			<OpenCollectionOutline collection={collection} radius={RADIUS.group} />
@@ -97,11 +113,13 @@ const styles = StyleSheet.create({
 	cell: { flex: 1 },
 	card: {
 		flexGrow: 1,
-		alignItems: 'flex-start',
 		justifyContent: 'space-between',
-		gap: SPACING.sm,
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.md + SPACING.xxs,
 		borderRadius: RADIUS.group,
 	},
+	compactCard: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
+	nameBelowIcon: { marginTop: SPACING.sm },
+	footer: { flexDirection: 'row', alignItems: 'center' },
+	subtitle: { flex: 1 },
 });

@@ -13,7 +13,8 @@ import { WindowList, type ReorderListProps } from './window-list';
 export function ReorderList<Item>(props: ReorderListProps<Item>): ReactElement {
 	const { itemCount, content, error, reloadItems, setPosition } = props.listWindow;
 	const insets = useSafeAreaInsets();
-	if (error) return <ErrorState error={error} onRetry={reloadItems} />;
+	if (error)
+		return <ErrorState title="Couldn't load the songs" error={error} onRetry={reloadItems} />;
 	if (!content) return <ListSkeleton />;
 
 	const hasSlider = itemCount > WINDOW_SIZE;

@@ -59,7 +59,13 @@ function FormSkeleton(): ReactElement {
 	return (
 		<Skeleton>
 			<View style={styles.skeleton}>
-				<SkeletonBlock width={COVER_SIZE} height={COVER_SIZE} radius={RADIUS.card} />
+				<View style={styles.coverRow}>
+					<SkeletonBlock width={COVER_SIZE} radius={RADIUS.card} />
+					<View style={styles.details}>
+						<SkeletonBlock width="80%" height={SPACING.lg} />
+						<SkeletonBlock width="55%" height={SPACING.md} />
+					</View>
+				</View>
 				{TAG_FIELDS.map((field) => (
 					<SkeletonBlock key={field} height={FIELD_HEIGHT} radius={RADIUS.field} />
 				))}
@@ -70,4 +76,6 @@ function FormSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
 	skeleton: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+	coverRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+	details: { flex: 1, gap: SPACING.sm },
 });

@@ -13,6 +13,7 @@ import type { AbRange } from '@/src/domain/playback/ab-range';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
 import { usePlayerState } from '@/src/hooks/player/use-player-state';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 interface ButtonLabels {
 	readonly label: string;
@@ -66,9 +67,16 @@ export function FeatureBar(): ReactElement {
 	const navigation = useAppNavigation();
 	const abRange = usePlayerState((state) => state.abRange);
 	const { markAbPoint } = usePlayerControls();
+	const { isCompactHeight } = useWindowClass();
 
 	return (
-		<View style={[styles.bar, { backgroundColor: colors.surfaceContainer }]}>
+		<View
+			style={[
+				styles.bar,
+				!isCompactHeight && styles.paddedBar,
+				{ backgroundColor: colors.surfaceContainer },
+			]}
+		>
 			<FeatureButton
 				{...getAbButtonLabels(abRange)}
 				icon="repeat-variant"
@@ -95,10 +103,11 @@ export function FeatureBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	bar: { flexDirection: 'row', padding: SPACING.xs, borderRadius: RADIUS.full },
+	bar: { flexDirection: 'row', borderRadius: RADIUS.full },
+	paddedBar: { minHeight: TOUCH_TARGET_SIZE + SPACING.md, padding: SPACING.xs },
 	button: {
 		flex: 1,
-		minHeight: TOUCH_TARGET_SIZE + SPACING.xs,
+		minHeight: TOUCH_TARGET_SIZE,
 		alignItems: 'center',
 		justifyContent: 'center',
 		borderRadius: RADIUS.full,

@@ -65,7 +65,7 @@ export function NowPlaying({ track }: NowPlayingProps): ReactElement {
 
 const styles = StyleSheet.create({
 	controls: { gap: SPACING.xl },
-	compactControls: { gap: SPACING.sm },
+	compactControls: { gap: SPACING.xs },
 	progress: { gap: SPACING.xs },
 	featureBar: { marginTop: SPACING.md },
 });

@@ -78,14 +78,15 @@ export function StatusPills({ onOpenOverlay }: StatusPillsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	pills: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
+	pills: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
 	touchTarget: { height: TOUCH_TARGET_SIZE, justifyContent: 'center', borderRadius: RADIUS.full },
 	pill: {
 		height: SPACING.xxl,
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.xs,
-		paddingHorizontal: SPACING.md,
+		paddingLeft: SPACING.sm,
+		paddingRight: SPACING.md,
 		borderRadius: RADIUS.full,
 	},
 });

@@ -45,6 +45,7 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 				{track.id !== null && (
 					<RatingStars
 						rating={track.rating}
+						isInline={!hasLargeText}
 						onChange={(rating) => setRating(track.id, rating)}
 					/>
 				)}

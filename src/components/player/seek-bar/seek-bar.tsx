@@ -16,9 +16,6 @@ import { useSeekInput } from './use-seek-input';
 /** Without a step, Android's slider has only 128 positions. */
 const SLIDER_STEP = 0.001;
 
-/** Android's slider keeps its own height whatever its style says, so it is scaled to a touch target. */
-const NATIVE_SLIDER_HEIGHT = 16;
-
 interface SeekBarProps {
 	/** Must be stable. */
 	readonly onLongPress: () => void;
@@ -75,8 +72,6 @@ const styles = StyleSheet.create({
 		justifyContent: 'center',
 		marginHorizontal: -SLIDER_TRACK_INSET,
 	},
-	slider: {
-		height: NATIVE_SLIDER_HEIGHT,
-		transform: [{ scaleY: TOUCH_TARGET_SIZE / NATIVE_SLIDER_HEIGHT }],
-	},
+	// `style` reaches only the slider's wrapper. As a row, it stretches the native view to its height.
+	slider: { height: TOUCH_TARGET_SIZE, flexDirection: 'row' },
 });
