@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { inspectScan, type ScanReport } from '@/dev/inspect/scan';
+import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
 import expected from '@/test/fixtures/expected.json';
-import { FIXTURE_LIBRARY_DIRECTORY } from '@/test/support/test-device';
+import { createTestDevice, FIXTURE_LIBRARY_DIRECTORY } from '@/test/support/test-device';
 
 describe('inspect scan', () => {
 	let report: ScanReport;
@@ -42,6 +43,15 @@ describe('inspect scan', () => {
 
 	it.each(expected.excludedArtists)('has no artist named "%s"', (name) => {
 		expect(report.artists).not.toContain(name);
+	});
+
+	it('reports an empty file', async () => {
+		const device = createTestDevice();
+		device.addFile(`${INTERNAL_ROOT}/a.mp3`, '');
+
+		const { problems } = await inspectScan(device.getHostPath(INTERNAL_ROOT));
+
+		expect(problems).toEqual([{ path: 'a.mp3', reason: 'empty' }]);
 	});
 
 	it('rejects a path that is not a directory', async () => {
