@@ -2,6 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
 import { openTab, pressButton } from '@/test/support/screen-actions';
+import { seedTracks } from '@/test/support/seed-tracks';
 import { startSeededApp } from '@/test/support/seeded-app';
 import { startTestApp } from '@/test/support/test-app';
 
@@ -49,6 +50,15 @@ describe('Library', () => {
 			expect(getItemTitles(testID)).toEqual(expectedTitles);
 		}
 	);
+
+	it('plays the pressed track after a scan has shifted its index', async () => {
+		const app = await renderLibrary();
+		await seedTracks(app.sql, [{ title: 'Anchor Light' }]);
+
+		await pressButton(/^Mile Marker/);
+
+		expect(await screen.findByLabelText(/^Now playing: Mile Marker/)).toBeOnTheScreen();
+	});
 
 	it('plays the sorted list from the pressed track', async () => {
 		const app = await renderLibrary();
