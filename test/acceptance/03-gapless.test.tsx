@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-	getElapsedTime,
-	pressButton,
-	pressControl,
-	renderNowPlaying,
-	renderPlayerApp,
-} from '@/test/support/player-screens';
+import { getElapsedTime, renderNowPlaying, renderPlayerApp } from '@/test/support/player-screens';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 
 describe('gapless playback', () => {
 	it('starts the preloaded second track at 0 the moment the first ends', async () => {
@@ -29,7 +24,7 @@ describe('gapless playback', () => {
 		const { engine, advanceTime } = await renderPlayerApp();
 		await pressButton(/^Alpha/);
 		await pressButton('Settings');
-		await pressControl('switch', 'Gapless playback');
+		await pressByRole('switch', 'Gapless playback');
 
 		await advanceTime(250_000);
 

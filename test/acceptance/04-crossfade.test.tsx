@@ -1,4 +1,5 @@
-import { dragSlider, pressButton, renderPlayerApp } from '@/test/support/player-screens';
+import { dragSlider, renderPlayerApp } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 async function playWithCrossfade(crossfadeSec: number, secondDurationMs: number) {
 	const app = await renderPlayerApp({

@@ -4,9 +4,9 @@ import {
 	dragSlider,
 	getElapsedTime,
 	longPressSeekBar,
-	pressButton,
 	renderNowPlaying,
 } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 async function renderWithRange() {
 	const app = await renderNowPlaying();

@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-	dragSlider,
-	pressButton,
-	pressControl,
-	renderNowPlaying,
-} from '@/test/support/player-screens';
+import { dragSlider, renderNowPlaying } from '@/test/support/player-screens';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 
 async function renderWithTrackProfile() {
 	const app = await renderNowPlaying();
 	await pressButton('Equalizer');
-	await pressControl('switch', 'Equalizer');
-	await pressControl('radio', 'This song');
+	await pressByRole('switch', 'Equalizer');
+	await pressByRole('radio', 'This song');
 	await dragSlider('63 Hz', 6);
 	await pressButton('Save');
 	await screen.findByText('Uses its own settings');

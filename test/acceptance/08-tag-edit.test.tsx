@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { act, screen } from '@testing-library/react-native';
 
 import { getTrackTitles, toMusicPath } from '@/test/support/file-fixtures';
-import { pressButton } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 import { enterTag, renderTagEditor } from '@/test/support/tag-screens';
 
 async function renameTrack() {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTrackId, listDiskEntries, toMusicPath } from '@/test/support/file-fixtures';
 import { renderFileManager, selectEntry } from '@/test/support/file-screens';
-import { pressButton } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 it('moves a file with Cut and Paste and updates its track uri', async () => {
 	const app = await renderFileManager({ 'Inbox/rain.mp3': 'Rain', 'Sorted/note.txt': '' });

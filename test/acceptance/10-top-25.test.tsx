@@ -3,10 +3,9 @@ import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import {
 	getQueueTitles,
 	getTrackTitles,
-	openTab,
-	pressButton,
 	renderLibrary,
 } from '@/test/screens/browse/browse-fixture';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 
 const PLAY_COUNTS = [
 	7, 22, 1, 30, 15, 9, 26, 4, 18, 12, 29, 3, 21, 8, 24, 16, 5, 27, 11, 19, 2, 14, 28, 6, 23, 10,

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { COVER_BYTES } from '@/test/support/locker-fixture';
-import { pressButton, pressControl } from '@/test/support/player-screens';
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -14,7 +14,7 @@ async function openAlbumOffline() {
 	networkMonitor.setConnectionType('offline');
 	app.services.settingsStore.setState({ artFetch: 'always', hasAnsweredArtFetch: true });
 	await renderApp(app);
-	await pressControl('tab', 'Albums');
+	await openTab('Albums');
 	await pressButton(/^Low Sun/);
 	await screen.findByRole('button', { name: 'Back' });
 	await act(app.services.artFetch.fetchMissingArt);

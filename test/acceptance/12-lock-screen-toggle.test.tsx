@@ -1,10 +1,11 @@
-import { pressButton, pressControl, renderPlayerApp } from '@/test/support/player-screens';
+import { renderPlayerApp } from '@/test/support/player-screens';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 
 describe('lock screen controls', () => {
 	it('plays without them once switched off', async () => {
 		const { engine } = await renderPlayerApp();
 		await pressButton('Settings');
-		await pressControl('switch', 'Lock screen controls');
+		await pressByRole('switch', 'Lock screen controls');
 		await pressButton('Back');
 
 		await pressButton(/^Alpha/);
@@ -17,7 +18,7 @@ describe('lock screen controls', () => {
 		await pressButton(/^Alpha/);
 		await pressButton('Settings');
 
-		await pressControl('switch', 'Lock screen controls');
+		await pressByRole('switch', 'Lock screen controls');
 
 		expect(engine.state).toMatchObject({ isPlaying: true, isLockScreenControlsEnabled: true });
 	});

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { parseBackup } from '@/src/domain/backup/parse-backup';
-import { pressButton, pressSystemBack } from '@/test/screens/browse/browse-fixture';
 import { BACKUP_V1_TEXT, restoreAndScan, startRestoreTarget } from '@/test/support/backup-fixture';
 import { setPickedText } from '@/test/support/playlist-fixture';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton, pressSystemBack } from '@/test/support/screen-actions';
 import type { TestApp } from '@/test/support/test-app';
 
 async function renderBackupScreen(app: TestApp) {

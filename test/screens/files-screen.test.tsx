@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
 
 import {
 	getTrackTitles,
@@ -10,8 +9,8 @@ import {
 	toMusicPath,
 } from '@/test/support/file-fixtures';
 import { renderFileManager, selectEntry } from '@/test/support/file-screens';
-import { pressButton, pressControl } from '@/test/support/player-screens';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton, pressByRole, pressSystemBack } from '@/test/support/screen-actions';
 
 const FILES = { '1.mp3': 'Rain', '2.mp3': 'Storm', 'Live/3.mp3': 'Thunder' };
 
@@ -40,17 +39,24 @@ describe('browsing', () => {
 		});
 	});
 
-	it('leaves the selection, then the subdirectory, on Back', async () => {
+	it('ends the selection on Back, and stays in the directory', async () => {
 		await renderFileManager(FILES);
 		await pressButton(/^Live/);
 		await selectEntry('3.mp3');
 
-		await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-		expect(screen.queryByText('1 selected')).toBeNull();
-		expect(screen.getByText('3.mp3')).toBeTruthy();
+		await pressSystemBack();
 
-		await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-		expect(await screen.findByText('1.mp3')).toBeTruthy();
+		expect(screen.queryByText('1 selected')).toBeNull();
+		expect(screen.getByText('3.mp3')).toBeOnTheScreen();
+	});
+
+	it('opens the parent directory on Back', async () => {
+		await renderFileManager(FILES);
+		await pressButton(/^Live/);
+
+		await pressSystemBack();
+
+		expect(await screen.findByText('1.mp3')).toBeOnTheScreen();
 	});
 
 	it('explains that a directory no longer exists', async () => {
@@ -60,7 +66,7 @@ describe('browsing', () => {
 
 		await pressButton(/^Live/);
 
-		expect(await screen.findByText('It has been moved or deleted.')).toBeTruthy();
+		expect(await screen.findByText('It has been moved or deleted.')).toBeOnTheScreen();
 	});
 });
 
@@ -74,10 +80,10 @@ describe('Paste', () => {
 		});
 		await pasteTracksIntoLive();
 
-		await pressControl('checkbox', /Apply to all/);
+		await pressByRole('checkbox', /Apply to all/);
 		await pressButton('Replace');
 
-		expect(await screen.findByText('Moved 2 files')).toBeTruthy();
+		expect(await screen.findByText('Moved 2 files')).toBeOnTheScreen();
 		expect(await getTrackTitles(app)).toEqual({ 'Live/1.mp3': 'Rain', 'Live/2.mp3': 'Storm' });
 	});
 
@@ -92,7 +98,7 @@ describe('Paste', () => {
 		await pressButton('Cancel');
 		await act(async () => finishFirstFile());
 
-		expect(await screen.findByText('Cancelled · Moved 1 file')).toBeTruthy();
+		expect(await screen.findByText('Cancelled · Moved 1 file')).toBeOnTheScreen();
 	});
 
 	it('gives the reason for refusing a directory pasted into itself', async () => {
@@ -103,7 +109,7 @@ describe('Paste', () => {
 
 		await pressButton('Paste');
 
-		expect(await screen.findByText("A folder can't be pasted into itself.")).toBeTruthy();
+		expect(await screen.findByText("A folder can't be pasted into itself.")).toBeOnTheScreen();
 	});
 
 	it('explains the tree grant, then continues', async () => {
@@ -114,7 +120,7 @@ describe('Paste', () => {
 
 		await pressButton('Continue');
 
-		expect(await screen.findByText('Moved 2 files')).toBeTruthy();
+		expect(await screen.findByText('Moved 2 files')).toBeOnTheScreen();
 	});
 
 	it('keeps the clipboard when the tree grant is declined', async () => {
@@ -124,7 +130,7 @@ describe('Paste', () => {
 
 		await pressButton('Not now');
 
-		expect(await screen.findByText('Move 2 items')).toBeTruthy();
+		expect(await screen.findByText('Move 2 items')).toBeOnTheScreen();
 	});
 });
 
@@ -135,7 +141,7 @@ describe('names', () => {
 
 		await submitName(' Demos ', 'Create');
 
-		expect(await screen.findByText('Demos')).toBeTruthy();
+		expect(await screen.findByText('Demos')).toBeOnTheScreen();
 	});
 
 	it.each([
@@ -148,7 +154,7 @@ describe('names', () => {
 
 		await submitName(name, 'Save');
 
-		expect(await screen.findByText(expectedReason)).toBeTruthy();
+		expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
 	});
 });
 
@@ -182,7 +188,7 @@ describe('Delete', () => {
 
 			await pressButton('Delete');
 
-			expect(await screen.findByText(expectedText)).toBeTruthy();
+			expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 		}
 	);
 });

@@ -3,8 +3,8 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { LockerCredential } from '@/src/domain/locker/locker-credential';
 import { createLockerTrack } from '@/test/fakes/fake-locker-client';
 import { connectLocker, CREDENTIAL } from '@/test/support/locker-fixture';
-import { pressButton } from '@/test/support/player-screens';
 import { renderApp } from '@/test/support/render-app';
+import { pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
 const CONNECTED_MESSAGE = '1 song in your library, marked with a cloud.';

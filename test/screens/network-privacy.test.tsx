@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { updateBuffer } from 'music-metadata';
 
 import { createDeviceNetwork } from '@/src/infrastructure/network/device-network';
-import { pressByRole, scanDirectoryFromPicker } from '@/test/support/first-run-screens';
-import { pressButton } from '@/test/support/player-screens';
+import { scanDirectoryFromPicker } from '@/test/support/first-run-screens';
 import { renderApp } from '@/test/support/render-app';
 import { MUSIC_PATH } from '@/test/support/scan-fixture';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 import { createTestApp } from '@/test/support/test-app';
 import { readFixture } from '@/test/support/test-device';
 

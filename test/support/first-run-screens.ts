@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { pressByRole } from './screen-actions';
 
-export { pressByRole };
-
 /** Ticks `directoryName` in the picker, saves, and opens the Library once the scan has ended. */
 export async function scanDirectoryFromPicker(directoryName: string) {
 	await pressByRole('checkbox', new RegExp(`^${directoryName},`));

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Settings } from '@/src/domain/settings';
+import { pressButton } from '@/test/support/screen-actions';
 
 import { flushPromises } from './playback-fixture';
 import { renderApp } from './render-app';
@@ -51,14 +52,6 @@ export async function renderNowPlaying(options?: PlayerAppOptions) {
 async function fireAndFlush(...parameters: Parameters<typeof fireEventAsync>) {
 	await fireEventAsync(...parameters);
 	await act(flushPromises);
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-	await fireAndFlush(await screen.findByRole(role, { name }), 'press');
-}
-
-export function pressButton(name: string | RegExp) {
-	return pressControl('button', name);
 }
 
 /** Sends one of the events that Android's slider emits. */

@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { pressButton } from './player-screens';
+import { openTab, pressButton } from '@/test/support/screen-actions';
+
 import { renderApp } from './render-app';
 import { startAppWithTags, type TaggedFiles } from './tag-fixture';
 
@@ -8,7 +9,7 @@ import { startAppWithTags, type TaggedFiles } from './tag-fixture';
 export async function renderTagEditor(files: TaggedFiles, itemName: string, tabName = 'Songs') {
 	const app = await startAppWithTags(files);
 	await renderApp(app);
-	await fireEventAsync.press(await screen.findByRole('tab', { name: tabName }));
+	await openTab(tabName);
 	await pressButton(`More options for ${itemName}`);
 	await pressButton('Edit tags');
 	return app;

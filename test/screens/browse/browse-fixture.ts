@@ -23,13 +23,6 @@ export async function renderLibrary(seeds = TRACK_SEEDS, windowSize = PHONE_SIZE
 	return app;
 }
 
-export {
-	longPressButton,
-	openTab,
-	pressButton,
-	pressSystemBack,
-} from '@/test/support/screen-actions';
-
 /** Returns the first text of each mounted row or card, which is its title. */
 export function getItemTitles(testID: 'collection-row' | 'album-card') {
 	return screen

@@ -1,11 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-	dragSlider,
-	pressButton,
-	pressControl,
-	renderNowPlaying,
-} from '@/test/support/player-screens';
+import { dragSlider, renderNowPlaying } from '@/test/support/player-screens';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 
 async function renderEqualizer() {
 	const app = await renderNowPlaying({ settings: { eqMasterEnabled: true } });
@@ -21,7 +17,7 @@ describe('Equalizer', () => {
 		await dragSlider('Bass boost', 420);
 		await dragSlider('Virtualizer', 150);
 		await pressButton('Reverb: None');
-		await pressControl('radio', 'Small room');
+		await pressByRole('radio', 'Small room');
 
 		expect(effects.getAppliedSettings()).toEqual({
 			bandsDb: [5, 3, -1, -2, 1, 3, 5],
@@ -55,7 +51,7 @@ describe('Equalizer', () => {
 	it('detaches all effects when switched off', async () => {
 		const { effects } = await renderEqualizer();
 
-		await pressControl('switch', 'Equalizer');
+		await pressByRole('switch', 'Equalizer');
 
 		expect(effects.getAppliedSettings()).toBeNull();
 	});

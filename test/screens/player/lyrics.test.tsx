@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderNowPlaying } from '@/test/support/player-screens';
+import { renderNowPlaying } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 const SYNCED_LYRICS = '[00:01]One\n[00:05]Two\n[00:09]Three';
 

@@ -5,9 +5,9 @@ import {
 	emitSliderEvent,
 	getElapsedTime,
 	longPressSeekBar,
-	pressButton,
 	renderNowPlaying,
 } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 describe('seek bar', () => {
 	it('seeks when the slider is released', async () => {

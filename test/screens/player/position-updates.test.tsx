@@ -1,7 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { setAppState } from '@/test/support/app-state';
-import { pressButton, renderNowPlaying, renderPlayerApp } from '@/test/support/player-screens';
+import { renderNowPlaying, renderPlayerApp } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 type TestElement = typeof screen.root;
 

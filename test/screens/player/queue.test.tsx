@@ -1,12 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getEntryTrackIds } from '@/src/database/playlists/entry-repository';
-import {
-	dragSlider,
-	performRowAction,
-	pressButton,
-	renderNowPlaying,
-} from '@/test/support/player-screens';
+import { dragSlider, performRowAction, renderNowPlaying } from '@/test/support/player-screens';
+import { pressButton } from '@/test/support/screen-actions';
 
 const INITIAL_LABELS = ['Current song: Alpha, Moss', 'Bravo, Moss', 'Charlie, Moss'];
 

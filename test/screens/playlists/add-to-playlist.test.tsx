@@ -1,12 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { longPressButton, openTab, pressButton } from '@/test/screens/browse/browse-fixture';
 import {
 	createPlaylistFixture,
 	getFirstPlaylistTitles,
 	getPlaylistContents,
 } from '@/test/support/playlist-fixture';
 import { renderApp } from '@/test/support/render-app';
+import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
 import { seedTracks } from '@/test/support/seed-tracks';
 
 /** "Night drive" holds Afterglow, which is one of the two tracks of Low Sun. */

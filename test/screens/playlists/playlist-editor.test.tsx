@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { openTab, pressButton } from '@/test/screens/browse/browse-fixture';
 import { createPlaylistFixture, getFirstPlaylistTitles } from '@/test/support/playlist-fixture';
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 
 async function renderEditor() {
 	const app = await createPlaylistFixture();

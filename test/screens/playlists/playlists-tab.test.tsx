@@ -1,7 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { StorageError } from '@/src/domain/storage';
-import { longPressButton, openTab, pressButton } from '@/test/screens/browse/browse-fixture';
 import {
 	createPlaylistFixture,
 	createTitledSeeds,
@@ -9,6 +8,7 @@ import {
 	setPickedText,
 } from '@/test/support/playlist-fixture';
 import { renderApp } from '@/test/support/render-app';
+import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
 async function renderPlaylistsTab() {

@@ -2,9 +2,8 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressSystemBack } from '@/test/screens/browse/browse-fixture';
 import { getTrackTitles, toMusicPath } from '@/test/support/file-fixtures';
-import { pressButton } from '@/test/support/player-screens';
+import { pressButton, pressSystemBack } from '@/test/support/screen-actions';
 import { enterTag, renderTagEditor } from '@/test/support/tag-screens';
 import { readFixture } from '@/test/support/test-device';
 
@@ -119,6 +118,17 @@ describe('editing a batch', () => {
 			{ title: 'A', artist: 'Moss', genre: 'Folk' },
 			{ title: 'B', artist: 'Moss', genre: 'Pop' },
 		]);
+	});
+
+	it('refetches the artist list once, not once per file', async () => {
+		const { services } = await renderTagEditor(files, 'Mara', 'Artists');
+		await enterTag('Artist', 'Moss');
+		const countGroups = jest.spyOn(services.catalog, 'countGroups');
+
+		await pressButton('Save');
+
+		await screen.findByRole('button', { name: 'More options for Moss' });
+		expect(countGroups).toHaveBeenCalledTimes(1);
 	});
 
 	it('undoes a partial save when the old value is typed again', async () => {
