@@ -3,6 +3,7 @@ import { existsSync, readdirSync } from 'node:fs';
 import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 
 import { completeFirstRun } from './support/complete-first-run';
+import { openTab } from './support/library-actions';
 import { pressButtons } from './support/player-actions';
 import { expect, test } from './support/preview-test';
 
@@ -10,7 +11,7 @@ test('moves a directory into a new directory on the SD card', async ({ page, pre
 	const sourcePath = preview.getHostPath(`${INTERNAL_ROOT}/Music/Live`);
 	const expectedNames = readdirSync(sourcePath);
 	await completeFirstRun(page, preview);
-	await page.getByRole('tab', { name: 'Files' }).click();
+	await openTab(page, 'Files');
 
 	await pressButtons(page, /^All folders 4/, /^Music/, 'Select', /^Live/, 'Cut');
 	await pressButtons(page, 'Go to Internal storage', 'Back', /^All folders 2/, 'New folder');

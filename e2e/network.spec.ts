@@ -1,4 +1,5 @@
 import { completeFirstRun } from './support/complete-first-run';
+import { openTab } from './support/library-actions';
 import { openLocker, returnToLibrary, submitSignIn } from './support/locker-actions';
 import { expect, test } from './support/preview-test';
 
@@ -27,7 +28,7 @@ test('connects a locker, streams a track and disconnects', async ({ page, previe
 test('shows fetched art once the setting is on', async ({ page, preview }) => {
 	const albumCard = page.getByTestId('album-card').filter({ hasText: 'Kitchen Demos' });
 	await completeFirstRun(page, preview, { sdCard: 'ejected' });
-	await page.getByRole('tab', { name: 'Albums', exact: true }).click();
+	await openTab(page, 'Albums');
 	await expect(albumCard.getByTestId('artwork-placeholder')).toBeVisible();
 
 	await page.getByRole('button', { name: 'Settings' }).click();

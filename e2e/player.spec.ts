@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
 });
 
-test('a crossfade plays two songs at once', async ({ page }) => {
+test('a crossfade plays two tracks at once', async ({ page }) => {
 	await pressButtons(page, 'Settings', /^Crossfade/);
 	await page.getByRole('slider', { name: 'Fade length' }).click();
 	await page.keyboard.press('Escape');
@@ -66,7 +66,7 @@ test('a queue edited by drag and swipe survives a restart, paused', async ({ pag
 	await expect(rows).toContainText(['Afterglow', 'Vacancy', 'Mile Marker', 'Long Shadows']);
 });
 
-test('swipes skip songs and close Now playing', async ({ page }) => {
+test('swipes skip tracks and close Now playing', async ({ page }) => {
 	await playInAlbum(page, 'Afterglow');
 
 	await dragBy(page.getByTestId('cover-art'), -140, 0);
@@ -75,4 +75,17 @@ test('swipes skip songs and close Now playing', async ({ page }) => {
 	await dragBy(getButton(page, /^Now playing: Desert Radio/), -120, 0);
 
 	await expect(getButton(page, /^Now playing: Mile Marker/)).toBeVisible();
+});
+
+test('an equalizer band follows a drag only from its thumb', async ({ page }) => {
+	const band = page.getByTestId('band-63');
+	await pressButtons(page, 'Settings', /^Equalizer/);
+	await page.getByRole('switch', { name: 'Equalizer' }).click();
+
+	// Each drag starts at the centre of the band, which the thumb leaves in the first one.
+	await dragBy(band, 0, -100);
+	await expect(page.getByText('+15')).toBeVisible();
+	await dragBy(band, 0, 100);
+
+	await expect(page.getByText('+15')).toBeVisible();
 });

@@ -1,8 +1,8 @@
 import { completeFirstRun } from './support/complete-first-run';
+import { openTab } from './support/library-actions';
 import { dragBy, pressButtons } from './support/player-actions';
 import {
 	importPlaylist,
-	openPlaylistsTab,
 	pickTextFile,
 	SAMPLE_LOCATIONS,
 	saveTextFile,
@@ -11,7 +11,7 @@ import { expect, test } from './support/preview-test';
 
 test.beforeEach(async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
-	await openPlaylistsTab(page);
+	await openTab(page, 'Playlists');
 	await importPlaylist(page, 'Night drive', SAMPLE_LOCATIONS.slice(0, 3));
 });
 
@@ -42,7 +42,7 @@ test('playlists keep their dragged order after a restart', async ({ page, previe
 	await expect(rows).toHaveText([/Practice/, /Night drive/]);
 	await pressButtons(page, 'Done');
 	await preview.launchApp();
-	await openPlaylistsTab(page);
+	await openTab(page, 'Playlists');
 
 	await expect(rows).toHaveText([/Practice/, /Night drive/]);
 });

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { INTERNAL_ROOT } from '@/dev/volume-roots';
 
 import { completeFirstRun } from './support/complete-first-run';
+import { openTab } from './support/library-actions';
 import { pressButtons } from './support/player-actions';
 import { expect, test } from './support/preview-test';
 import { getTagInput } from './support/tag-actions';
@@ -13,7 +14,7 @@ const TRACK_PATH = `${INTERNAL_ROOT}/Music/Albums/Juno Bloom/Confetti/04 Slow Da
 
 test('renames an album and changes its cover from its detail screen', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
-	await page.getByRole('tab', { name: 'Albums', exact: true }).click();
+	await openTab(page, 'Albums');
 	await pressButtons(page, /^Confetti/, 'More options', 'Edit tags');
 
 	await getTagInput(page, 'Album').fill('Конфетти');

@@ -1,6 +1,7 @@
 import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
 import { openLocker, returnToLibrary, submitSignIn } from '../support/locker-actions';
+import { pressButtons } from '../support/player-actions';
 import { expect, test } from '../support/preview-test';
 
 test('Online locker and Fetch missing art', async ({ page, preview }) => {
@@ -16,8 +17,14 @@ test('Online locker and Fetch missing art', async ({ page, preview }) => {
 	await submitSignIn(page);
 	await expect(page.getByText(/^Last synced/)).toBeVisible();
 	await captureScreen(page, 'locker-connected', ALL_VARIANTS);
+	await pressButtons(page, /^Disconnect/);
+	await captureScreen(page, 'locker-disconnect', ['light']);
+	await pressButtons(page, 'Cancel');
 	await returnToLibrary(page);
+	await pressButtons(page, /^Apogee/, 'Pause');
 	await captureScreen(page, 'locker-songs', ['light']);
+	await pressButtons(page, /^Now playing/);
+	await captureScreen(page, 'locker-now-playing', ['dark']);
 
 	await preview.launchApp({ network: 'offline' });
 	await openLocker(page);

@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
+import { captureLoadingAndError } from '../support/database-state';
+import { openTab } from '../support/library-actions';
 import { getButton, pressButtons } from '../support/player-actions';
 import {
 	closeDialog,
 	importPlaylist,
-	openPlaylistsTab,
 	pickTextFile,
 	SAMPLE_LOCATIONS,
 } from '../support/playlist-actions';
@@ -14,9 +15,9 @@ import { expect, test } from '../support/preview-test';
 
 test('playlists', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
-	await openPlaylistsTab(page);
+	await openTab(page, 'Playlists');
 	await expect(page.getByText('No playlists yet')).toBeVisible();
-	await captureScreen(page, 'playlists-empty');
+	await captureScreen(page, 'playlists-empty', ['light', 'dark', 'small']);
 
 	await importPlaylist(page, 'Night drive', SAMPLE_LOCATIONS);
 	await importPlaylist(page, 'Sunday kitchen', SAMPLE_LOCATIONS.slice(1));
@@ -31,15 +32,23 @@ test('playlists', async ({ page, preview }) => {
 	await pressButtons(page, 'More options for Night drive', /^Add to playlist/);
 	await captureScreen(page, 'add-to-playlist');
 	await pressButtons(page, /^Practice/);
-	await captureScreen(page, 'add-to-playlist-duplicates', ['light', 'small']);
+	await captureScreen(page, 'add-to-playlist-duplicates', ['light', 'small', 'large-text']);
 
 	await closeDialog(page, 'Cancel');
 	await pressButtons(page, 'Reorder playlists');
 	await captureScreen(page, 'playlists-reorder');
 	await pressButtons(page, 'Done');
 	await captureScreen(page, 'playlists', ALL_VARIANTS);
-	await pressButtons(page, 'More options for Night drive', /^Edit playlist/);
+	await pressButtons(page, 'More options for Night drive');
+	await getButton(page, /^Edit playlist/).waitFor();
+	await captureLoadingAndError(page, 'playlist-editor', () =>
+		pressButtons(page, /^Edit playlist/)
+	);
 	await captureScreen(page, 'playlist-editor', ALL_VARIANTS);
+	await pressButtons(page, 'Rename Night drive');
+	await captureScreen(page, 'playlist-rename', ['light']);
+	await pressButtons(page, 'Cancel', 'Done', 'More options for Night drive', /^Delete playlist/);
+	await captureScreen(page, 'playlist-delete', ['dark']);
 });
 
 test('backup and restore', async ({ page, preview }) => {

@@ -40,10 +40,6 @@ export function importPlaylist(page: Page, name: string, locations: string[]) {
 	return pickTextFile(page, 'Import playlist', `${name}.m3u`, locations.join('\n'));
 }
 
-export function openPlaylistsTab(page: Page) {
-	return page.getByRole('tab', { name: 'Playlists' }).click();
-}
-
 /** Waits for the exit animation: Playwright retries a covered click by scrolling the tab pager. */
 export async function closeDialog(page: Page, buttonName: string) {
 	await pressButtons(page, buttonName);

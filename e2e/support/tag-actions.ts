@@ -9,5 +9,4 @@ export function getTagInput(page: Page, name: string) {
 export async function openTagEditor(page: Page, itemName: string) {
 	await longPress(getButton(page, new RegExp(`^${itemName}`)).first());
 	await pressButtons(page, 'Edit tags');
-	await getTagInput(page, 'Title').waitFor();
 }
