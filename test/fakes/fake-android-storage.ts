@@ -188,15 +188,6 @@ class Directory {
 		this.uri = `${uri}/`;
 	}
 
-	static async pickDirectoryAsync(initialUri?: string) {
-		const { pickedUri } = androidState;
-		androidState.initialPickerUri = initialUri;
-		if (!pickedUri)
-			throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
-		androidState.treeUris.push(pickedUri);
-		return new Directory(pickedUri);
-	}
-
 	createFile(name: string, mimeType: string | null) {
 		const fullName = mimeType === 'application/octet-stream' ? name : `${name}.txt`;
 		return new File(addDocument(this.uri, toPath(this.uri), fullName, new Uint8Array()));
@@ -213,5 +204,16 @@ class Directory {
 	}
 }
 
+const StorageAccessFramework = {
+	async requestDirectoryPermissionsAsync(initialUri?: string) {
+		const { pickedUri } = androidState;
+		androidState.initialPickerUri = initialUri;
+		if (!pickedUri) return { granted: false };
+		androidState.treeUris.push(pickedUri);
+		return { granted: true, directoryUri: pickedUri };
+	},
+};
+
+export const fakeLegacyFileSystem = { StorageAccessFramework };
 export const fakeStorageModule = { SpindleStorage };
 export const fakeFileSystem = { Directory, File, Paths: { cache: 'file:///data/cache' } };

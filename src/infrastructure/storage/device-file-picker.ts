@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
@@ -7,7 +7,7 @@ import type { FilePicker, PickedFile } from '@/src/application/ports/file-picker
 import { findDocumentPath, parseDocumentId } from './document-uri';
 import { toStorageError } from './native-error';
 import { listMountedRootPaths } from './storage-volumes';
-import { pickDirectory } from './tree-grants';
+import { pickTreeUri } from './tree-grants';
 import { BINARY_MIME_TYPE } from './write-entries';
 
 /** Below 1, the picker re-encodes every image, HEIC and WebP included, as JPEG or PNG. */
@@ -61,10 +61,10 @@ async function pickImage(): Promise<PickedFile | null> {
 }
 
 async function saveTextFile(fileName: string, text: string): Promise<string | null> {
-	const directory = await pickDirectory();
-	if (!directory) return null;
+	const treeUri = await pickTreeUri();
+	if (!treeUri) return null;
 
-	const file = directory.createFile(fileName, BINARY_MIME_TYPE);
+	const file = new Directory(treeUri).createFile(fileName, BINARY_MIME_TYPE);
 	try {
 		file.write(text);
 		// A cloud provider's descriptor does not support fsync.

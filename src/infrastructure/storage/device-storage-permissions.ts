@@ -9,7 +9,7 @@ import type { StoragePermissions } from '@/src/application/ports/storage-permiss
 import type { PermissionStatus } from '@/src/domain/storage';
 
 import { getInitialPickerUri } from './document-uri';
-import { getTreeAccess, pickDirectory } from './tree-grants';
+import { getTreeAccess, pickTreeUri } from './tree-grants';
 
 const IS_WRITE_ONLY = false;
 
@@ -20,7 +20,7 @@ export function createDeviceStoragePermissions(): StoragePermissions {
 			toPermissionStatus(await requestPermissionsAsync(IS_WRITE_ONLY, ['audio'])),
 		getWriteAccess: async (directoryPath) => getTreeAccess(directoryPath),
 		async requestWriteAccess(directoryPath) {
-			await pickDirectory(getInitialPickerUri(directoryPath));
+			await pickTreeUri(getInitialPickerUri(directoryPath));
 			// The user may have picked a directory that does not contain `directoryPath`.
 			return getTreeAccess(directoryPath);
 		},

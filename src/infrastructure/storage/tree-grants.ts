@@ -1,4 +1,4 @@
-import { Directory } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
@@ -6,8 +6,6 @@ import type { WriteAccess } from '@/src/application/ports/storage-permissions';
 import { StorageError } from '@/src/domain/storage';
 
 import { findDocumentUri, isTreeGrantRestricted } from './document-uri';
-
-const PICKER_CANCELLED_CODE = 'ERR_PICKER_CANCELLED';
 
 /** Grants are read on each call, because the user can revoke one in the system settings. */
 export function findGrantedUri(path: string): string | null {
@@ -28,12 +26,11 @@ export function requireGrantedUri(path: string): string {
 	);
 }
 
-/** Opens the system picker, which persists the grant. Resolves with null when the user cancels. */
-export async function pickDirectory(initialUri?: string): Promise<Directory | null> {
-	try {
-		return await Directory.pickDirectoryAsync(initialUri);
-	} catch (error) {
-		if ((error as { code?: string }).code === PICKER_CANCELLED_CODE) return null;
-		throw error;
-	}
+/**
+ * Opens the system picker, which persists the grant. Resolves with null when the user cancels.
+ * `Directory.pickDirectoryAsync` cannot serialize `initialUri` when Android destroys the activity.
+ */
+export async function pickTreeUri(initialUri?: string): Promise<string | null> {
+	const result = await StorageAccessFramework.requestDirectoryPermissionsAsync(initialUri);
+	return result.granted ? result.directoryUri : null;
 }

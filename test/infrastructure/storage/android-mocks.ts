@@ -2,6 +2,7 @@ import { beforeEach, vi } from 'vitest';
 
 import {
 	fakeFileSystem,
+	fakeLegacyFileSystem,
 	fakeStorageModule,
 	resetAndroidState,
 } from '@/test/fakes/fake-android-storage';
@@ -17,6 +18,7 @@ export const imagePicker = { launchImageLibraryAsync: vi.fn() };
 
 vi.doMock('@/modules/spindle-storage/spindle-storage', () => fakeStorageModule);
 vi.doMock('expo-file-system', () => fakeFileSystem);
+vi.doMock('expo-file-system/legacy', () => fakeLegacyFileSystem);
 vi.doMock('expo-image-picker', () => imagePicker);
 vi.doMock('expo-media-library/legacy', () => mediaLibrary);
 vi.doMock('react-native', () => ({ Platform: { Version: 33 } }));
