@@ -7,11 +7,17 @@ import { SPACING } from '@/lib/theme/spacing';
 import { triggerLongPressHaptic } from '@/src/components/ui/haptics';
 import { Icon } from '@/src/components/ui/icon';
 
+/**
+ * On a busy JS thread `onPressIn` can run after the finger has lifted, and the list would wait for
+ * a release forever. A long press is cancelled by that release, however short its delay.
+ */
+const DRAG_DELAY_MS = 10;
+
 /** Hidden from TalkBack, which moves rows through their accessibility actions. */
 export function DragHandle(): ReactElement {
 	const startDrag = useReorderableDrag();
 
-	const handlePressIn = (): void => {
+	const handleLongPress = (): void => {
 		triggerLongPressHaptic();
 		startDrag();
 	};
@@ -21,7 +27,8 @@ export function DragHandle(): ReactElement {
 			testID="drag-handle"
 			aria-hidden
 			focusable={false}
-			onPressIn={handlePressIn}
+			delayLongPress={DRAG_DELAY_MS}
+			onLongPress={handleLongPress}
 			style={styles.handle}
 		>
 			<Icon name="drag-horizontal-variant" />
