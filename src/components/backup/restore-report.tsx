@@ -12,7 +12,7 @@ import { RestoreHeading } from './restore-heading';
 import { summarizeChanges, summarizePrivacyChanges, type SummaryRow } from './restore-summary';
 import { UnmatchedItemsGroup } from './unmatched-items-group';
 
-export type RestoreStatus = 'unchanged' | 'previewed' | 'restored';
+type RestoreStatus = 'unchanged' | 'previewed' | 'restored';
 
 const HEADLINES: Readonly<Record<RestoreStatus, Omit<SummaryRow, 'subtitle'>>> = {
 	unchanged: { icon: 'check-all', title: 'Nothing to change' },

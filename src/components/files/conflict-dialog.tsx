@@ -15,6 +15,7 @@ import type { ConflictResolution, NameConflict } from '@/src/domain/files/file-o
 import { formatNumber } from '@/src/domain/format';
 import { getFileName } from '@/src/domain/path';
 import type { FileInfo } from '@/src/domain/storage';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 interface FileVersionProps {
 	readonly label: string;
@@ -37,6 +38,7 @@ interface ConflictDialogProps {
 
 export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): ReactElement {
 	const { colors } = useAppTheme();
+	const { isCompactHeight } = useWindowClass();
 	const [isAppliedToAll, setIsAppliedToAll] = useState(false);
 	const { source, existing, remainingCount } = conflict;
 	const handleAction = (action: ConflictResolution['action']): void =>
@@ -47,7 +49,7 @@ export function ConflictDialog({ conflict, onResolve }: ConflictDialogProps): Re
 			accessibilityRole="checkbox"
 			aria-checked={isAppliedToAll}
 			onPress={() => setIsAppliedToAll(!isAppliedToAll)}
-			style={styles.checkbox}
+			style={[styles.checkbox, !isCompactHeight && styles.fullWidth]}
 		>
 			<Icon
 				name={isAppliedToAll ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
 		columnGap: SPACING.md,
 	},
 	checkbox: {
-		width: '100%',
+		flexGrow: 1,
 		minHeight: TOUCH_TARGET_SIZE,
 		paddingHorizontal: SPACING.md,
 		borderRadius: RADIUS.card,
@@ -105,5 +107,6 @@ const styles = StyleSheet.create({
 		alignItems: 'center',
 		gap: SPACING.md,
 	},
-	checkboxLabel: { flex: 1 },
+	fullWidth: { width: '100%' },
+	checkboxLabel: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/src/components/ui/icon-button';
 import { ListRow } from '@/src/components/ui/list-row';
 import { formatTrackSubtitle } from '@/src/domain/browse/item-subtitle';
 import { useEntryWindow } from '@/src/hooks/playlists/use-playlist-entries';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 interface PlaylistEntryListProps {
 	readonly playlistId: string;
@@ -18,6 +19,7 @@ export function PlaylistEntryList({
 	entryCount,
 }: PlaylistEntryListProps): ReactElement {
 	const listWindow = useEntryWindow(playlistId, entryCount);
+	const { hasLargeText } = useWindowClass();
 
 	return (
 		<ReorderList
@@ -30,7 +32,9 @@ export function PlaylistEntryList({
 					title={entry.track.title}
 					subtitle={formatTrackSubtitle(entry.track)}
 					subtitleIcon={entry.track.source === 'cloud' ? 'cloud-outline' : undefined}
-					leading={<TrackArtwork track={entry.track} size={THUMBNAIL_SIZE} />}
+					leading={
+						!hasLargeText && <TrackArtwork track={entry.track} size={THUMBNAIL_SIZE} />
+					}
 					action={
 						<>
 							<IconButton

@@ -5,6 +5,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 interface PlaylistsHeadingProps {
 	readonly isReorderable: boolean;
@@ -21,6 +22,9 @@ export function PlaylistsHeading({
 	onCreate,
 	onImport,
 }: PlaylistsHeadingProps): ReactElement {
+	// On a phone in landscape the list pane is too narrow for the icon of New.
+	const { isCompactHeight } = useWindowClass();
+
 	return (
 		<View style={styles.heading}>
 			<AppText accessibilityRole="header" variant="headlineSmall">
@@ -51,7 +55,7 @@ export function PlaylistsHeading({
 					/>
 					<Button
 						variant="text"
-						icon="plus"
+						icon={isCompactHeight ? undefined : 'plus'}
 						label="New"
 						accessibilityLabel="New playlist"
 						onPress={onCreate}

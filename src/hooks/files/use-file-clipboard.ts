@@ -11,7 +11,7 @@ export interface ClipboardContents {
 	readonly entries: readonly FileEntry[];
 }
 
-export interface FileClipboardControls {
+interface FileClipboardControls {
 	readonly contents: ClipboardContents | null;
 	readonly pasteState: FileOperationState;
 	readonly setContents: (contents: ClipboardContents | null) => void;

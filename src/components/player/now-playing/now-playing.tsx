@@ -22,14 +22,20 @@ interface NowPlayingProps {
 }
 
 export function NowPlaying({ track }: NowPlayingProps): ReactElement {
-	const { height, isLandscape } = useWindowClass();
+	const { height, isLandscape, isCompactHeight } = useWindowClass();
 	const [openOverlay, setOpenOverlay] = useState<PlayerOverlayName | null>(null);
 	const handleSeekBarLongPress = useCallback(() => setOpenOverlay('timeEntry'), []);
 	const isCompact = height < REGULAR_MIN_HEIGHT;
 	const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
 
 	const controls = (
-		<View style={isCompact ? styles.compactControls : styles.controls}>
+		<View
+			style={[
+				styles.controls,
+				isCompact && styles.compactControls,
+				isCompactHeight && styles.denseControls,
+			]}
+		>
 			<View style={!isCompact && styles.progress}>
 				<TrackHeading track={track} isCompact={isCompact} />
 				<SeekBar onLongPress={handleSeekBarLongPress} />
@@ -65,7 +71,8 @@ export function NowPlaying({ track }: NowPlayingProps): ReactElement {
 
 const styles = StyleSheet.create({
 	controls: { gap: SPACING.xl },
-	compactControls: { gap: SPACING.xs },
+	compactControls: { gap: SPACING.sm },
+	denseControls: { gap: SPACING.xs },
 	progress: { gap: SPACING.xs },
 	featureBar: { marginTop: SPACING.md },
 });
