@@ -69,8 +69,8 @@ export function getUnlistedUris(sql: SqlReader, listedUris: readonly string[]): 
 	return getUris(sql, 'uri NOT IN (SELECT value FROM json_each(?))', JSON.stringify(listedUris));
 }
 
-export function getIndexedUris(sql: SqlReader): Promise<string[]> {
-	return getUris(sql, 'is_index_pending = 0');
+export function getAvailableUris(sql: SqlReader): Promise<string[]> {
+	return getUris(sql, '(SELECT is_available FROM tracks WHERE tracks.uri = locker_tracks.uri)');
 }
 
 /** The rows in `tracks` stay, so ratings and playlist entries return if a URI is listed again. */

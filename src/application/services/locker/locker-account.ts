@@ -1,9 +1,10 @@
 import {
 	getCloudAccount,
+	replaceCloudAccount,
 	updateCloudAccount,
 } from '@/src/database/locker/cloud-account-repository';
 import {
-	getIndexedUris,
+	getAvailableUris,
 	hideOtherAccountTracks,
 	hideTracksUntilNextSync,
 } from '@/src/database/locker/locker-track-repository';
@@ -20,23 +21,41 @@ import type { LockerContext } from './locker-context';
 
 /** Cloud tracks are visible only while `status` is `connected`. */
 export async function saveAccount(
-	{ sql, store, changes }: LockerContext,
+	context: LockerContext,
 	update: Partial<CloudAccount>
 ): Promise<void> {
+	const { sql, store, changes } = context;
 	const previousAccount = store.getState();
 	const account = { ...previousAccount, ...update };
-	if (account.status !== 'connected') {
-		// The status alone would hide every track in one statement, which takes seconds.
-		await runBatchedTransactions(sql, await getIndexedUris(sql), hideTracksUntilNextSync);
+	if (account.status === 'connected') {
+		await sql.runTransaction((transaction) => updateCloudAccount(transaction, account));
+	} else {
+		// The status is committed first, so that `restoreAccount` resumes after a process exit.
+		await sql.runTransaction((transaction) => replaceCloudAccount(transaction, account));
+		await hideCloudTracks(context);
 	}
-	await sql.runTransaction((transaction) => updateCloudAccount(transaction, account));
 	store.setState(update);
 	if (account.status !== previousAccount.status) await changes.publish('trackVisibility');
+}
+
+async function hideCloudTracks({ sql, changes }: LockerContext): Promise<void> {
+	try {
+		await runBatchedTransactions(sql, await getAvailableUris(sql), hideTracksUntilNextSync);
+	} catch (error) {
+		// The earlier batches stay committed.
+		await changes.publish('trackVisibility');
+		throw error;
+	}
 }
 
 /** Loads the stored account into the store, and resolves with its session. */
 export async function restoreAccount(context: LockerContext): Promise<LockerSession | null> {
 	const account = await getCloudAccount(context.sql);
+	if (account.status !== 'connected') {
+		await hideCloudTracks(context).catch((error: unknown) =>
+			logError(`Hiding cloud tracks failed for status ${account.status}`, error)
+		);
+	}
 	if (account.status === 'disconnected') return null;
 
 	// A Keystore failure must not keep the app from starting.

@@ -1,3 +1,4 @@
+import { commitInBatches } from '@/src/application/commit-in-batches';
 import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
 import { createThrottledPublisher } from '@/src/application/throttled-publisher';
 import {
@@ -7,10 +8,7 @@ import {
 	stageLockerTracks,
 	unlistTracks,
 } from '@/src/database/locker/locker-track-repository';
-import {
-	runBatchedTransactions,
-	TRACKS_PER_TRANSACTION,
-} from '@/src/database/run-batched-transactions';
+import { TRACKS_PER_TRANSACTION } from '@/src/database/run-batched-transactions';
 import { getLockerFailure } from '@/src/domain/locker/locker-state';
 import { getLockerUri, type LockerTrack } from '@/src/domain/locker/locker-track';
 import { logError } from '@/src/domain/log-error';
@@ -62,9 +60,14 @@ async function stageListing({
 }
 
 async function applyListing(context: SyncContext, listedUris: readonly string[]): Promise<void> {
-	const unlistedUris = await getUnlistedUris(context.sql, listedUris);
-	await runBatchedTransactions(context.sql, unlistedUris, unlistTracks);
-	if (unlistedUris.length > 0) await context.changes.publish('trackVisibility');
+	const { sql, publisher } = context;
+	const unlistedUris = await getUnlistedUris(sql, listedUris);
+	await commitInBatches(
+		{ sql, reporter: publisher },
+		unlistedUris,
+		['trackVisibility'],
+		unlistTracks
+	);
 	// Before indexing, so that the tracks of a failed account return in batches.
 	if (context.store.getState().status !== 'connected')
 		await saveAccount(context, { status: 'connected' });
