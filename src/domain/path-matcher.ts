@@ -1,4 +1,5 @@
 import { getGroupingKey } from './text-keys';
+import { forEachYielding, type YieldControl } from './yielding-loops';
 
 export interface PathCandidate {
 	readonly uri: string;
@@ -12,36 +13,55 @@ export interface PathMatch<Candidate> {
 	readonly segmentCount: number;
 }
 
-export type PathMatcher<Candidate> = (uri: string) => PathMatch<Candidate>;
+export interface PathMatcher<Candidate> {
+	/** Add every candidate before the first `matchPath`, and available candidates first. */
+	readonly addCandidate: (candidate: Candidate) => void;
+	/**
+	 * Finds the candidate with an identical URI, else the one with the longest unique suffix of
+	 * `normalizePath(uri)`. Segments are compared by grouping key, and a tie goes to the only
+	 * available candidate. Lookups stay fast when many candidates share a file name.
+	 */
+	readonly matchPath: (
+		uri: string,
+		normalizePath?: (uri: string) => string
+	) => PathMatch<Candidate>;
+}
 
-/** A trie over path segments, last segment first. `children` is built on first use. */
+/** A trie over path segments, last segment first. Below the root, `children` is built lazily. */
 interface SuffixNode<Candidate> {
 	readonly candidates: Candidate[];
 	children?: Map<string, SuffixNode<Candidate>>;
 }
 
-/**
- * Returns a function that finds the candidate with an identical URI, else the one with the longest
- * unique suffix of `normalizePath(uri)`. Segments are compared by grouping key, and a tie goes to
- * the only available candidate. Lookups stay fast when many candidates share a file name.
- */
-export function createPathMatcher<Candidate extends PathCandidate>(
-	candidates: readonly Candidate[],
-	normalizePath: (uri: string) => string = (uri) => uri
-): PathMatcher<Candidate> {
-	const candidatesByUri = new Map(candidates.map((candidate) => [candidate.uri, candidate]));
-	const root: SuffixNode<Candidate> = {
-		candidates: [
-			...candidates.filter(({ isAvailable }) => isAvailable),
-			...candidates.filter(({ isAvailable }) => !isAvailable),
-		].filter(({ uri }) => isAbsolutePath(uri)),
-	};
+export function createPathMatcher<Candidate extends PathCandidate>(): PathMatcher<Candidate> {
+	const candidatesByUri = new Map<string, Candidate>();
+	const root = { candidates: [], children: new Map<string, SuffixNode<Candidate>>() };
 
-	return (uri) => {
-		const candidate = candidatesByUri.get(uri);
-		if (candidate) return { candidate, segmentCount: Infinity };
-		return findLongestSuffix(root, normalizePath(uri));
+	return {
+		addCandidate(candidate) {
+			candidatesByUri.set(candidate.uri, candidate);
+			if (isAbsolutePath(candidate.uri)) insertCandidate(root.children, candidate, 0);
+		},
+		matchPath(uri, normalizePath) {
+			const candidate = candidatesByUri.get(uri);
+			if (candidate) return { candidate, segmentCount: Infinity };
+			return findLongestSuffix(root, normalizePath?.(uri) ?? uri);
+		},
 	};
+}
+
+/** Resolves with a matcher that holds all `candidates`. */
+export async function indexCandidates<Candidate extends PathCandidate>(
+	candidates: readonly Candidate[],
+	yieldControl: YieldControl
+): Promise<PathMatcher<Candidate>> {
+	const matcher = createPathMatcher<Candidate>();
+	const orderedCandidates = [
+		...candidates.filter(({ isAvailable }) => isAvailable),
+		...candidates.filter(({ isAvailable }) => !isAvailable),
+	];
+	await forEachYielding(orderedCandidates, yieldControl, matcher.addCandidate);
+	return matcher;
 }
 
 /** Returns false for a relative path and for the URI of a cloud track. */
@@ -89,15 +109,21 @@ function groupBySegment<Candidate extends PathCandidate>(
 	indexFromEnd: number
 ): Map<string, SuffixNode<Candidate>> {
 	const nodesByKey = new Map<string, SuffixNode<Candidate>>();
-	for (const candidate of candidates) {
-		const segment = candidate.uri.split('/').at(-1 - indexFromEnd);
-		if (segment === undefined) continue;
-		const key = getGroupingKey(segment);
-		const node = nodesByKey.get(key);
-		if (node) node.candidates.push(candidate);
-		else nodesByKey.set(key, { candidates: [candidate] });
-	}
+	for (const candidate of candidates) insertCandidate(nodesByKey, candidate, indexFromEnd);
 	return nodesByKey;
+}
+
+function insertCandidate<Candidate extends PathCandidate>(
+	nodesByKey: Map<string, SuffixNode<Candidate>>,
+	candidate: Candidate,
+	indexFromEnd: number
+): void {
+	const segment = candidate.uri.split('/').at(-1 - indexFromEnd);
+	if (segment === undefined) return;
+	const key = getGroupingKey(segment);
+	const node = nodesByKey.get(key);
+	if (node) node.candidates.push(candidate);
+	else nodesByKey.set(key, { candidates: [candidate] });
 }
 
 /** Requires available candidates to precede unavailable ones. */

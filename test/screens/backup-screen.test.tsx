@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { parseBackup } from '@/src/domain/backup/parse-backup';
 import { BACKUP_V1_TEXT, restoreAndScan, startRestoreTarget } from '@/test/support/backup-fixture';
 import { setPickedText } from '@/test/support/playlist-fixture';
 import { renderApp } from '@/test/support/render-app';
 import { pressButton, pressSystemBack } from '@/test/support/screen-actions';
+import { suspendYields } from '@/test/support/suspend-yields';
 import type { TestApp } from '@/test/support/test-app';
 
 async function renderBackupScreen(app: TestApp) {
@@ -58,6 +59,36 @@ describe('Backup screen', () => {
 		await pressButton('1 song not found');
 
 		expect(screen.getByText('Far Shore')).toBeOnTheScreen();
+	});
+
+	it('closes the file when its preview is cancelled', async () => {
+		const app = await startRestoreTarget();
+		await renderBackupScreen(app);
+		setPickedText(app, BACKUP_V1_TEXT, 'backup.json');
+		const resumeYields = suspendYields(app);
+		await pressButton('Restore a backup');
+		await screen.findByText('Checking backup');
+
+		await pressButton('Cancel');
+		await act(resumeYields);
+
+		expect(await screen.findByText('Restore a backup')).toBeOnTheScreen();
+	});
+
+	it('returns to the preview when a running restore is cancelled', async () => {
+		const app = await startRestoreTarget();
+		await openBackupFile(app);
+		await screen.findByText('Ready to restore');
+		const resumeYields = suspendYields(app);
+		await pressButton('Restore');
+		await screen.findByText('Restoring backup');
+
+		await pressButton('Cancel');
+		await act(resumeYields);
+
+		await waitFor(() => expect(screen.queryByText('Restoring backup')).toBeNull());
+		expect(screen.getByText('Ready to restore')).toBeOnTheScreen();
+		expect(screen.queryByText("Couldn't restore the backup")).toBeNull();
 	});
 
 	it('offers no restore of a backup that changes nothing', async () => {

@@ -36,10 +36,17 @@ export function RestoreView({ file, onClose }: RestoreViewProps): ReactElement {
 				onRetry={preview.refetch}
 			/>
 		);
-	if (!plan) return <ListSkeleton />;
+	if (!plan) {
+		return (
+			<>
+				<ListSkeleton />
+				<ProgressDialog isVisible title="Checking backup" onCancel={onClose} />
+			</>
+		);
+	}
 
-	if (restore.isSuccess || summarizeChanges(plan).length === 0) {
-		const status = restore.isSuccess ? 'restored' : 'unchanged';
+	if (restore.data || summarizeChanges(plan).length === 0) {
+		const status = restore.data ? 'restored' : 'unchanged';
 		return (
 			<>
 				<ScanStatusBanner />
@@ -55,14 +62,24 @@ export function RestoreView({ file, onClose }: RestoreViewProps): ReactElement {
 		<>
 			<RestoreReport file={file} plan={plan} status="previewed" />
 			<BottomActionBar>
-				<Button variant="outlined" label="Cancel" onPress={onClose} style={styles.button} />
+				<Button
+					variant="outlined"
+					label="Cancel"
+					isDisabled={restore.isPending}
+					onPress={onClose}
+					style={styles.button}
+				/>
 				<Button
 					label="Restore"
 					onPress={() => restore.mutate(file.backup)}
 					style={styles.button}
 				/>
 			</BottomActionBar>
-			<ProgressDialog isVisible={restore.isPending} title="Restoring backup" />
+			<ProgressDialog
+				isVisible={restore.isPending}
+				title="Restoring backup"
+				onCancel={restore.cancelMutation}
+			/>
 			<BackupFailureDialog
 				title="Couldn't restore the backup"
 				error={restore.error}

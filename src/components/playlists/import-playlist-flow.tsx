@@ -29,7 +29,12 @@ interface ImportPlaylistFlowProps {
 
 /** Opens the system picker as soon as it mounts. */
 export function ImportPlaylistFlow({ onClose }: ImportPlaylistFlowProps): ReactElement {
-	const { mutate: importPlaylist, data: result, error } = useImportPlaylist(onClose);
+	const {
+		mutate: importPlaylist,
+		data: result,
+		error,
+		cancelMutation,
+	} = useImportPlaylist(onClose);
 
 	useEffect(() => {
 		importPlaylist();
@@ -44,7 +49,8 @@ export function ImportPlaylistFlow({ onClose }: ImportPlaylistFlowProps): ReactE
 			/>
 		);
 	}
-	if (!result) return <ProgressDialog isVisible title="Importing playlist" />;
+	if (!result)
+		return <ProgressDialog isVisible title="Importing playlist" onCancel={cancelMutation} />;
 
 	return (
 		<FailureReportDialog

@@ -3,7 +3,9 @@ import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import { createId } from '@/src/domain/id';
 import type { EntryCounts, PlaylistEntry } from '@/src/domain/playlists/playlist';
+import { splitIntoBatches } from '@/src/domain/split-into-batches';
 import type { TrackSummary } from '@/src/domain/track';
+import { ITEMS_PER_YIELD, type YieldControl } from '@/src/domain/yielding-loops';
 
 const IS_PLAYABLE = 'track_id NOT IN (SELECT id FROM hidden_tracks)';
 const PLAYABLE_ENTRIES = `playlist_entries WHERE playlist_id = ? AND ${IS_PLAYABLE}`;
@@ -67,6 +69,19 @@ export async function appendEntries(
 		[playlistId, playlistId, JSON.stringify(trackIds.map((trackId) => [createId(), trackId]))]
 	);
 	return rows.map(({ id }) => id);
+}
+
+/** Yields after each batch, so a cancellation during the last one also rolls `transaction` back. */
+export async function appendEntriesYielding(
+	transaction: SqlTransaction,
+	playlistId: string,
+	trackIds: readonly string[],
+	yieldControl: YieldControl
+): Promise<void> {
+	for (const batch of splitIntoBatches(trackIds, ITEMS_PER_YIELD)) {
+		await appendEntries(transaction, playlistId, batch);
+		await yieldControl();
+	}
 }
 
 /** `toIndex` counts playable entries only. All other entries keep their relative order. */

@@ -1,6 +1,7 @@
 import type { DirectorySelection } from '@/src/domain/libraries/directory-selection';
 import { getParentPath, getPathKey, isWithinDirectory } from '@/src/domain/path';
 import { isOnInternalStorage, removeVolumeRoot } from '@/src/domain/volume-path';
+import { forEachYielding, type YieldControl } from '@/src/domain/yielding-loops';
 
 /** Returns `directory` and its exclusions as paths of this device, or null when it has no music. */
 export type DirectoryMapper = (
@@ -12,13 +13,14 @@ export type DirectoryMapper = (
  * Maps a directory to the volume where it holds the backup's tracks, else to a volume of the same
  * kind where it holds any music. That it exists proves nothing: Android creates "Music" everywhere.
  */
-export function createDirectoryMapper(
+export async function createDirectoryMapper(
 	backupPaths: readonly string[],
 	devicePaths: readonly string[],
-	mountedRootPaths: readonly string[]
-): DirectoryMapper {
-	const backupDirectories = [...getDirectoryKeys(backupPaths)];
-	const deviceDirectoryKeys = getDirectoryKeys(devicePaths);
+	mountedRootPaths: readonly string[],
+	yieldControl: YieldControl
+): Promise<DirectoryMapper> {
+	const backupDirectories = [...(await getDirectoryKeys(backupPaths, yieldControl))];
+	const deviceDirectoryKeys = await getDirectoryKeys(devicePaths, yieldControl);
 	const deviceDirectories = [...deviceDirectoryKeys];
 
 	function findRootPath(directory: string): string | undefined {
@@ -57,8 +59,15 @@ export function createDirectoryMapper(
 	};
 }
 
-function getDirectoryKeys(filePaths: readonly string[]): Set<string> {
-	return new Set(filePaths.map((path) => getPathKey(getParentPath(path))));
+async function getDirectoryKeys(
+	filePaths: readonly string[],
+	yieldControl: YieldControl
+): Promise<Set<string>> {
+	const keys = new Set<string>();
+	await forEachYielding(filePaths, yieldControl, (path) =>
+		keys.add(getPathKey(getParentPath(path)))
+	);
+	return keys;
 }
 
 function replaceVolumeRoot(path: string, rootPath: string): string {

@@ -1,7 +1,13 @@
 import { isWithinDirectory } from '@/src/domain/path';
-import { createPathMatcher, type PathCandidate } from '@/src/domain/path-matcher';
+import { indexCandidates, type PathCandidate } from '@/src/domain/path-matcher';
 import { getGroupingKey } from '@/src/domain/text-keys';
 import { removeVolumeRoot } from '@/src/domain/volume-path';
+import {
+	filterYielding,
+	forEachYielding,
+	mapYielding,
+	type YieldControl,
+} from '@/src/domain/yielding-loops';
 
 import type { BackupTrack } from './backup-format';
 
@@ -22,19 +28,24 @@ type TrackIdentity = Pick<BackupTrack, 'uri' | 'durationMs'>;
  * "01 Intro.mp3", so a suffix shorter than the path within the volume counts only when the
  * durations agree and no other track matches that file as well or better.
  */
-export function matchTracks(
+export async function matchTracks(
 	tracks: readonly TrackIdentity[],
 	deviceTracks: readonly DeviceTrack[],
-	mountedRootPaths: readonly string[]
-): (DeviceTrack | null)[] {
-	const matchPath = createPathMatcher(omitReplacedTracks(deviceTracks, mountedRootPaths));
-	const matches = tracks.map((track) => ({ track, ...matchPath(track.uri) }));
+	mountedRootPaths: readonly string[],
+	yieldControl: YieldControl
+): Promise<(DeviceTrack | null)[]> {
+	const candidates = await omitReplacedTracks(deviceTracks, mountedRootPaths, yieldControl);
+	const { matchPath } = await indexCandidates(candidates, yieldControl);
+	const matches = await mapYielding(tracks, yieldControl, (track) => ({
+		track,
+		...matchPath(track.uri),
+	}));
 
 	const bestMatches = new Map<
 		DeviceTrack | null,
 		{ segmentCount: number; track: TrackIdentity | null }
 	>();
-	for (const { track, candidate, segmentCount } of matches) {
+	await forEachYielding(matches, yieldControl, ({ track, candidate, segmentCount }) => {
 		const bestCount = bestMatches.get(candidate)?.segmentCount ?? 0;
 		if (segmentCount >= bestCount) {
 			bestMatches.set(candidate, {
@@ -42,9 +53,9 @@ export function matchTracks(
 				track: segmentCount > bestCount ? track : null,
 			});
 		}
-	}
+	});
 
-	return matches.map(({ track, candidate }) => {
+	return mapYielding(matches, yieldControl, ({ track, candidate }) => {
 		if (!candidate || hasSameRelativePath(track, candidate)) return candidate;
 		const isBestMatch = bestMatches.get(candidate)?.track === track;
 		return isBestMatch && hasCompatibleDuration(track, candidate) ? candidate : null;
@@ -52,18 +63,22 @@ export function matchTracks(
 }
 
 /** A replaced card leaves unavailable tracks, which must not take precedence over their copies. */
-function omitReplacedTracks(
+async function omitReplacedTracks(
 	deviceTracks: readonly DeviceTrack[],
-	mountedRootPaths: readonly string[]
-): readonly DeviceTrack[] {
+	mountedRootPaths: readonly string[],
+	yieldControl: YieldControl
+): Promise<readonly DeviceTrack[]> {
 	const isUnmounted = ({ uri, isAvailable }: DeviceTrack): boolean =>
 		!isAvailable && !mountedRootPaths.some((rootPath) => isWithinDirectory(uri, rootPath));
 	if (!deviceTracks.some(isUnmounted)) return deviceTracks;
 
+	const availableTracks = deviceTracks.filter(({ isAvailable }) => isAvailable);
 	const availableKeys = new Set(
-		deviceTracks.filter(({ isAvailable }) => isAvailable).map(getRelativePathKey)
+		await mapYielding(availableTracks, yieldControl, getRelativePathKey)
 	);
-	return deviceTracks.filter(
+	return filterYielding(
+		deviceTracks,
+		yieldControl,
 		(track) => !isUnmounted(track) || !availableKeys.has(getRelativePathKey(track))
 	);
 }

@@ -1,3 +1,5 @@
+import { filterYielding, forEachYielding, type YieldControl } from '@/src/domain/yielding-loops';
+
 import type { BackupTrack } from './backup-format';
 import { isSameJson } from './is-same-json';
 
@@ -26,15 +28,19 @@ const EMPTY_TRACK_DATA: TrackData = {
 };
 
 /** `matchedUris` holds this device's URI for each element of `backupTracks`, or undefined. */
-export function mergeTracks(
+export async function mergeTracks(
 	backupTracks: readonly BackupTrack[],
 	matchedUris: readonly (string | undefined)[],
-	currentTracks: readonly BackupTrack[]
-): TrackChanges {
-	const currentByUri = new Map(currentTracks.map((track) => [track.uri, track]));
+	currentTracks: readonly BackupTrack[],
+	yieldControl: YieldControl
+): Promise<TrackChanges> {
+	const currentByUri = new Map<string, BackupTrack>();
+	await forEachYielding(currentTracks, yieldControl, (track) =>
+		currentByUri.set(track.uri, track)
+	);
 	// Copies of a file on two volumes can both match one track.
 	const changesByUri = new Map<string, TrackChange>();
-	backupTracks.forEach((track, index) => {
+	await forEachYielding(backupTracks, yieldControl, (track, index) => {
 		const uri = matchedUris[index];
 		if (uri === undefined) return;
 		const current = currentByUri.get(uri) ?? EMPTY_TRACK_DATA;
@@ -43,15 +49,15 @@ export function mergeTracks(
 	});
 
 	const changes = [...changesByUri.values()];
-	const getChangesOf = (...fields: (keyof TrackData)[]): TrackChange[] =>
-		changes.filter(({ current, merged }) =>
+	const getChangesOf = (...fields: (keyof TrackData)[]): Promise<TrackChange[]> =>
+		filterYielding(changes, yieldControl, ({ current, merged }) =>
 			fields.some((field) => !isSameJson(current[field], merged[field]))
 		);
 	return {
-		ratings: getChangesOf('rating'),
-		playHistories: getChangesOf('playCount', 'lastPlayedAt'),
-		eqProfiles: getChangesOf('eqProfile'),
-		blacklistEntries: getChangesOf('isBlacklisted'),
+		ratings: await getChangesOf('rating'),
+		playHistories: await getChangesOf('playCount', 'lastPlayedAt'),
+		eqProfiles: await getChangesOf('eqProfile'),
+		blacklistEntries: await getChangesOf('isBlacklisted'),
 	};
 }
 

@@ -6,6 +6,7 @@ import {
 import { memoizeByKey } from '@/src/domain/memoize';
 import { getParentPath, getPathKey } from '@/src/domain/path';
 import { isAbsolutePath } from '@/src/domain/path-matcher';
+import { forEachYielding, type YieldControl } from '@/src/domain/yielding-loops';
 
 import type {
 	Backup,
@@ -48,22 +49,28 @@ export interface RestorePlan {
 	readonly unmatchedDirectories: readonly string[];
 }
 
-export function planRestore(backup: Backup, device: DeviceState): RestorePlan {
+export async function planRestore(
+	backup: Backup,
+	device: DeviceState,
+	yieldControl: YieldControl
+): Promise<RestorePlan> {
 	const { current, audioFiles, mountedRootPaths } = device;
-	const mapDirectory = createDirectoryMapper(
+	const mapDirectory = await createDirectoryMapper(
 		getUris(backup),
 		audioFiles.map(({ path }) => path),
-		mountedRootPaths
+		mountedRootPaths,
+		yieldControl
 	);
 	const libraryMerge = mergeLibraries(backup.libraries, current.libraries, mapDirectory);
 	const selections = [
 		...current.libraries,
 		...libraryMerge.libraryChanges.map(({ selection }) => selection),
 	];
-	const matches = matchTracks(
+	const matches = await matchTracks(
 		backup.tracks,
-		listDeviceTracks(device, selections),
-		mountedRootPaths
+		await listDeviceTracks(device, selections, yieldControl),
+		mountedRootPaths,
+		yieldControl
 	);
 	const matchedUris = matches.map((track) => track?.uri);
 	const matchedTracks = [...new Set(matches)].filter((track) => track !== null);
@@ -74,7 +81,7 @@ export function planRestore(backup: Backup, device: DeviceState): RestorePlan {
 			resolvePlaylists(backup.playlists, matchedUris),
 			resolvePlaylists(current.playlists, getUris(current))
 		),
-		trackChanges: mergeTracks(backup.tracks, matchedUris, current.tracks),
+		trackChanges: await mergeTracks(backup.tracks, matchedUris, current.tracks, yieldControl),
 		newBlacklistEntries: getNewBlacklistEntries(backup, current),
 		globalEqProfile: isSameJson(backup.globalEqProfile, current.globalEqProfile)
 			? null
@@ -91,15 +98,19 @@ function getUris({ tracks }: Backup): string[] {
 }
 
 /** Lists the tracks as they will be after a scan of `selections`, and all other audio files. */
-function listDeviceTracks(
+async function listDeviceTracks(
 	{ indexedTracks, audioFiles }: DeviceState,
-	selections: readonly DirectorySelection[]
-): DeviceTrack[] {
+	selections: readonly DirectorySelection[],
+	yieldControl: YieldControl
+): Promise<DeviceTrack[]> {
 	const isDirectoryIncluded = memoizeByKey((directory) =>
 		selections.some((selection) => isPathIncluded(selection, directory))
 	);
-	const tracksByKey = new Map(indexedTracks.map((track) => [getUriKey(track.uri), track]));
-	for (const { path, durationMs } of audioFiles) {
+	const tracksByKey = new Map<string, DeviceTrack>();
+	await forEachYielding(indexedTracks, yieldControl, (track) =>
+		tracksByKey.set(getUriKey(track.uri), track)
+	);
+	await forEachYielding(audioFiles, yieldControl, ({ path, durationMs }) => {
 		const key = getUriKey(path);
 		const isAvailable = isDirectoryIncluded(getParentPath(path));
 		tracksByKey.set(key, {
@@ -109,7 +120,7 @@ function listDeviceTracks(
 			...tracksByKey.get(key),
 			isAvailable,
 		});
-	}
+	});
 	return [...tracksByKey.values()];
 }
 

@@ -1,10 +1,6 @@
 import { getParentPath, joinPath } from '@/src/domain/path';
-import {
-	createPathMatcher,
-	type PathCandidate,
-	type PathMatch,
-	type PathMatcher,
-} from '@/src/domain/path-matcher';
+import { indexCandidates, type PathCandidate, type PathMatch } from '@/src/domain/path-matcher';
+import { forEachYielding, type YieldControl } from '@/src/domain/yielding-loops';
 
 import type { Playlist } from './playlist';
 
@@ -36,19 +32,22 @@ export interface PlaylistImport extends ResolvedLocations {
 }
 
 /** Without `playlistPath`, a relative location is matched by its suffix alone. */
-export function resolveLocations(
+export async function resolveLocations(
 	locations: readonly string[],
 	playlistPath: string | null,
-	tracks: readonly TrackLocation[]
-): ResolvedLocations {
-	const matchPath = createPathMatcher(tracks, (path) => normalizePath(path, playlistPath));
+	tracks: readonly TrackLocation[],
+	yieldControl: YieldControl
+): Promise<ResolvedLocations> {
+	const matcher = await indexCandidates(tracks, yieldControl);
+	const matchPath = (uri: string): PathMatch<TrackLocation> =>
+		matcher.matchPath(uri, (path) => normalizePath(path, playlistPath));
 	const trackIds: string[] = [];
 	const unresolvedEntries: UnresolvedEntry[] = [];
 
-	for (const location of locations) {
+	await forEachYielding(locations, yieldControl, (location) => {
 		if (STREAM_URL_PATTERN.test(location)) {
 			unresolvedEntries.push({ location, reason: 'stream' });
-			continue;
+			return;
 		}
 		const { candidate, segmentCount } = matchLocation(location, matchPath);
 		if (candidate) trackIds.push(candidate.id);
@@ -57,22 +56,22 @@ export function resolveLocations(
 				location,
 				reason: segmentCount > 0 ? 'ambiguous' : 'notFound',
 			});
-	}
+	});
 	return { trackIds, unresolvedEntries };
 }
 
-/** "%20" may be an escape or part of a name, so the reading with the longer match is used. */
+/** "%20" may be an escape or part of a name, so the interpretation with the longer match is used. */
 function matchLocation(
 	location: string,
-	matchPath: PathMatcher<TrackLocation>
+	matchPath: (uri: string) => PathMatch<TrackLocation>
 ): PathMatch<TrackLocation> {
 	const literalPath = location.replace(QUOTED_PATH_PATTERN, '$1').replace(FILE_URI_PATTERN, '');
 	const decodedPath = literalPath.replace(PERCENT_ESCAPES_PATTERN, decodeEscapes);
-	const readings = FILE_URI_PATTERN.test(location)
+	const paths = FILE_URI_PATTERN.test(location)
 		? [decodedPath, literalPath]
 		: [literalPath, decodedPath];
 
-	return [...new Set(readings)]
+	return [...new Set(paths)]
 		.map(matchPath)
 		.reduce((best, match) => (match.segmentCount > best.segmentCount ? match : best));
 }

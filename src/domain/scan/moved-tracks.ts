@@ -1,5 +1,5 @@
 import { memoizeByKey } from '@/src/domain/memoize';
-import { createPathMatcher } from '@/src/domain/path-matcher';
+import { createPathMatcher, type PathCandidate } from '@/src/domain/path-matcher';
 
 /** The media index and the tag parser can report slightly different durations for one file. */
 const DURATION_TOLERANCE_MS = 1000;
@@ -27,7 +27,7 @@ export function matchMovedTracks(
 	const moves = matchUnambiguousTracks(missingTracks, newTracks);
 	if (moves.length === 0) return [];
 
-	// Each pair removes a contender, which can break a tie among the remaining tracks.
+	// Each pair removes a candidate, which can break a tie among the remaining tracks.
 	const pairedPaths = new Set(moves.flatMap(({ oldPath, newPath }) => [oldPath, newPath]));
 	const isUnpaired = ({ uri }: TrackFingerprint): boolean => !pairedPaths.has(uri);
 	return moves.concat(
@@ -41,15 +41,17 @@ function matchUnambiguousTracks(
 ): TrackMove[] {
 	const missingByFingerprint = groupByFingerprint(missingTracks);
 	const getPathMatcher = memoizeByKey((fingerprint) => {
-		const tracks = missingByFingerprint.get(fingerprint) ?? [];
-		return createPathMatcher(tracks.map((track) => ({ ...track, isAvailable: false })));
+		const matcher = createPathMatcher<TrackFingerprint & PathCandidate>();
+		for (const track of missingByFingerprint.get(fingerprint) ?? [])
+			matcher.addCandidate({ ...track, isAvailable: false });
+		return matcher;
 	});
 
 	const matchesByOldPath = new Map<string, { newPath: string; segmentCount: number }>();
 	for (const { uri, fingerprint, durationMs } of newTracks) {
 		const sources = missingByFingerprint.get(fingerprint);
 		if (!sources) continue;
-		const { candidate, segmentCount } = getPathMatcher(fingerprint)(uri);
+		const { candidate, segmentCount } = getPathMatcher(fingerprint).matchPath(uri);
 		const source = sources.length === 1 ? sources[0] : candidate;
 		if (!source || Math.abs(source.durationMs - durationMs) > DURATION_TOLERANCE_MS) continue;
 		if (segmentCount > (matchesByOldPath.get(source.uri)?.segmentCount ?? -1)) {

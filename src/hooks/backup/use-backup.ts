@@ -9,6 +9,10 @@ import type { Backup, BackupFile } from '@/src/domain/backup/backup-format';
 import type { RestorePlan } from '@/src/domain/backup/restore-plan';
 import { logError } from '@/src/domain/log-error';
 import { useReadStatus } from '@/src/hooks/access/use-access';
+import {
+	useCancellableMutation,
+	type CancellableMutation,
+} from '@/src/hooks/use-cancellable-mutation';
 import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
@@ -37,23 +41,26 @@ export function usePickBackup(): UseMutationResult<BackupFile | null, Error, voi
 	});
 }
 
+/** Unmounting cancels a preview that is still running. */
 export function useRestorePreview({ name, backup }: BackupFile): UseQueryResult<RestorePlan> {
 	const services = useServices();
 	const readStatus = useReadStatus();
 
 	return useQuery({
 		queryKey: ['restorePreview', name, backup.createdAt, readStatus],
-		queryFn: () => services.backup.previewRestore(backup),
+		queryFn: ({ signal }) => services.backup.previewRestore(backup, signal),
 		gcTime: 0,
 	});
 }
 
-export function useRestoreBackup(): UseMutationResult<RestorePlan, Error, Backup> {
+export function useRestoreBackup(): CancellableMutation<RestorePlan, Backup> {
 	const services = useServices();
 
-	return useMutation({
-		mutationFn: (backup) => services.backup.restoreBackup(backup),
-		onError: (error) => logError('Restoring a backup failed', error),
-		gcTime: 0,
-	});
+	return useCancellableMutation(
+		(backup, signal) => services.backup.restoreBackup(backup, signal),
+		{
+			onError: (error) => logError('Restoring a backup failed', error),
+			gcTime: 0,
+		}
+	);
 }

@@ -4,18 +4,21 @@ import { getFailureReason } from '@/src/domain/files/failure-reason';
 import { formatCount } from '@/src/domain/format';
 import { logError } from '@/src/domain/log-error';
 import type { PlaylistImport } from '@/src/domain/playlists/resolve-locations';
+import {
+	useCancellableMutation,
+	type CancellableMutation,
+} from '@/src/hooks/use-cancellable-mutation';
 import { useServices } from '@/src/hooks/use-services';
 import { useToast } from '@/src/hooks/use-toast';
 
 /** Calls `onFinished` unless there is an error or an unresolved entry for the caller to show. */
 export function useImportPlaylist(
 	onFinished: () => void
-): UseMutationResult<PlaylistImport | null, Error, void> {
+): CancellableMutation<PlaylistImport, void> {
 	const { playlists } = useServices();
 	const { showToast } = useToast();
 
-	return useMutation({
-		mutationFn: () => playlists.importPlaylist(),
+	return useCancellableMutation((_variables, signal) => playlists.importPlaylist(signal), {
 		onSuccess(result) {
 			if (result && result.unresolvedEntries.length > 0) return;
 			if (result?.playlist) {

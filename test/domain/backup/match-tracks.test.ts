@@ -1,15 +1,16 @@
 import { describe, expect, it } from 'vitest';
 
 import { matchTracks, type DeviceTrack } from '@/src/domain/backup/match-tracks';
+import { skipYield } from '@/test/support/skip-yield';
 
 const ROOT = '/storage/emulated/0';
 const OLD_ROOT = '/storage/9F00-11AA';
 
-function getMatchedUris(
+async function getMatchedUris(
 	backupUris: string[],
 	deviceTracks: (Partial<DeviceTrack> & { uri: string })[]
 ) {
-	return matchTracks(
+	const matches = await matchTracks(
 		backupUris.map((uri) => ({ uri, durationMs: 60_000 })),
 		deviceTracks.map((track) => ({
 			id: null,
@@ -17,14 +18,16 @@ function getMatchedUris(
 			durationMs: 60_000,
 			...track,
 		})),
-		[ROOT]
-	).map((track) => track?.uri ?? null);
+		[ROOT],
+		skipYield
+	);
+	return matches.map((track) => track?.uri ?? null);
 }
 
 describe('matchTracks', () => {
-	it('matches the same path on another volume whatever its duration', () => {
+	it('matches the same path on another volume whatever its duration', async () => {
 		expect(
-			getMatchedUris(
+			await getMatchedUris(
 				[`${OLD_ROOT}/A/01.mp3`],
 				[{ uri: `${ROOT}/a/01.MP3`, durationMs: 1000 }]
 			)
@@ -34,41 +37,44 @@ describe('matchTracks', () => {
 	it.each([
 		[62_000, `${ROOT}/B/01.mp3`],
 		[62_001, null],
-	])('checks the duration %i of a file in another directory', (durationMs, expectedUri) => {
+	])('checks the duration %i of a file in another directory', async (durationMs, expectedUri) => {
 		expect(
-			getMatchedUris([`${OLD_ROOT}/A/01.mp3`], [{ uri: `${ROOT}/B/01.mp3`, durationMs }])
+			await getMatchedUris(
+				[`${OLD_ROOT}/A/01.mp3`],
+				[{ uri: `${ROOT}/B/01.mp3`, durationMs }]
+			)
 		).toEqual([expectedUri]);
 	});
 
-	it('gives a file only to the track with the longest suffix', () => {
+	it('gives a file only to the track with the longest suffix', async () => {
 		const backupUris = [`${OLD_ROOT}/Music/A/01.mp3`, `${OLD_ROOT}/Music/B/01.mp3`];
 
-		expect(getMatchedUris(backupUris, [{ uri: `${ROOT}/Songs/B/01.mp3` }])).toEqual([
+		expect(await getMatchedUris(backupUris, [{ uri: `${ROOT}/Songs/B/01.mp3` }])).toEqual([
 			null,
 			`${ROOT}/Songs/B/01.mp3`,
 		]);
 	});
 
-	it('gives a file to neither of two tracks with equal suffixes', () => {
+	it('gives a file to neither of two tracks with equal suffixes', async () => {
 		expect(
-			getMatchedUris(
+			await getMatchedUris(
 				[`${OLD_ROOT}/A/01.mp3`, `${OLD_ROOT}/B/01.mp3`],
 				[{ uri: `${ROOT}/C/01.mp3` }]
 			)
 		).toEqual([null, null]);
 	});
 
-	it('matches a track of an unmounted card', () => {
+	it('matches a track of an unmounted card', async () => {
 		const uri = `${OLD_ROOT}/A/01.mp3`;
 
-		expect(getMatchedUris([uri], [{ uri, isAvailable: false }])).toEqual([uri]);
+		expect(await getMatchedUris([uri], [{ uri, isAvailable: false }])).toEqual([uri]);
 	});
 
-	it('prefers an available copy to the track of an unmounted card', () => {
+	it('prefers an available copy to the track of an unmounted card', async () => {
 		const uri = `${OLD_ROOT}/A/01.mp3`;
 
 		expect(
-			getMatchedUris([uri], [{ uri, isAvailable: false }, { uri: `${ROOT}/A/01.mp3` }])
+			await getMatchedUris([uri], [{ uri, isAvailable: false }, { uri: `${ROOT}/A/01.mp3` }])
 		).toEqual([`${ROOT}/A/01.mp3`]);
 	});
 });

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { FileValidationError } from '@/src/domain/files/failure-reason';
 import { formatM3u, getM3uFileName, parseM3u } from '@/src/domain/playlists/m3u';
 import { resolveLocations } from '@/src/domain/playlists/resolve-locations';
+import { skipYield } from '@/test/support/skip-yield';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 500 };
 const FRAGMENTS = [
@@ -53,20 +54,21 @@ describe('parseM3u', () => {
 		expect(() => parseM3u(' \n')).toThrow("This file doesn't list any songs.");
 	});
 
-	it('accounts for every entry of any text, or throws a validation error', () => {
+	it('accounts for every entry of any text, or throws a validation error', async () => {
 		const unit = fc.oneof(
 			fc.constantFrom(...FRAGMENTS, '/', '..', 'file://', '#EXTM3U', 'a.mp3'),
 			fc.string({ unit: 'binary' })
 		);
 		const tracks = [{ id: '1', uri: '/Music/a.mp3', isAvailable: true }];
 
-		const isHandled = (text: string) => {
+		const isHandled = async (text: string) => {
 			try {
 				const { locations } = parseM3u(text);
-				const { trackIds, unresolvedEntries } = resolveLocations(
+				const { trackIds, unresolvedEntries } = await resolveLocations(
 					locations,
 					'/Music/list.m3u',
-					tracks
+					tracks,
+					skipYield
 				);
 				return trackIds.length + unresolvedEntries.length === locations.length;
 			} catch (error) {
@@ -74,7 +76,7 @@ describe('parseM3u', () => {
 			}
 		};
 
-		fc.assert(fc.property(fc.string({ unit }), isHandled), PROPERTY_OPTIONS);
+		await fc.assert(fc.asyncProperty(fc.string({ unit }), isHandled), PROPERTY_OPTIONS);
 	});
 });
 
@@ -92,7 +94,7 @@ describe('formatM3u', () => {
 		);
 	});
 
-	it('writes a file that resolves to the same tracks, for any paths and titles', () => {
+	it('writes a file that resolves to the same tracks, for any paths and titles', async () => {
 		const uriArbitrary = fc.oneof(
 			fc
 				.tuple(nameArbitrary, nameArbitrary)
@@ -106,8 +108,8 @@ describe('formatM3u', () => {
 			durationMs: fc.nat(),
 		});
 
-		fc.assert(
-			fc.property(fc.array(trackArbitrary), (tracks) => {
+		await fc.assert(
+			fc.asyncProperty(fc.array(trackArbitrary), async (tracks) => {
 				const uris = tracks.map(({ uri }) => uri);
 				const library = [...new Set(uris)].map((uri) => ({
 					id: uri,
@@ -117,7 +119,9 @@ describe('formatM3u', () => {
 
 				const { locations } = parseM3u(formatM3u('Mix', [...tracks, ...tracks]));
 
-				expect(resolveLocations(locations, '/Download/Mix.m3u8', library)).toEqual({
+				expect(
+					await resolveLocations(locations, '/Download/Mix.m3u8', library, skipYield)
+				).toEqual({
 					trackIds: [...uris, ...uris],
 					unresolvedEntries: [],
 				});

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { resolveLocations } from '@/src/domain/playlists/resolve-locations';
+import { skipYield } from '@/test/support/skip-yield';
 
 const MUSIC = '/storage/emulated/0/Music';
 const TRACKS = Object.entries({
@@ -32,28 +33,36 @@ describe('resolveLocations', () => {
 		['an escape that is part of the name', '/sdcard/Music/a%20b.mp3', 'escaped'],
 		['an escape in a file URI', 'file:///sdcard/Music/a%20b.mp3', 'spaced'],
 		['an invalid escape', '100%face.mp3', 'percent'],
-	])('resolves %s', (_description, location, expectedId) => {
-		expect(resolveLocations([location], null, TRACKS).trackIds).toEqual([expectedId]);
+	])('resolves %s', async (_description, location, expectedId) => {
+		const { trackIds } = await resolveLocations([location], null, TRACKS, skipYield);
+
+		expect(trackIds).toEqual([expectedId]);
 	});
 
-	it("resolves a relative path against the playlist's directory", () => {
-		const { trackIds } = resolveLocations(
+	it("resolves a relative path against the playlist's directory", async () => {
+		const { trackIds } = await resolveLocations(
 			['./01 Intro.mp3'],
 			`${MUSIC}/Pinewood/album.m3u`,
-			TRACKS
+			TRACKS,
+			skipYield
 		);
 
 		expect(trackIds).toEqual(['pinewoodIntro']);
 	});
 
-	it('prefers the only available track among equal suffixes', () => {
+	it('prefers the only available track among equal suffixes', async () => {
 		const ejectedTrack = {
 			id: 'ejected',
 			uri: '/storage/1A2B-3C4D/Río/Café.flac',
 			isAvailable: false,
 		};
 
-		const { trackIds } = resolveLocations(['Río/Café.flac'], null, [ejectedTrack, ...TRACKS]);
+		const { trackIds } = await resolveLocations(
+			['Río/Café.flac'],
+			null,
+			[ejectedTrack, ...TRACKS],
+			skipYield
+		);
 
 		expect(trackIds).toEqual(['cafe']);
 	});
@@ -63,8 +72,8 @@ describe('resolveLocations', () => {
 		['fé.flac', 'notFound'],
 		['Other/01 Intro.mp3', 'ambiguous'],
 		['https://radio.example/Café.flac', 'stream'],
-	])('reports %s as %s', (location, reason) => {
-		expect(resolveLocations([location], null, TRACKS)).toEqual({
+	])('reports %s as %s', async (location, reason) => {
+		expect(await resolveLocations([location], null, TRACKS, skipYield)).toEqual({
 			trackIds: [],
 			unresolvedEntries: [{ location, reason }],
 		});

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { StorageError } from '@/src/domain/storage';
 import {
@@ -10,6 +10,7 @@ import {
 import { renderApp } from '@/test/support/render-app';
 import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
+import { suspendYields } from '@/test/support/suspend-yields';
 
 async function renderPlaylistsTab() {
 	const app = await createPlaylistFixture();
@@ -108,6 +109,19 @@ describe('playlist files', () => {
 		expect(
 			await screen.findByText("Couldn't export the playlist. There is not enough free space.")
 		).toBeOnTheScreen();
+	});
+
+	it('creates no playlist when a running import is cancelled', async () => {
+		const app = await renderPlaylistsTab();
+		setPickedText(app, 'A.mp3');
+		const resumeYields = suspendYields(app);
+		await pressButton('Import playlist');
+
+		await pressButton('Cancel');
+		await act(resumeYields);
+
+		await waitFor(() => expect(screen.queryByText(/^(Importing|Couldn't import)/)).toBeNull());
+		expect(await app.playlists.getPlaylists()).toHaveLength(1);
 	});
 
 	it.each([

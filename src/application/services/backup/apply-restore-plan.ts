@@ -24,21 +24,22 @@ import type { PlaylistChange } from '@/src/domain/backup/merge-playlists';
 import type { TrackChanges } from '@/src/domain/backup/merge-tracks';
 import type { RestorePlan } from '@/src/domain/backup/restore-plan';
 import { createId } from '@/src/domain/id';
-
-/** Bounds the size of one statement's JSON parameter. */
-const INSERT_BATCH_SIZE = 1000;
+import { splitIntoBatches } from '@/src/domain/split-into-batches';
+import { ITEMS_PER_YIELD, type YieldControl } from '@/src/domain/yielding-loops';
 
 /** Writes every part of `plan` except its settings. */
 export async function applyRestorePlan(
 	transaction: SqlTransaction,
-	plan: RestorePlan
+	plan: RestorePlan,
+	yieldControl: YieldControl
 ): Promise<void> {
 	for (const change of plan.libraryChanges) await applyLibraryChange(transaction, change);
-	await insertUnindexedTracks(transaction, plan.unindexedTracks);
-	await applyTrackChanges(transaction, plan.trackChanges);
+	await insertUnindexedTracks(transaction, plan.unindexedTracks, yieldControl);
+	await applyTrackChanges(transaction, plan.trackChanges, yieldControl);
 	await insertNamedBlacklistEntries(transaction, plan.newBlacklistEntries);
 	if (plan.globalEqProfile) await saveEqProfile(transaction, null, plan.globalEqProfile);
-	for (const change of plan.playlistChanges) await applyPlaylistChange(transaction, change);
+	for (const change of plan.playlistChanges)
+		await applyPlaylistChange(transaction, change, yieldControl);
 	if (hasMembershipChanges(plan)) await syncLibraryMembership(transaction);
 }
 
@@ -60,24 +61,29 @@ async function applyLibraryChange(
 /** Lists files by name without opening them. The next scan reads their tags and keeps their ids. */
 async function insertUnindexedTracks(
 	transaction: SqlTransaction,
-	tracks: readonly DeviceTrack[]
+	tracks: readonly DeviceTrack[],
+	yieldControl: YieldControl
 ): Promise<void> {
-	for (let offset = 0; offset < tracks.length; offset += INSERT_BATCH_SIZE) {
-		const records = tracks
-			.slice(offset, offset + INSERT_BATCH_SIZE)
-			.map(
-				({ uri, durationMs }) =>
-					createUnreadableResult({ path: uri, durationMs, modifiedAt: 0 }).record
-			);
+	for (const batch of splitIntoBatches(tracks, ITEMS_PER_YIELD)) {
+		await yieldControl();
+		const records = batch.map(
+			({ uri, durationMs }) =>
+				createUnreadableResult({ path: uri, durationMs, modifiedAt: 0 }).record
+		);
 		await upsertTracks(transaction, records);
 	}
 }
 
 async function applyTrackChanges(
 	transaction: SqlTransaction,
-	{ ratings, playHistories, eqProfiles, blacklistEntries }: TrackChanges
+	{ ratings, playHistories, eqProfiles, blacklistEntries }: TrackChanges,
+	yieldControl: YieldControl
 ): Promise<void> {
-	await updateTrackStatistics(transaction, [...new Set([...ratings, ...playHistories])]);
+	const statisticsChanges = [...new Set([...ratings, ...playHistories])];
+	for (const batch of splitIntoBatches(statisticsChanges, ITEMS_PER_YIELD)) {
+		await yieldControl();
+		await updateTrackStatistics(transaction, batch);
+	}
 	await saveTrackEqProfiles(transaction, eqProfiles);
 	const keys = await getTrackIdsByUri(
 		transaction,
@@ -88,10 +94,13 @@ async function applyTrackChanges(
 
 async function applyPlaylistChange(
 	transaction: SqlTransaction,
-	change: PlaylistChange
+	change: PlaylistChange,
+	yieldControl: YieldControl
 ): Promise<void> {
 	if (change.isNew) await insertPlaylist(transaction, change);
 	else await deleteAllEntries(transaction, change.id);
-	const trackIds = await getTrackIdsByUri(transaction, change.trackUris);
-	await appendEntries(transaction, change.id, trackIds);
+	for (const uris of splitIntoBatches(change.trackUris, ITEMS_PER_YIELD)) {
+		await yieldControl();
+		await appendEntries(transaction, change.id, await getTrackIdsByUri(transaction, uris));
+	}
 }

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { assertFileSize, readTextFile } from '@/src/application/read-text-file';
 import type { ServiceContext } from '@/src/application/service-context';
 import type { ScanService } from '@/src/application/services/scan/scan-service';
+import { createYieldControl } from '@/src/application/yield-control';
 import { readBackupData } from '@/src/database/backup/read-backup-data';
 import type { SqlTransaction } from '@/src/database/sql-client';
 import { getTrackLocations } from '@/src/database/tracks/track-locations';
@@ -19,26 +20,29 @@ import {
 import { parseBackup } from '@/src/domain/backup/parse-backup';
 import {
 	planRestore,
+	type DeviceState,
 	type DeviceStorage,
 	type RestorePlan,
 } from '@/src/domain/backup/restore-plan';
 import { isScannablePath } from '@/src/domain/scan/listing-rules';
 import { getMountedRootPaths } from '@/src/domain/storage';
+import { filterYielding, type YieldControl } from '@/src/domain/yielding-loops';
 
 import { applyRestorePlan, hasMembershipChanges } from './apply-restore-plan';
 
+/** Aborting a `signal` before the commit changes nothing and causes a `CancellationError`. */
 export interface BackupService {
 	/** Resolves with the file's name, or with null when the user cancels. */
 	saveBackup(): Promise<string | null>;
 	/** Resolves with null when the user cancels. An unusable file is a `FileValidationError`. */
 	pickBackup(): Promise<BackupFile | null>;
 	/** Resolves with what `restoreBackup` would change. Writes nothing. */
-	previewRestore(backup: Backup): Promise<RestorePlan>;
+	previewRestore(backup: Backup, signal?: AbortSignal): Promise<RestorePlan>;
 	/**
 	 * Merges `backup` in one transaction, then applies its settings and starts a scan if one is
 	 * needed. It removes nothing and is idempotent. Resolves with what it changed.
 	 */
-	restoreBackup(backup: Backup): Promise<RestorePlan>;
+	restoreBackup(backup: Backup, signal?: AbortSignal): Promise<RestorePlan>;
 }
 
 type BackupDependencies = Pick<
@@ -61,24 +65,26 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 		};
 	}
 
-	async function createPlan(
+	async function readDeviceState(
 		transaction: SqlTransaction,
-		backup: Backup,
 		deviceStorage: DeviceStorage
-	): Promise<RestorePlan> {
-		return planRestore(backup, {
+	): Promise<DeviceState> {
+		return {
 			...deviceStorage,
 			current: await createBackup(transaction),
 			indexedTracks: await getTrackLocations(transaction),
-		});
+		};
 	}
 
-	async function mergeBackup(backup: Backup): Promise<RestorePlan> {
-		const deviceStorage = await readDeviceStorage(dependencies);
+	async function mergeBackup(backup: Backup, yieldControl: YieldControl): Promise<RestorePlan> {
+		const deviceStorage = await readDeviceStorage(dependencies, yieldControl);
 		return sql.runTransaction(async (transaction) => {
 			// A scan or a play may have changed the database since the preview.
-			const plan = await createPlan(transaction, backup, deviceStorage);
-			await applyRestorePlan(transaction, plan);
+			const device = await readDeviceState(transaction, deviceStorage);
+			const plan = await planRestore(backup, device, yieldControl);
+			await applyRestorePlan(transaction, plan, yieldControl);
+			// A cancellation during the last write still rolls the transaction back.
+			await yieldControl();
 			return plan;
 		});
 	}
@@ -105,14 +111,17 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 				backup: parseBackup(await readTextFile(file, MAX_BACKUP_SIZE_MB)),
 			};
 		},
-		async previewRestore(backup) {
-			const deviceStorage = await readDeviceStorage(dependencies);
-			return sql.runTransaction((transaction) =>
-				createPlan(transaction, backup, deviceStorage)
+		async previewRestore(backup, signal) {
+			const yieldControl = createYieldControl(sql, signal);
+			const deviceStorage = await readDeviceStorage(dependencies, yieldControl);
+			const device = await sql.runTransaction((transaction) =>
+				readDeviceState(transaction, deviceStorage)
 			);
+			return planRestore(backup, device, yieldControl);
 		},
-		async restoreBackup(backup) {
-			const plan = await storageMutex.runExclusive(() => mergeBackup(backup));
+		async restoreBackup(backup, signal) {
+			const yieldControl = createYieldControl(sql, signal);
+			const plan = await storageMutex.runExclusive(() => mergeBackup(backup, yieldControl));
 			applySettings(plan.changedSettings);
 			await changes.publish(
 				'libraries',
@@ -129,15 +138,17 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 }
 
 /** Takes seconds on a large collection, so it must not run inside a transaction. */
-async function readDeviceStorage({
-	storage,
-	permissions,
-}: BackupDependencies): Promise<DeviceStorage> {
+async function readDeviceStorage(
+	{ storage, permissions }: BackupDependencies,
+	yieldControl: YieldControl
+): Promise<DeviceStorage> {
 	const volumes = await storage.getVolumes();
 	const hasReadAccess = (await permissions.getReadStatus()) === 'granted';
 	const mediaFiles = hasReadAccess ? await storage.listMediaFiles() : [];
 	return {
 		mountedRootPaths: getMountedRootPaths(volumes),
-		audioFiles: mediaFiles.filter(({ path }) => isScannablePath(path)),
+		audioFiles: await filterYielding(mediaFiles, yieldControl, ({ path }) =>
+			isScannablePath(path)
+		),
 	};
 }

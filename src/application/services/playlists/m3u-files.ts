@@ -13,6 +13,7 @@ import {
 } from '@/src/domain/playlists/m3u';
 import { truncatePlaylistName } from '@/src/domain/playlists/playlist';
 import { resolveLocations, type ResolvedLocations } from '@/src/domain/playlists/resolve-locations';
+import type { YieldControl } from '@/src/domain/yielding-loops';
 
 const DEFAULT_IMPORT_NAME = 'Imported playlist';
 
@@ -23,14 +24,19 @@ interface PickedM3u extends ResolvedLocations {
 }
 
 /** Resolves with null when the user cancels. */
-export async function pickM3uFile({ sql, filePicker }: M3uDependencies): Promise<PickedM3u | null> {
+export async function pickM3uFile(
+	{ sql, filePicker }: M3uDependencies,
+	yieldControl: YieldControl
+): Promise<PickedM3u | null> {
 	const file = await filePicker.pickFile();
 	if (!file) return null;
 
 	const { name, locations } = parseM3u(await readTextFile(file, MAX_M3U_SIZE_MB));
+	await yieldControl();
+	const tracks = await getTrackLocations(sql);
 	return {
 		name: truncatePlaylistName(name ?? getFileStem(file.name)) || DEFAULT_IMPORT_NAME,
-		...resolveLocations(locations, file.path, await getTrackLocations(sql)),
+		...(await resolveLocations(locations, file.path, tracks, yieldControl)),
 	};
 }
 

@@ -1,7 +1,9 @@
 import type { ServiceContext } from '@/src/application/service-context';
 import type { CatalogService } from '@/src/application/services/catalog/catalog-service';
+import { createYieldControl } from '@/src/application/yield-control';
 import {
 	appendEntries,
+	appendEntriesYielding,
 	countEntries,
 	deleteEntries,
 	getEntryTrackIds,
@@ -49,8 +51,11 @@ export interface PlaylistService {
 	/** `toIndex` is the entry's final index among the playable entries. */
 	moveEntry(entryId: string, toIndex: number): Promise<void>;
 	removeEntry(entryId: string): Promise<UndoAction>;
-	/** Resolves with null when the user cancels. An unusable file is a `FileValidationError`. */
-	importPlaylist(): Promise<PlaylistImport | null>;
+	/**
+	 * Resolves with null when the user closes the picker. An unusable file is a `FileValidationError`.
+	 * Aborting `signal` before the commit changes nothing and causes a `CancellationError`.
+	 */
+	importPlaylist(signal?: AbortSignal): Promise<PlaylistImport | null>;
 	/** Resolves with the file's name, or with null when the user cancels. */
 	exportPlaylist(playlistId: string): Promise<string | null>;
 }
@@ -70,7 +75,11 @@ export function createPlaylistService(dependencies: PlaylistDependencies): Playl
 		return result;
 	}
 
-	async function savePlaylist(name: string, trackIds: readonly string[]): Promise<Playlist> {
+	async function savePlaylist(
+		name: string,
+		trackIds: readonly string[],
+		yieldControl = createYieldControl(sql)
+	): Promise<Playlist> {
 		const playlist = {
 			id: createId(),
 			name: playlistNameSchema.parse(name),
@@ -78,7 +87,7 @@ export function createPlaylistService(dependencies: PlaylistDependencies): Playl
 		};
 		await commitChange(async (transaction) => {
 			await insertPlaylist(transaction, playlist);
-			await appendEntries(transaction, playlist.id, trackIds);
+			await appendEntriesYielding(transaction, playlist.id, trackIds, yieldControl);
 		});
 		return playlist;
 	}
@@ -129,12 +138,13 @@ export function createPlaylistService(dependencies: PlaylistDependencies): Playl
 				if (entry) await commitChange((transaction) => reinsertEntry(transaction, entry));
 			};
 		},
-		async importPlaylist() {
-			const file = await pickM3uFile(dependencies);
+		async importPlaylist(signal) {
+			const yieldControl = createYieldControl(sql, signal);
+			const file = await pickM3uFile(dependencies, yieldControl);
 			if (!file) return null;
 			const { name, trackIds, unresolvedEntries } = file;
 			const hasNoMatch = trackIds.length === 0 && unresolvedEntries.length > 0;
-			const playlist = hasNoMatch ? null : await savePlaylist(name, trackIds);
+			const playlist = hasNoMatch ? null : await savePlaylist(name, trackIds, yieldControl);
 			return { playlist, trackIds, unresolvedEntries };
 		},
 		exportPlaylist: (playlistId) => saveM3uFile(dependencies, playlistId),

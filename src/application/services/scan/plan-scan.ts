@@ -1,4 +1,5 @@
 import type { MediaFile } from '@/src/application/ports/file-storage';
+import { createYieldControl } from '@/src/application/yield-control';
 import { getLibraries } from '@/src/database/libraries/library-repository';
 import { getIndexedFilePage, type IndexedFile } from '@/src/database/tracks/scan-repository';
 import { isPathIncluded } from '@/src/domain/libraries/directory-selection';
@@ -6,11 +7,11 @@ import { memoizeByKey } from '@/src/domain/memoize';
 import { getParentPath, getPathKey } from '@/src/domain/path';
 import type { TrackMove } from '@/src/domain/scan/moved-tracks';
 import { splitIntoBatches } from '@/src/domain/split-into-batches';
+import { forEachYielding } from '@/src/domain/yielding-loops';
 
 import { findMovedOutFiles } from './find-moved-out-files';
 import { probeFile } from './probe-file';
 import type { ScanPass } from './scan-pass';
-import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** A page takes a few milliseconds of the JavaScript thread. */
 const PAGE_SIZE = 1000;
@@ -62,8 +63,9 @@ export async function planScan(
 		}
 	});
 
+	const yieldControl = createYieldControl(pass.sql);
 	for (const files of splitIntoBatches([...unmatchedFiles.values()], PAGE_SIZE)) {
-		await yieldToEventLoop(pass.sql);
+		await yieldControl();
 		plan.changedFiles.push(...(await filterScannableFiles(pass, files.filter(isFileIncluded))));
 	}
 	if (plan.unlocatedPaths.length === 0) return plan;
@@ -78,13 +80,10 @@ async function getMountedFilesByPathKey(
 	mediaFiles: readonly MediaFile[]
 ): Promise<Map<string, MediaFile>> {
 	const filesByPathKey = new Map<string, MediaFile>();
-	for (const files of splitIntoBatches(mediaFiles, PAGE_SIZE)) {
-		await yieldToEventLoop(sql);
-		for (const file of files) {
-			if (directoryCache.isOnMountedVolume(getParentPath(file.path)))
-				filesByPathKey.set(getPathKey(file.path), file);
-		}
-	}
+	await forEachYielding(mediaFiles, createYieldControl(sql), (file) => {
+		if (directoryCache.isOnMountedVolume(getParentPath(file.path)))
+			filesByPathKey.set(getPathKey(file.path), file);
+	});
 	return filesByPathKey;
 }
 

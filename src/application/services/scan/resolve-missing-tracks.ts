@@ -1,3 +1,4 @@
+import { commitInBatches } from '@/src/application/commit-in-batches';
 import { listJournaledPaths } from '@/src/database/files/file-journal-repository';
 import {
 	deleteMoveCandidates,
@@ -10,7 +11,6 @@ import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import { isWithinDirectory } from '@/src/domain/path';
 import { matchMovedTracks } from '@/src/domain/scan/moved-tracks';
 
-import { commitInBatches } from './commit-in-batches';
 import { probeFile } from './probe-file';
 import type { ScanPass } from './scan-pass';
 

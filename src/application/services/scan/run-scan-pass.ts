@@ -1,3 +1,4 @@
+import { commitInBatches } from '@/src/application/commit-in-batches';
 import type { MediaFile } from '@/src/application/ports/file-storage';
 import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
 import { updateLastScannedAt } from '@/src/database/libraries/library-repository';
@@ -9,7 +10,6 @@ import {
 } from '@/src/database/tracks/scan-repository';
 import { relocateTracks, setTracksAvailable } from '@/src/database/tracks/track-index-repository';
 
-import { commitInBatches } from './commit-in-batches';
 import { createDirectoryCache } from './directory-cache';
 import { indexChangedFiles } from './index-changed-files';
 import { planScan, type ScanPlan } from './plan-scan';

@@ -2,6 +2,8 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 import { parseBackup } from '@/src/domain/backup/parse-backup';
+import { CancellationError } from '@/src/domain/cancellation-error';
+import { abortOnStatement } from '@/test/support/abort-on-statement';
 import { BACKUP_V1_TEXT, restoreAndScan, startRestoreTarget } from '@/test/support/backup-fixture';
 import {
 	createPlaylistFixture,
@@ -77,6 +79,15 @@ describe('previewRestore', () => {
 		await app.services.backup.previewRestore(BACKUP);
 
 		expect(await saveBackup(app)).toEqual(initialState);
+	});
+
+	it('rejects with a CancellationError when signal is aborted', async () => {
+		const app = await startRestoreTarget();
+		const signal = abortOnStatement(app, 'FROM tracks');
+
+		await expect(app.services.backup.previewRestore(BACKUP, signal)).rejects.toThrow(
+			CancellationError
+		);
 	});
 
 	it('reports the tracks and directories that this device lacks', async () => {
@@ -230,6 +241,22 @@ describe('restoreBackup', () => {
 		await restoreAndScan(app, { ...BACKUP, libraries });
 
 		expect(app.services.libraries.getActiveLibrary().name).toBe(expectedName);
+	});
+
+	it.each([
+		['matching', 'FROM tracks'],
+		['the first write', 'INSERT INTO libraries'],
+		['the last write', 'INTO library_tracks'],
+	])('changes no data and no setting when cancelled during %s', async (_phase, sqlFragment) => {
+		const app = await startRestoreTarget();
+		const initialState = await saveBackup(app);
+		const signal = abortOnStatement(app, sqlFragment);
+
+		await expect(app.services.backup.restoreBackup(BACKUP, signal)).rejects.toThrow(
+			CancellationError
+		);
+
+		expect(await saveBackup(app)).toEqual(initialState);
 	});
 
 	it('changes no data and no setting when a late write fails', async () => {

@@ -1,7 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 
+import { CancellationError } from '@/src/domain/cancellation-error';
+import { abortOnStatement } from '@/test/support/abort-on-statement';
 import {
 	createPlaylistFixture,
+	createTitledSeeds,
 	getPlaylistContents,
 	getSavedText,
 	setPickedText,
@@ -67,6 +70,30 @@ describe('importPlaylist', () => {
 		await app.playlists.importPlaylist();
 
 		expect(await app.playlists.getPlaylists()).toHaveLength(1);
+	});
+
+	it.each([
+		['matching', 'FROM tracks'],
+		['the write', 'INSERT INTO playlist_entries'],
+	])('creates no playlist when cancelled during %s', async (_phase, sqlFragment) => {
+		const app = await createPlaylistFixture();
+		setPickedText(app, 'A.mp3');
+		const signal = abortOnStatement(app, sqlFragment);
+
+		await expect(app.playlists.importPlaylist(signal)).rejects.toThrow(CancellationError);
+
+		expect(await app.playlists.getPlaylists()).toHaveLength(1);
+	});
+
+	it('keeps the order of a file that spans several batches', async () => {
+		const titles = Array.from({ length: 1200 }, (_, index) => `Track ${index}`);
+		const app = await createPlaylistFixture(createTitledSeeds(...titles));
+		const expectedTitles = [...titles].reverse();
+		setPickedText(app, expectedTitles.map((title) => `${title}.mp3`).join('\n'));
+
+		await app.playlists.importPlaylist();
+
+		expect((await getPlaylistContents(app))[1]?.titles).toEqual(expectedTitles);
 	});
 
 	it('refuses a file over 10 MB without reading it', async () => {

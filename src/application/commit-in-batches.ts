@@ -1,11 +1,17 @@
-import type { ChangeTopic } from '@/src/application/change-notifier';
 import { runBatchedTransactions, type BatchWriter } from '@/src/database/run-batched-transactions';
+import type { SqlClient } from '@/src/database/sql-client';
 
-import type { ScanPass } from './scan-pass';
+import type { ChangeTopic } from './change-notifier';
+import type { ThrottledPublisher } from './throttled-publisher';
+
+interface CommitDependencies {
+	readonly sql: SqlClient;
+	readonly reporter: Pick<ThrottledPublisher, 'reportChange'>;
+}
 
 /** Reports `topics` after a rejection too, since earlier batches stay committed. */
 export async function commitInBatches<Item>(
-	{ sql, reporter }: Pick<ScanPass, 'sql' | 'reporter'>,
+	{ sql, reporter }: CommitDependencies,
 	items: readonly Item[],
 	topics: readonly ChangeTopic[],
 	writeBatch: BatchWriter<Item>
