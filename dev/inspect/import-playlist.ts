@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 
 import { getTracks, runOnScannedDirectory } from './scanned-directory';
 import { getRelativePath } from './track-report';

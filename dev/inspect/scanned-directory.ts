@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
 import { createNodeAdapters, type NodeAdapters } from '@/dev/node/node-adapters';
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import { createServices, type Services } from '@/src/application/create-services';
 import type { CollectionRef } from '@/src/domain/collection';
 import type { Track } from '@/src/domain/track';

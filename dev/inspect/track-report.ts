@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import type { Track } from '@/src/domain/track';
 
 const REPORTED_FIELDS = [

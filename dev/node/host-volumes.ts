@@ -5,8 +5,6 @@ import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 import { isSamePath, isWithinDirectory } from '@/src/domain/path';
 import { StorageError, type StorageVolume } from '@/src/domain/storage';
 
-export { INTERNAL_ROOT, SD_CARD_ROOT };
-
 /** A directory of this computer, `hostPath`, that the app sees as a volume at `rootPath`. */
 export interface HostVolume extends Omit<StorageVolume, 'isMounted'> {
 	readonly hostPath: string;

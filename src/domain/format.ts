@@ -1,10 +1,7 @@
+import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-
-const MS_PER_SECOND = 1000;
-const SECONDS_PER_MINUTE = 60;
-const MINUTES_PER_HOUR = 60;
 
 /** Decimal units, as in Android's own storage screens. */
 const BYTES_PER_KILOBYTE = 1000;
@@ -19,24 +16,24 @@ function padTwoDigits(value: number): string {
 
 /** Formats a position or track length: "4:12", "1:02:03". */
 export function formatDuration(durationMs: number): string {
-	const totalSeconds = Math.max(0, Math.floor(durationMs / MS_PER_SECOND));
-	const totalMinutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
-	const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
-	const minutes = totalMinutes % MINUTES_PER_HOUR;
-	const seconds = padTwoDigits(totalSeconds % SECONDS_PER_MINUTE);
+	const totalSeconds = Math.max(0, Math.floor(durationMs / millisecondsInSecond));
+	const totalMinutes = Math.floor(totalSeconds / secondsInMinute);
+	const hours = Math.floor(totalMinutes / minutesInHour);
+	const minutes = totalMinutes % minutesInHour;
+	const seconds = padTwoDigits(totalSeconds % secondsInMinute);
 	return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
 /** Formats the length of a collection: "45 s", "38 min", "1 h 32 min". */
 export function formatTotalDuration(durationMs: number): string {
-	const totalSeconds = Math.max(0, Math.round(durationMs / MS_PER_SECOND));
-	if (totalSeconds > 0 && totalSeconds < SECONDS_PER_MINUTE) return `${totalSeconds} s`;
+	const totalSeconds = Math.max(0, Math.round(durationMs / millisecondsInSecond));
+	if (totalSeconds > 0 && totalSeconds < secondsInMinute) return `${totalSeconds} s`;
 
-	const totalMinutes = Math.round(totalSeconds / SECONDS_PER_MINUTE);
-	if (totalMinutes < MINUTES_PER_HOUR) return `${totalMinutes} min`;
+	const totalMinutes = Math.round(totalSeconds / secondsInMinute);
+	if (totalMinutes < minutesInHour) return `${totalMinutes} min`;
 
-	const hours = formatNumber(Math.floor(totalMinutes / MINUTES_PER_HOUR));
-	const minutes = totalMinutes % MINUTES_PER_HOUR;
+	const hours = formatNumber(Math.floor(totalMinutes / minutesInHour));
+	const minutes = totalMinutes % minutesInHour;
 	return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 

@@ -1,3 +1,5 @@
+import { clampNumber } from './clamp-number';
+
 /** The most items that a reorderable list holds at once. */
 export const WINDOW_SIZE = 300;
 
@@ -11,17 +13,16 @@ export interface WindowPosition {
 	readonly anchorIndex: number;
 }
 
-function clampIndex(index: number, maxIndex: number): number {
-	return Math.max(0, Math.min(index, maxIndex));
-}
-
 /** Returns a window that contains `index` and extends mostly in `direction` from it. */
 export function getWindowPosition(
 	index: number,
 	itemCount: number,
 	direction: 'forward' | 'backward' = 'forward'
 ): WindowPosition {
-	const anchorIndex = clampIndex(index, itemCount - 1);
+	const anchorIndex = clampNumber(index, 0, itemCount - 1);
 	const leadingCount = direction === 'forward' ? WINDOW_OVERLAP : WINDOW_SIZE - WINDOW_OVERLAP;
-	return { anchorIndex, offset: clampIndex(anchorIndex - leadingCount, itemCount - WINDOW_SIZE) };
+	return {
+		anchorIndex,
+		offset: clampNumber(anchorIndex - leadingCount, 0, itemCount - WINDOW_SIZE),
+	};
 }

@@ -1,7 +1,7 @@
 // Keys are stored in the database, so changing a function here requires a migration.
 
 /** The sort key of an absent value. It follows every other key in SQLite's binary collation. */
-export const ABSENT_SORT_KEY = '\u{10FFFF}';
+const ABSENT_SORT_KEY = '\u{10FFFF}';
 
 const ALBUM_KEY_SEPARATOR = '\u001F';
 const NON_LETTER_SECTION = '#';

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { act, screen } from '@testing-library/react-native';
 
-import { getTrackTitles, toMusicPath } from '@/test/support/file-fixtures';
+import { getTitlesByPath, toMusicPath } from '@/test/support/file-fixtures';
 import { pressButton } from '@/test/support/screen-actions';
 import { enterTag, renderTagEditor } from '@/test/support/tag-screens';
 
@@ -28,6 +28,6 @@ describe('Renaming "Untitled" to "Rain"', () => {
 
 		await act(() => app.services.scan.scanLibrary());
 
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'Rain' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'Rain' });
 	});
 });

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { inspectScan, type ScanReport } from '@/dev/inspect/scan';
-import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import expected from '@/test/fixtures/expected.json';
 import { createTestDevice, FIXTURE_LIBRARY_DIRECTORY } from '@/test/support/test-device';
 

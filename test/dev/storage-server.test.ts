@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { INTERNAL_ROOT } from '@/dev/node/host-volumes';
 import { startStorageServer } from '@/dev/storage-server/storage-server';
+import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import { addCleanupTask } from '@/test/support/cleanup';
 import { createTestDevice } from '@/test/support/test-device';
 

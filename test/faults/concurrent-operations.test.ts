@@ -5,7 +5,7 @@ import { BACKUP_V1_TEXT } from '@/test/support/backup-fixture';
 import { addCleanupTask } from '@/test/support/cleanup';
 import {
 	getTrackId,
-	getTrackTitles,
+	getTitlesByPath,
 	startAppWithFiles,
 	toMusicPath,
 } from '@/test/support/file-fixtures';
@@ -90,7 +90,7 @@ describe('a scan whose listing predates a rename', () => {
 
 		await scanWithConcurrentRename(app, relativePath, newName);
 
-		expect(await getTrackTitles(app)).toEqual({ [expectedPath]: 'A' });
+		expect(await getTitlesByPath(app)).toEqual({ [expectedPath]: 'A' });
 	});
 
 	it('adds a new file whose directory was renamed', async () => {
@@ -99,7 +99,7 @@ describe('a scan whose listing predates a rename', () => {
 
 		await scanWithConcurrentRename(app, 'album', 'other');
 
-		expect(await getTrackTitles(app)).toEqual({ 'other/a.mp3': 'A' });
+		expect(await getTitlesByPath(app)).toEqual({ 'other/a.mp3': 'A' });
 	});
 });
 

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/node/host-volumes';
+import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 import {
 	CARD_MUSIC_PATH,
 	createRatedTrackFixture,

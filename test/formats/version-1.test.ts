@@ -2,8 +2,8 @@ import fs from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { SD_CARD_ROOT } from '@/dev/node/host-volumes';
 import { getDatabasePath } from '@/dev/node/node-adapters';
+import { SD_CARD_ROOT } from '@/dev/volume-roots';
 import type { Database } from '@/src/database/database';
 import { migrateDatabase } from '@/src/database/migrations/migrate-database';
 import { getEntryTrackIds } from '@/src/database/playlists/entry-repository';

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	startAppWithFiles,
 	toMusicPath,
@@ -84,7 +84,7 @@ describe('Paste', () => {
 		await pressButton('Replace');
 
 		expect(await screen.findByText('Moved 2 files')).toBeOnTheScreen();
-		expect(await getTrackTitles(app)).toEqual({ 'Live/1.mp3': 'Rain', 'Live/2.mp3': 'Storm' });
+		expect(await getTitlesByPath(app)).toEqual({ 'Live/1.mp3': 'Rain', 'Live/2.mp3': 'Storm' });
 	});
 
 	it('shows progress and stops after the current file on Cancel', async () => {

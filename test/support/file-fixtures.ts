@@ -35,7 +35,7 @@ export function readDiskFile({ device }: TestApp, relativePath: string) {
 }
 
 /** Maps each track's path below Music to its title. */
-export async function getTrackTitles({ sql }: TestApp) {
+export async function getTitlesByPath({ sql }: TestApp) {
 	const rows = await sql.getRows<{ uri: string; title: string }>('SELECT uri, title FROM tracks');
 	return Object.fromEntries(
 		rows.map(({ uri, title }) => [uri.replace(`${MUSIC_PATH}/`, ''), title])

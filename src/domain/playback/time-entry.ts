@@ -1,10 +1,10 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { formatDuration } from '@/src/domain/format';
 
 import { validateAbRange, type AbRange, type AbRangeError } from './ab-range';
 
-const MS_PER_SECOND = 1000;
 const SEXAGESIMAL_BASE = 60;
 const FRACTION_DIGIT_COUNT = 3;
 
@@ -37,12 +37,12 @@ export function parseTime(text: string): number | null {
 	const seconds = fields
 		.split(':')
 		.reduce((total, field) => total * SEXAGESIMAL_BASE + Number(field), 0);
-	return seconds * MS_PER_SECOND + Number(fraction.padEnd(FRACTION_DIGIT_COUNT, '0'));
+	return seconds * millisecondsInSecond + Number(fraction.padEnd(FRACTION_DIGIT_COUNT, '0'));
 }
 
 /** The inverse of `parseTime`: "2:34", or "2:34.25" when `timeMs` is not a whole second. */
 export function formatExactTime(timeMs: number): string {
-	const fraction = String(Math.floor(timeMs) % MS_PER_SECOND)
+	const fraction = String(Math.floor(timeMs) % millisecondsInSecond)
 		.padStart(FRACTION_DIGIT_COUNT, '0')
 		.replace(/0+$/, '');
 	return fraction === '' ? formatDuration(timeMs) : `${formatDuration(timeMs)}.${fraction}`;

@@ -1,3 +1,4 @@
+import { clampNumber } from '@/src/domain/clamp-number';
 import type { NamedCollection } from '@/src/domain/collection';
 
 import { getUnusedItemId, reorderQueue, type AddedBy, type Queue, type QueueBatch } from './queue';
@@ -23,7 +24,7 @@ export function replaceQueue(
 		batches: [batch],
 		itemIds: listItemIds(batch),
 		unshuffledItemIds: null,
-		currentIndex: clampIndex(startIndex, trackIds.length),
+		currentIndex: clampNumber(startIndex, 0, trackIds.length - 1),
 	};
 }
 
@@ -60,7 +61,7 @@ export function moveItem(queue: Queue, itemId: number, toIndex: number): Queue {
 	if (fromIndex < 0) return queue;
 	const itemIds = queue.itemIds.slice();
 	itemIds.splice(fromIndex, 1);
-	itemIds.splice(clampIndex(toIndex, queue.itemIds.length), 0, itemId);
+	itemIds.splice(clampNumber(toIndex, 0, itemIds.length), 0, itemId);
 	return reorderQueue(queue, itemIds);
 }
 
@@ -87,8 +88,4 @@ function omitIds(order: readonly number[], removedIds: ReadonlySet<number>): rea
 
 function listItemIds({ firstItemId, trackIds }: QueueBatch): number[] {
 	return trackIds.map((_trackId, offset) => firstItemId + offset);
-}
-
-function clampIndex(index: number, itemCount: number): number {
-	return Math.max(Math.min(index, itemCount - 1), 0);
 }

@@ -7,7 +7,7 @@ const MAX_LYRICS_LENGTH = 100_000;
 const MIN_YEAR = 1000;
 const MAX_YEAR = 2100;
 const MAX_POSITION_NUMBER = 999;
-const MAX_COVER_MEGABYTES = 10;
+const MAX_COVER_SIZE_MB = 10;
 
 function createTextSchema(maxLength: number): z.ZodType<string | null> {
 	return z
@@ -38,8 +38,8 @@ export const coverSchema = z.object({
 		.custom<Uint8Array>((value) => ArrayBuffer.isView(value))
 		.refine((bytes) => bytes.length > 0, 'This image is empty')
 		.refine(
-			(bytes) => bytes.length <= MAX_COVER_MEGABYTES * BYTES_PER_MEGABYTE,
-			`Choose an image under ${MAX_COVER_MEGABYTES} MB`
+			(bytes) => bytes.length <= MAX_COVER_SIZE_MB * BYTES_PER_MEGABYTE,
+			`Choose an image under ${MAX_COVER_SIZE_MB} MB`
 		),
 	mimeType: z.enum(['image/jpeg', 'image/png'], 'Choose a JPEG or PNG image'),
 });

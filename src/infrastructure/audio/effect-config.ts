@@ -3,6 +3,7 @@ import type {
 	EffectConfig,
 	EqualizerLayout,
 } from '@/modules/spindle-audio/spindle-audio';
+import { clampNumber } from '@/src/domain/clamp-number';
 import {
 	BAND_FREQUENCIES_HZ,
 	REVERB_PRESETS,
@@ -40,7 +41,7 @@ export function createEffectConfig(
 function getEqualizerLevels(bandsDb: readonly number[], layout: EqualizerLayout): number[] {
 	return layout.centerFrequenciesHz.map((frequencyHz) => {
 		const level = Math.round(interpolateGainDb(bandsDb, frequencyHz) * MILLIBEL_PER_DB);
-		return Math.min(Math.max(level, layout.minLevelMillibel), layout.maxLevelMillibel);
+		return clampNumber(level, layout.minLevelMillibel, layout.maxLevelMillibel);
 	});
 }
 

@@ -43,7 +43,7 @@ export function replaceSources(
 
 /** Records `status` and returns its event, unless listeners already have it. */
 export function reportStatus(state: EngineState, status: EngineStatus): AudioEngineEvent[] {
-	return reportOnce(state, status, { type: 'statusChanged', status });
+	return recordStatusChange(state, status, { type: 'statusChanged', status });
 }
 
 /** Updates `state` from a snapshot of `source`, the current source, and returns the new events. */
@@ -57,13 +57,17 @@ export function translateSnapshot(
 	// Adding a track makes the library retry a failed one, which would report the failure twice.
 	if (state.reportedStatus === 'failed') return [];
 	if (errorCode !== null) {
-		return reportOnce(state, 'failed', { type: 'failed', sourceId, message: errorCode });
+		return recordStatusChange(state, 'failed', {
+			type: 'failed',
+			sourceId,
+			message: errorCode,
+		});
 	}
 	if (state.pendingSeekCount > 0) return [];
 
 	state.positionMs = positionMs;
 	if (snapshot.state === 'ended' && snapshot.shouldPlay) {
-		return reportOnce(state, 'ended', { type: 'ended', sourceId });
+		return recordStatusChange(state, 'ended', { type: 'ended', sourceId });
 	}
 	const events = reportStatus(state, getStatus(state, source, snapshot));
 	const isPlaying = snapshot.shouldPlay && snapshot.state === 'ready';
@@ -81,7 +85,7 @@ function getStatus(
 	return state.reportedStatus === 'playing' && !isStreamUri(source.uri) ? 'playing' : 'loading';
 }
 
-function reportOnce(
+function recordStatusChange(
 	state: EngineState,
 	status: EngineState['reportedStatus'],
 	event: AudioEngineEvent

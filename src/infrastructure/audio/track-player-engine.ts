@@ -22,7 +22,7 @@ export function createTrackPlayerEngine(connection: PlayerConnection): AudioEngi
 		for (const event of events) listeners.forEach((listener) => listener(event));
 	}
 
-	/** Skips `command` if the source that it was issued for is not the active track by its turn. */
+	/** Skips `command` if the source that it was issued for is no longer the active track. */
 	function runOnCurrentSource(command: () => Promise<void>): Promise<void> {
 		const sourceId = state.current?.sourceId;
 		return mutex.runExclusive(async () => {

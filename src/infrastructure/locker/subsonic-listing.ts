@@ -21,10 +21,7 @@ export async function listSubsonicTracks(
 				.map((track) => toLockerTrack(track, albumsById.get(track.albumId ?? '')))
 		);
 
-	const trackCount = await readPages(
-		(songOffset) => searchTracks(caller, songOffset),
-		handleTracks
-	);
+	const trackCount = await readPages((offset) => searchTracks(caller, offset), handleTracks);
 	if (trackCount > 0) return;
 
 	// Some servers match nothing for an empty query.
@@ -48,13 +45,13 @@ async function listAlbums(caller: SubsonicCaller): Promise<Map<string, SubsonicA
 	return albumsById;
 }
 
-async function searchTracks(caller: SubsonicCaller, songOffset: number): Promise<SubsonicTrack[]> {
+async function searchTracks(caller: SubsonicCaller, offset: number): Promise<SubsonicTrack[]> {
 	const parameters = {
 		query: '',
 		artistCount: 0,
 		albumCount: 0,
 		songCount: PAGE_SIZE,
-		songOffset,
+		songOffset: offset,
 	};
 	const { searchResult3 } = await callEndpoint(caller, 'search3', parameters);
 	return searchResult3?.song ?? [];

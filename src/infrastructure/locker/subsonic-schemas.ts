@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Some servers write an id or a title that looks like a number as a JSON number. */
 const textSchema = z.union([z.string(), z.number()]).transform(String);
 
-// An optional field of the wrong type is dropped, so one odd tag does not fail a whole sync.
+// An optional field of the wrong type is dropped, so one malformed tag does not fail a whole sync.
 const optionalTextSchema = textSchema.optional().catch(undefined);
 const optionalNumberSchema = z.number().optional().catch(undefined);
 

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { NetworkError, throwIfCancelled } from '@/src/domain/network-error';
 import { isSecureUrl } from '@/src/domain/secure-url';
+import { concatenateBytes } from '@/src/domain/tags/bytes';
 
 export const HTTP_STATUS = {
 	ok: 200,
@@ -103,15 +104,5 @@ async function readBody({ body }: Response): Promise<Uint8Array> {
 		}
 		chunks.push(chunk.value);
 	}
-	return concatenateChunks(chunks, byteCount);
-}
-
-function concatenateChunks(chunks: readonly Uint8Array[], byteCount: number): Uint8Array {
-	const bytes = new Uint8Array(byteCount);
-	let offset = 0;
-	for (const chunk of chunks) {
-		bytes.set(chunk, offset);
-		offset += chunk.length;
-	}
-	return bytes;
+	return concatenateBytes(chunks);
 }

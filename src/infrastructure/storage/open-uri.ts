@@ -1,5 +1,6 @@
 import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
 import type { RandomAccessFile } from '@/src/application/ports/file-storage';
+import { clampNumber } from '@/src/domain/clamp-number';
 import { logError } from '@/src/domain/log-error';
 
 /** Each native call copies its bytes to the Java heap, which a whole file could exhaust. */
@@ -11,7 +12,7 @@ export async function openUri(uri: string): Promise<RandomAccessFile> {
 	return {
 		sizeBytes,
 		readBytes: (offset, length) =>
-			readRange(descriptorId, offset, Math.max(Math.min(length, sizeBytes - offset), 0)),
+			readRange(descriptorId, offset, clampNumber(length, 0, sizeBytes - offset)),
 		close() {
 			SpindleStorage.closeDescriptor(descriptorId).catch((error: unknown) =>
 				logError(`closeDescriptor failed for uri ${uri}`, error)

@@ -1,6 +1,6 @@
 import { SpindleStorage } from '@/modules/spindle-storage/spindle-storage';
 import { isWithinDirectory } from '@/src/domain/path';
-import { StorageError, type StorageVolume } from '@/src/domain/storage';
+import { getMountedRootPaths, StorageError, type StorageVolume } from '@/src/domain/storage';
 
 const READ_ONLY_STATE = 'mounted_ro';
 const MOUNTED_STATES = new Set(['mounted', READ_ONLY_STATE]);
@@ -14,8 +14,7 @@ export async function listVolumes(): Promise<StorageVolume[]> {
 }
 
 export async function listMountedRootPaths(): Promise<string[]> {
-	const volumes = await listVolumes();
-	return volumes.filter(({ isMounted }) => isMounted).map(({ rootPath }) => rootPath);
+	return getMountedRootPaths(await listVolumes());
 }
 
 export async function requireVolume(path: string, access: 'read' | 'write'): Promise<void> {

@@ -1,10 +1,10 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { IAudioMetadata } from 'music-metadata';
 
 import type { FileTags } from '@/src/domain/tags/file-tags';
 
 import { getStoredLyrics } from './stored-lyrics';
 
-const MS_PER_SECOND = 1000;
 const VALUE_SEPARATOR = '\0';
 const ID3_YEAR_FRAME_IDS = new Set(['TYE', 'TYER']);
 
@@ -23,7 +23,7 @@ export function convertToFileTags(metadata: IAudioMetadata): FileTags {
 		discNumber: common.discNumber ?? null,
 		isCompilation: common.compilation === true,
 		lyrics: getStoredLyrics(metadata),
-		durationMs: format.duration ? toFiniteOrNull(format.duration * MS_PER_SECOND) : null,
+		durationMs: format.duration ? toFiniteOrNull(format.duration * millisecondsInSecond) : null,
 		trackGainDb: toFiniteOrNull(common.replayGainTrackGain?.dB),
 		trackPeak: toFiniteOrNull(common.replayGainTrackPeak?.ratio),
 		albumGainDb: toFiniteOrNull(common.replayGainAlbumGain?.dB),

@@ -1,4 +1,4 @@
-import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/node/host-volumes';
+import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 import { CARD_MUSIC_PATH, MUSIC_PATH } from '@/test/support/scan-fixture';
 import { scanDirectories, startTestApp, type TestApp } from '@/test/support/test-app';
 

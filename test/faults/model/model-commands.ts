@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { expect } from 'vitest';
 
-import { SD_CARD_ROOT } from '@/dev/node/host-volumes';
+import { SD_CARD_ROOT } from '@/dev/volume-roots';
 import { parseBackup } from '@/src/domain/backup/parse-backup';
 import type { FileClipboard } from '@/src/domain/files/file-operation';
 import { getTrackByPath, moveHostFile } from '@/test/support/scan-fixture';

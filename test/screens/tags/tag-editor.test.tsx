@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { getTrackTitles, toMusicPath } from '@/test/support/file-fixtures';
+import { getTitlesByPath, toMusicPath } from '@/test/support/file-fixtures';
 import { pressButton, pressSystemBack } from '@/test/support/screen-actions';
 import { enterTag, renderTagEditor } from '@/test/support/tag-screens';
 import { readFixture } from '@/test/support/test-device';
@@ -63,7 +63,7 @@ describe('editing one track', () => {
 		await pressButton('Continue');
 
 		await screen.findByText('Tags saved');
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'Rain' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'Rain' });
 	});
 
 	it.each([

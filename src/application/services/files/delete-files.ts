@@ -42,7 +42,7 @@ export async function planEntryDelete(
 	return { filePaths, directoryPaths, sizeBytes };
 }
 
-/** Leaves out cloud and hidden tracks, and counts a repeated track once. */
+/** Omits cloud and hidden tracks, and counts a repeated track once. */
 export async function planTrackDelete(
 	sql: SqlReader,
 	trackIds: readonly string[]

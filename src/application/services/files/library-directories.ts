@@ -9,14 +9,14 @@ import { isSamePath } from '@/src/domain/path';
 import type { PasteItem } from './plan-paste';
 
 /**
- * Gives a moving directory's destination the source's inclusion or exclusion. Libraries name both
+ * Gives a moving directory's destination the source's inclusion or exclusion. Libraries list both
  * until the source is deleted, so a partial move hides no track.
  */
 export function copyLibraryDirectory(
 	sql: SqlClient,
 	{ source, destinationPath, existing }: PasteItem
 ): Promise<void> {
-	return updateSelectionsNaming(sql, source.path, (selection) => {
+	return updateReferencingSelections(sql, source.path, (selection) => {
 		const isIncluded = selection.directories.some((path) => isSamePath(path, source.path));
 		// Excluding a merged directory would hide the tracks that it already had.
 		if (!isIncluded && existing) return selection;
@@ -26,13 +26,17 @@ export function copyLibraryDirectory(
 
 export function removeLibraryDirectory(sql: SqlClient, directoryPath: string): Promise<void> {
 	const isKept = (path: string): boolean => !isSamePath(path, directoryPath);
-	return updateSelectionsNaming(sql, directoryPath, ({ directories, excludedDirectories }) => ({
-		directories: directories.filter(isKept),
-		excludedDirectories: excludedDirectories.filter(isKept),
-	}));
+	return updateReferencingSelections(
+		sql,
+		directoryPath,
+		({ directories, excludedDirectories }) => ({
+			directories: directories.filter(isKept),
+			excludedDirectories: excludedDirectories.filter(isKept),
+		})
+	);
 }
 
-function updateSelectionsNaming(
+function updateReferencingSelections(
 	sql: SqlClient,
 	directoryPath: string,
 	updateSelection: (selection: DirectorySelection) => DirectorySelection

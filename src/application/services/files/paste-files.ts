@@ -22,7 +22,7 @@ const CANCELLED_RESULT: FileOperationResult = {
 	isCancelled: true,
 };
 
-/** Resolves every name conflict before the first change, so the rest runs unattended. */
+/** Resolves every name conflict before the first change, so no transfer waits for a prompt. */
 export async function pasteFiles(
 	dependencies: PasteDependencies,
 	{ mode, paths }: FileClipboard,

@@ -25,7 +25,7 @@ export async function settleJournalEntry(
 	dependencies: SettleDependencies,
 	entry: JournalEntry
 ): Promise<void> {
-	// Without a tree grant the intermediate files may be invisible, and would pass for absent.
+	// Without a tree grant the intermediate files may be invisible, and would be treated as absent.
 	await requireWriteAccess(dependencies.permissions, getParentPath(entry.destinationPath));
 
 	if (entry.operation === 'delete') await settleDelete(dependencies, entry);
@@ -55,7 +55,7 @@ async function settleRename(dependencies: SettleDependencies, entry: JournalEntr
 	}
 	const destination = await storage.getFileInfo(entry.destinationPath);
 	if (!destination) return;
-	// Only a listing tells apart two names that differ in letter case.
+	// Only a listing distinguishes two names that differ in letter case.
 	const siblings = await storage.listDirectory(getParentPath(entry.sourcePath));
 	if (siblings.some(({ path }) => path === entry.sourcePath)) return;
 

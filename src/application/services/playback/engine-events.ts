@@ -90,7 +90,7 @@ async function handleFailure(
 	message: string
 ): Promise<void> {
 	const { current, next } = session;
-	// A failed preload is reported when its turn comes and it fails again.
+	// A failed preload is reported if it fails again as the current source.
 	if (sourceId === next?.source.sourceId) session.failedPreloadItemId = next.itemId;
 	if (sourceId !== current?.source.sourceId) return;
 

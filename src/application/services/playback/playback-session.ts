@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AudioSource } from '@/src/application/ports/audio-engine';
@@ -58,19 +59,19 @@ export interface PlaybackSession extends PlaybackDependencies {
 	readonly sleepTimerStore: StoreApi<SleepTimerState>;
 	readonly resumeStore: ResumeStore;
 	queue: Queue;
-	/** Items taken out for a deleted or blacklisted track. They return if the track does. */
+	/** Items removed for a deleted or blacklisted track. They return if the track does. */
 	exclusions: readonly QueueRemoval[];
 	/** The items, removed ones included, whose track was deleted or blacklisted at the last check. */
 	excludedItemIds: ReadonlySet<number>;
 	/** Null while the engine holds nothing, as after a restart. */
 	current: CurrentSource | null;
 	next: NextSource | null;
-	/** Replaced next sources. The engine may have advanced to one before it was told. */
+	/** Replaced next sources. The engine may have advanced to one before the replacement reached it. */
 	readonly discardedSourceIds: Set<string>;
 	failedPreloadItemId: number | null;
 	engineOptions: EngineOptions | null;
 	crossfadePhase: CrossfadePhase;
-	/** Time of the current track that was heard, excluding seeks. */
+	/** Played duration of the current track, excluding seeks. */
 	playedMs: number;
 	/** Plays that are counted but not yet written to the database. */
 	readonly unsavedPlays: TrackPlay[];
@@ -139,5 +140,5 @@ export function isExternalSourceCurrent(session: PlaybackSession): boolean {
 }
 
 export function getCrossfadeMs(session: PlaybackSession): number {
-	return session.settingsStore.getState().crossfadeSec * 1000;
+	return session.settingsStore.getState().crossfadeSec * millisecondsInSecond;
 }

@@ -32,7 +32,7 @@ export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Pr
 
 /**
  * Resolves with `queue` without the items of deleted and blacklisted tracks, and with the items
- * whose track has returned since an earlier call took them out.
+ * whose track has returned since an earlier call removed them.
  */
 export async function applyExclusions(session: PlaybackSession, queue: Queue): Promise<Queue> {
 	if (queue.batches.length === 0) return queue;

@@ -1,4 +1,5 @@
 import type { ResumePoint } from '@/src/application/state/resume-store';
+import { clampNumber } from '@/src/domain/clamp-number';
 import { isWithinAbRange } from '@/src/domain/playback/ab-range';
 import type { ExternalSource } from '@/src/domain/playback/player-state';
 import { getCurrentItem, type Queue } from '@/src/domain/queue/queue';
@@ -125,7 +126,7 @@ export async function seekToPosition(session: PlaybackSession, requestedMs: numb
 	const { currentTrack, abRange } = store.getState();
 	if (!currentTrack) return;
 	const maxPositionMs = progressStore.getState().durationMs || Infinity;
-	const positionMs = Math.min(Math.max(requestedMs, 0), maxPositionMs);
+	const positionMs = clampNumber(requestedMs, 0, maxPositionMs);
 	if (abRange && !isWithinAbRange(abRange, positionMs)) store.setState({ abRange: null });
 	progressStore.setState({ positionMs });
 

@@ -11,7 +11,7 @@ import { StorageError } from '@/src/domain/storage';
 
 import type { ReadDependencies } from './scan-dependencies';
 
-/** What one scan learns about each directory, so that it asks storage only once. */
+/** Caches the storage queries of one scan, for each directory. */
 export interface DirectoryCache {
 	isOnMountedVolume(directoryPath: string): boolean;
 	/** Resolves with true for an audio file that no dot name and no `.nomedia` file hides. */

@@ -14,7 +14,7 @@ import {
 import type { ScanPass } from './scan-pass';
 
 const MAX_OPEN_FILE_COUNT = 4;
-/** Parsing pauses while 16 MB of covers wait for their thumbnails. A permit stands for 512 KB. */
+/** Parsing pauses while 16 MB of covers wait for their thumbnails. One permit is 512 KB. */
 const COVER_PERMIT_COUNT = 32;
 const BYTES_PER_COVER_PERMIT = 512 * 1024;
 

@@ -21,7 +21,7 @@ export const INITIAL_PROGRESS: ScanProgress = {
 	currentPath: null,
 };
 
-/** Accumulates the totals of one scan, and limits how often the rest of the app hears of them. */
+/** Accumulates the totals of one scan, and limits how often they are published. */
 export interface ScanReporter extends Omit<ThrottledPublisher, 'resetInterval'> {
 	reportPendingFiles(fileCount: number): void;
 	reportFileRead(path: string, problem: FileProblem['reason'] | null): void;
@@ -49,7 +49,7 @@ export function createScanReporter(
 		...publisher,
 		reportPendingFiles(fileCount) {
 			progress.totalFileCount = progress.readFileCount + fileCount;
-			// The first batch is published at once, so the Library shows it when the user goes there.
+			// The first batch is published at once, so the Library shows it when it opens.
 			resetInterval();
 			emitProgress();
 		},

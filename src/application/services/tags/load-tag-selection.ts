@@ -15,7 +15,7 @@ import { readEditableTags, REFUSAL_REASONS, type RetagDependencies } from './ret
 const MAX_SAMPLE_ATTEMPTS = 50;
 
 /**
- * The index tells which fields are mixed. The shared values come from one of the files, because
+ * The index determines which fields are mixed. The shared values come from one of the files, because
  * the index holds fallbacks, such as the album artist of a track flagged as a compilation.
  */
 export async function loadTagSelection(

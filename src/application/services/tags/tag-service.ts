@@ -11,7 +11,7 @@ import type { PickedCover, TagSaveResult, TagSelection } from '@/src/domain/tags
 import { loadTagSelection } from './load-tag-selection';
 import { saveTags, type SaveDependencies } from './save-tags';
 
-/** `getFailureReason` words every rejection for users. */
+/** `getFailureReason` maps every rejection to a user-visible message. */
 export interface TagService {
 	/** Resolves with null for an empty collection, and rejects when no file in it is editable. */
 	loadSelection(collection: CollectionRef): Promise<TagSelection | null>;

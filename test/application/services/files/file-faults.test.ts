@@ -7,7 +7,7 @@ import { listJournalEntries } from '@/src/database/files/file-journal-repository
 import { createFaultyStorage, FAULT_KINDS, type FaultKind } from '@/test/fakes/faulty-storage';
 import {
 	getTrackId,
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	pasteEntries,
 	readDiskFile,
@@ -138,7 +138,7 @@ async function runWithFault(
 				titlesByDigest.get(digest) ?? 'corrupt',
 			])
 		),
-		databaseLayout: await getTrackTitles(app),
+		databaseLayout: await getTitlesByPath(app),
 		hasOriginalTrack: (await app.services.catalog.getTrack(trackId)) !== null,
 		pendingEntries: await listJournalEntries(app.sql),
 	};

@@ -6,7 +6,7 @@ import {
 	listJournalEntries,
 } from '@/src/database/files/file-journal-repository';
 import {
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	readDiskFile,
 	startAppWithFiles,
@@ -87,7 +87,7 @@ describe('recovery', () => {
 		await app.services.scan.scanLibrary();
 
 		expect(listDiskEntries(app)).toEqual(['a.mp3']);
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'Rain' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'Rain' });
 	});
 
 	it('keeps the track through a scan while the grant is missing', async () => {
@@ -96,7 +96,7 @@ describe('recovery', () => {
 
 		await app.services.scan.scanLibrary();
 
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'Rain' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'Rain' });
 	});
 
 	it('restores the original as soon as access is granted again', async () => {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
 import {
 	getTrackId,
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	MUSIC_PATH,
 	startAppWithFiles,
@@ -75,7 +75,7 @@ describe('renameEntry', () => {
 
 		await app.services.files.renameEntry(toMusicPath('A'), 'B');
 
-		expect(await getTrackTitles(app)).toEqual({
+		expect(await getTitlesByPath(app)).toEqual({
 			'B/1.mp3': 'One',
 			'A0/2.mp3': 'Two',
 			'A b/3.mp3': 'Three',
@@ -88,7 +88,7 @@ describe('renameEntry', () => {
 		const rename = app.services.files.renameEntry(toMusicPath('a.mp3'), 'B.mp3');
 
 		await expect(rename).rejects.toMatchObject({ code: 'alreadyExists' });
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'A', 'b.mp3': 'B' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'A', 'b.mp3': 'B' });
 	});
 
 	it('updates a library that includes the directory', async () => {
@@ -116,7 +116,7 @@ describe('deleteFiles', () => {
 		await files.deleteFiles(await files.planEntryDelete([toMusicPath('A')]));
 
 		expect(listDiskEntries(app)).toEqual(['2.mp3']);
-		expect(await getTrackTitles(app)).toEqual({ '2.mp3': 'Two' });
+		expect(await getTitlesByPath(app)).toEqual({ '2.mp3': 'Two' });
 	});
 
 	it('keeps a file that was added after the confirmation', async () => {

@@ -6,7 +6,7 @@ import { SD_CARD_ROOT } from '@/dev/volume-roots';
 import type { ConflictResolution } from '@/src/domain/files/file-operation';
 import {
 	getTrackId,
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	MUSIC_PATH,
 	pasteEntries,
@@ -101,7 +101,7 @@ describe('move', () => {
 			{ resolveConflict: createResolver('cancel') }
 		);
 
-		expect(await getTrackTitles(app)).toEqual({ [`${SD_CARD_ROOT}/1.mp3`]: 'One' });
+		expect(await getTitlesByPath(app)).toEqual({ [`${SD_CARD_ROOT}/1.mp3`]: 'One' });
 	});
 
 	it('takes the dot files, other files and empty subdirectories of a directory', async () => {
@@ -131,7 +131,10 @@ describe('move', () => {
 
 		await pasteEntries(app, 'move', ['Live'], 'B');
 
-		expect(await getTrackTitles(app)).toEqual({ 'B/LIVE/1.mp3': 'One', 'B/LIVE/2.mp3': 'Two' });
+		expect(await getTitlesByPath(app)).toEqual({
+			'B/LIVE/1.mp3': 'One',
+			'B/LIVE/2.mp3': 'Two',
+		});
 	});
 
 	it('updates a library that includes the directory', async () => {
@@ -173,7 +176,7 @@ describe('move', () => {
 		});
 
 		expect(result).toMatchObject({ completedCount: 1, isCancelled: true });
-		expect(await getTrackTitles(app)).toEqual({ 'B/A/1.mp3': 'One', 'A/2.mp3': 'Two' });
+		expect(await getTitlesByPath(app)).toEqual({ 'B/A/1.mp3': 'One', 'A/2.mp3': 'Two' });
 	});
 
 	it('reports a missing source and continues with the rest', async () => {
@@ -204,7 +207,7 @@ describe('name conflicts', () => {
 		await pasteEntries(app, 'move', ['A/1.mp3', 'A/2.mp3'], 'B', { resolveConflict });
 
 		expect(resolveConflict).toHaveBeenCalledTimes(expectedCount);
-		expect(await getTrackTitles(app)).toEqual({ 'B/1.mp3': 'New 1', 'B/2.mp3': 'New 2' });
+		expect(await getTitlesByPath(app)).toEqual({ 'B/1.mp3': 'New 1', 'B/2.mp3': 'New 2' });
 	});
 
 	it.each(['skip', 'cancel'] as const)('changes neither file on %s', async (action) => {
@@ -214,7 +217,7 @@ describe('name conflicts', () => {
 			resolveConflict: createResolver(action),
 		});
 
-		expect(await getTrackTitles(app)).toEqual(CONFLICTING_FILES);
+		expect(await getTitlesByPath(app)).toEqual(CONFLICTING_FILES);
 	});
 
 	it('keeps a source directory that holds a skipped file', async () => {

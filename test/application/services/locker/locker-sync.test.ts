@@ -159,11 +159,19 @@ describe('covers', () => {
 		expect((await getTrack('Sun')).artPath).toMatch(/^file:\/\/.*\.jpg$/);
 	});
 
+	it('lists a track without art when its cover times out', async () => {
+		const { app, server, getTrack } = await createAlbumFixture();
+		Object.assign(server, { fault: 'timeout', faultAfterRequestCount: 2 });
+
+		await connectLocker(app);
+
+		expect((await getTrack('Rain')).artPath).toBeNull();
+	});
+
 	it('downloads a cover that timed out at the next sync', async () => {
 		const { app, locker, server, getTrack } = await createAlbumFixture();
 		Object.assign(server, { fault: 'timeout', faultAfterRequestCount: 2 });
 		await connectLocker(app);
-		expect((await getTrack('Rain')).artPath).toBeNull();
 		server.fault = null;
 
 		await locker.syncTracks();

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { TAG_FIELDS } from '@/src/domain/tags/tag-fields';
 import { getAlbumKey } from '@/src/domain/text-keys';
-import { getTrackTitles, readDiskFile } from '@/test/support/file-fixtures';
+import { getTitlesByPath, readDiskFile } from '@/test/support/file-fixtures';
 import { saveFileTags, startAppWithTags } from '@/test/support/tag-fixture';
 
 const LIBRARY = { kind: 'library' } as const;
@@ -100,7 +100,7 @@ describe('a batch', () => {
 		);
 
 		expect(result).toMatchObject({ completedCount: 1, isCancelled: true });
-		expect(await getTrackTitles(app)).toEqual({ 'a.mp3': 'Rain', 'b.mp3': 'B' });
+		expect(await getTitlesByPath(app)).toEqual({ 'a.mp3': 'Rain', 'b.mp3': 'B' });
 	});
 });
 

@@ -6,7 +6,7 @@ import { listJournalEntries } from '@/src/database/files/file-journal-repository
 import { applyTagEdits } from '@/src/infrastructure/tags/apply-tag-edits';
 import { createFaultyStorage, FAULT_KINDS } from '@/test/fakes/faulty-storage';
 import {
-	getTrackTitles,
+	getTitlesByPath,
 	listDiskEntries,
 	readDiskFile,
 	toMusicPath,
@@ -106,7 +106,7 @@ describe('an interrupted save', () => {
 				await faulty.runUntilExit(saveFileTags(faultyApp, 'a.mp3', EDITS));
 				const app = await startTestApp(device);
 
-				const title = (await getTrackTitles(app))['a.mp3'];
+				const title = (await getTitlesByPath(app))['a.mp3'];
 				expect(
 					{
 						isWhole: readDiskFile(app, 'a.mp3').equals(
