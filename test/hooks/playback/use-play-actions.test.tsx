@@ -1,4 +1,3 @@
-import { describe, expect, it, jest } from '@jest/globals';
 import { renderHook, waitFor } from '@testing-library/react-native';
 
 import type { NamedCollection } from '@/src/domain/collection';
