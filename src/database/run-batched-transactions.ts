@@ -2,7 +2,9 @@ import { splitIntoBatches } from '@/src/domain/split-into-batches';
 
 import type { SqlClient, SqlTransaction } from './sql-client';
 
-export const TRACKS_PER_TRANSACTION = 500;
+export const TRACKS_PER_BATCH = 500;
+/** Each commit rewrites most index pages, so the total cost is linear only with a bounded count. */
+const MAX_TRANSACTION_COUNT = 12;
 
 export type BatchWriter<Item> = (
 	transaction: SqlTransaction,
@@ -10,15 +12,20 @@ export type BatchWriter<Item> = (
 ) => Promise<unknown>;
 
 /**
- * Runs `writeBatch` in one transaction for each batch of `items`, so that playback and lists can use
- * the connection in between. A rejection leaves the earlier batches committed.
+ * Runs `writeBatch` for each batch of `items`. Other reads run between batches, and other writes
+ * between transactions. A rejection leaves the earlier transactions committed.
  */
 export async function runBatchedTransactions<Item>(
 	sql: SqlClient,
 	items: readonly Item[],
 	writeBatch: BatchWriter<Item>
 ): Promise<void> {
-	for (const batch of splitIntoBatches(items, TRACKS_PER_TRANSACTION)) {
-		await sql.runTransaction((transaction) => writeBatch(transaction, batch));
+	const batches = splitIntoBatches(items, TRACKS_PER_BATCH);
+	const batchesPerTransaction = Math.max(1, Math.ceil(batches.length / MAX_TRANSACTION_COUNT));
+
+	for (const transactionBatches of splitIntoBatches(batches, batchesPerTransaction)) {
+		await sql.runTransaction(async (transaction) => {
+			for (const batch of transactionBatches) await writeBatch(transaction, batch);
+		});
 	}
 }

@@ -8,7 +8,7 @@ import {
 	stageLockerTracks,
 	unlistTracks,
 } from '@/src/database/locker/locker-track-repository';
-import { TRACKS_PER_TRANSACTION } from '@/src/database/run-batched-transactions';
+import { TRACKS_PER_BATCH } from '@/src/database/run-batched-transactions';
 import { getLockerFailure } from '@/src/domain/locker/locker-state';
 import { getLockerUri, type LockerTrack } from '@/src/domain/locker/locker-track';
 import { logError } from '@/src/domain/log-error';
@@ -81,15 +81,11 @@ async function applyListing(context: SyncContext, listedUris: readonly string[])
 async function indexStagedTracks({ sql, store, publisher, signal }: SyncContext): Promise<void> {
 	const totalCount = await countPendingTracks(sql);
 	const addedAt = Date.now();
-	for (
-		let completedCount = 0;
-		completedCount < totalCount;
-		completedCount += TRACKS_PER_TRANSACTION
-	) {
+	for (let completedCount = 0; completedCount < totalCount; completedCount += TRACKS_PER_BATCH) {
 		throwIfCancelled(signal);
 		store.setState({ syncProgress: { phase: 'indexing', completedCount, totalCount } });
 		await sql.runTransaction((transaction) =>
-			indexPendingTracks(transaction, TRACKS_PER_TRANSACTION, addedAt)
+			indexPendingTracks(transaction, TRACKS_PER_BATCH, addedAt)
 		);
 		// Indexing also makes a hidden track available again.
 		await publisher.reportChange('tracks', 'trackVisibility');
