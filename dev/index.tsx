@@ -16,6 +16,7 @@ import { createBrowserDatabase } from './browser/browser-database';
 import { createBrowserFilePicker } from './browser/browser-file-picker';
 import { createBrowserFileStorage } from './browser/browser-file-storage';
 import { createBrowserImageProcessor } from './browser/browser-image-processor';
+import { createBrowserLinkSource } from './browser/browser-link-source';
 import { createBrowserStoragePermissions } from './browser/browser-storage-permissions';
 import { createCannedArtSource } from './browser/canned-art-source';
 import { createCannedLockerClient } from './browser/canned-locker-client';
@@ -23,7 +24,6 @@ import { installFontScale } from './browser/font-scale';
 import { PREVIEW_FONTS } from './browser/preview-fonts';
 import { previewOptions } from './browser/preview-options';
 import { acquireTabLock } from './browser/tab-lock';
-import { createFakeLinkSource } from './fakes/fake-link-source';
 import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { createRecordingAudioEffects } from './fakes/recording-audio-effects';
 import { createRecordingLockScreenPublisher } from './fakes/recording-lock-screen-publisher';
@@ -45,7 +45,7 @@ const services = createServices({
 	credentialStore: createBrowserCredentialStore(),
 	widgetPublisher: createRecordingWidgetPublisher(),
 	lockScreenPublisher: createRecordingLockScreenPublisher(),
-	linkSource: createFakeLinkSource(),
+	linkSource: createBrowserLinkSource(),
 });
 
 installBackButton();

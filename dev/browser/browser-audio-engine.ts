@@ -4,6 +4,8 @@ import type {
 	AudioSource,
 } from '@/src/application/ports/audio-engine';
 
+import { getAudioUrl } from './file-uri';
+
 const FADE_STEP_MS = 25;
 
 interface Player {
@@ -53,7 +55,7 @@ export function createBrowserAudioEngine(): AudioEngine {
 	}
 
 	function createPlayer(source: AudioSource): Player {
-		const player = { element: new Audio(source.uri), source };
+		const player = { element: new Audio(getAudioUrl(source.uri)), source };
 		const addListener = (type: keyof HTMLMediaElementEventMap, listener: () => void): void =>
 			player.element.addEventListener(type, () => player === current && listener());
 		player.element.volume = source.volume;

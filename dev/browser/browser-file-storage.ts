@@ -3,8 +3,9 @@ import { isWithinDirectory } from '@/src/domain/path';
 import { StorageError, type StorageVolume } from '@/src/domain/storage';
 
 import { SD_CARD_ROOT } from '../volume-roots';
+import { getFileUri } from './file-uri';
 import { previewOptions } from './preview-options';
-import { callStorageServer, STORAGE_SERVER_URL } from './storage-server-client';
+import { callStorageServer } from './storage-server-client';
 
 export function createBrowserFileStorage(): FileStorage {
 	const readFile = (path: string): Promise<Uint8Array> => callForPath('readFile', path);
@@ -37,7 +38,7 @@ export function createBrowserFileStorage(): FileStorage {
 		renameEntry: (path, newName) => callForPath('renameEntry', path, newName),
 		deleteEntry: (path) => callForPath('deleteEntry', path),
 		updateMediaIndex: async () => {},
-		getFileUri: (path) => `${STORAGE_SERVER_URL}/audio?${new URLSearchParams({ path })}`,
+		getFileUri,
 	};
 }
 

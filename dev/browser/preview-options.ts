@@ -5,6 +5,7 @@ export const previewOptions = {
 	access: parameters.get('access'),
 	writeAccess: parameters.get('writeAccess'),
 	locker: parameters.get('locker'),
+	openWithPath: parameters.get('openWith'),
 	isOffline: parameters.get('network') === 'offline',
 	areEffectsSupported: parameters.get('effects') !== 'unsupported',
 	isSdCardEjected: parameters.get('sdCard') === 'ejected',

@@ -127,3 +127,13 @@ test('Equalizer', async ({ page, preview }) => {
 	await pressButtons(page, /^Equalizer/);
 	await captureScreen(page, 'equalizer-unsupported');
 });
+
+test('a file opened from another app', async ({ page, preview }) => {
+	await preview.launchApp({
+		openWith: '/storage/emulated/0/Music/Albums/Ines Calder/Tide Tables/02 Anchor Light.flac',
+	});
+
+	await expect(page.getByRole('heading', { name: 'Anchor Light' })).toBeVisible();
+	await pressButtons(page, 'Pause');
+	await captureScreen(page, 'now-playing-external');
+});

@@ -12,6 +12,7 @@ import {
 	SAMPLE_LOCATIONS,
 } from '../support/playlist-actions';
 import { expect, test } from '../support/preview-test';
+import { stallRequests } from '../support/stall-requests';
 
 test('playlists', async ({ page, preview }) => {
 	await completeFirstRun(page, preview);
@@ -65,7 +66,11 @@ test('backup and restore', async ({ page, preview }) => {
 	await captureScreen(page, 'backup-damaged', ['light']);
 	await pressButtons(page, 'OK');
 
+	const resumeRequests = await stallRequests(page, /call\/listMediaFiles/);
 	await pickTextFile(page, /^Restore a backup/, 'spindle-backup-2026-01-01.json', backupText);
+	await expect(page.getByText('Checking backup')).toBeVisible();
+	await captureScreen(page, 'restore-checking', ['light'], { isLoading: true });
+	resumeRequests();
 	await expect(getButton(page, 'Restore')).toBeVisible();
 	await captureScreen(page, 'restore-preview', ALL_VARIANTS);
 	await pressButtons(page, /not found/);
