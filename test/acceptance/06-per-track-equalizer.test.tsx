@@ -15,8 +15,8 @@ async function renderWithTrackProfile() {
 	return app;
 }
 
-describe('per-song equalizer', () => {
-	it('plays another song flat', async () => {
+describe('per-track equalizer', () => {
+	it('plays another track flat', async () => {
 		const { effects } = await renderWithTrackProfile();
 
 		await pressButton('Next');
@@ -24,7 +24,7 @@ describe('per-song equalizer', () => {
 		expect(effects.getAppliedSettings()?.bandsDb).toEqual([0, 0, 0, 0, 0, 0, 0]);
 	});
 
-	it('reloads +6 dB when the song plays again', async () => {
+	it('reloads +6 dB when the track plays again', async () => {
 		const { effects } = await renderWithTrackProfile();
 		await pressButton('Next');
 
@@ -33,7 +33,7 @@ describe('per-song equalizer', () => {
 		expect(effects.getAppliedSettings()?.bandsDb).toEqual([6, 0, 0, 0, 0, 0, 0]);
 	});
 
-	it('returns the song to the global settings', async () => {
+	it('returns the track to the global settings', async () => {
 		const { effects } = await renderWithTrackProfile();
 		await pressButton('Equalizer');
 

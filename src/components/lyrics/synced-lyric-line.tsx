@@ -17,7 +17,7 @@ const HIGHLIGHT_OPACITY = 0.12;
 interface SyncedLyricLineProps {
 	readonly line: SyncedLine;
 	readonly onPress: (line: SyncedLine) => void;
-	/** Receives the line's offset in the list when the song reaches it. Must be stable. */
+	/** Receives the line's offset in the list when playback reaches it. Must be stable. */
 	readonly onActivate: (offsetY: number) => void;
 }
 
