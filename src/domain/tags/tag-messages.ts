@@ -28,11 +28,20 @@ export function formatReportMessage(result: TagSaveResult, trackCount: number): 
 
 /** Returns null unless `edits` overwrite values that differ between the selected files. */
 export function formatOverwriteWarning(selection: TagSelection, edits: TagEdits): string | null {
-	const labels = selection.mixedFields
-		.filter((field) => edits[field] !== undefined)
-		.map((field) => TAG_FIELD_LABELS[field]);
-	if (selection.isCoverMixed && edits.cover !== undefined) labels.push('Cover');
-	if (labels.length === 0) return null;
+	const mixedEdits = [
+		...selection.mixedFields.map((field) => ({
+			label: TAG_FIELD_LABELS[field],
+			value: edits[field],
+		})),
+		...(selection.isCoverMixed ? [{ label: 'Cover', value: edits.cover }] : []),
+	].filter(({ value }) => value !== undefined);
+	if (mixedEdits.length === 0) return null;
+
 	const countText = formatCount(selection.fileCount, 'song');
-	return `${labels.join(', ')} will be the same in all ${countText}. This can't be undone.`;
+	const sentences = mixedEdits.map(({ label, value }) =>
+		value === null
+			? `${label} will be removed from all ${countText}.`
+			: `${label} will be the same in all ${countText}.`
+	);
+	return `${sentences.join(' ')} This can't be undone.`;
 }
