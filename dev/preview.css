@@ -4,6 +4,14 @@
 	visibility: hidden;
 }
 
+/*
+ * This is react-native-web's class for `overflow: hidden`. A browser scrolls such a view to reveal a
+ * descendant, which would leave the tab pager between two pages. A phone only clips.
+ */
+.r-overflow-1udh08x {
+	overflow: clip;
+}
+
 /* A phone has no scroll bar gutter, focus outline or text selection by dragging. */
 * {
 	scrollbar-width: none;
