@@ -7,6 +7,7 @@ import {
 } from '@/src/domain/queue/queue';
 import { removeItems } from '@/src/domain/queue/queue-edits';
 import { canRestoreItems, restoreItems, type QueueRemoval } from '@/src/domain/queue/queue-restore';
+import type { QueueSearch } from '@/src/domain/queue/queue-search';
 
 import {
 	isExternalSourceCurrent,
@@ -14,7 +15,7 @@ import {
 	setQueue,
 	type PlaybackSession,
 } from './playback-session';
-import { loadQueue } from './track-loading';
+import { advanceQueue } from './track-loading';
 
 /** Applies an edit. When it removed the current item, playback moves on as after a skip. */
 export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Promise<void> {
@@ -26,8 +27,12 @@ export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Pr
 
 	const hasNextItem =
 		itemId !== null && session.queue.itemIds.includes(itemId, session.queue.currentIndex);
-	const shouldPlay = isSessionPlaying(session) && (hasNextItem || repeatMode !== 'off');
-	await loadQueue(session, { queue, shouldPlay });
+	const search: QueueSearch = {
+		startIndex: hasNextItem ? queue.currentIndex : queue.itemIds.length,
+		step: 1,
+		shouldWrap: repeatMode !== 'off',
+	};
+	await advanceQueue(session, search, { queue, shouldPlay: isSessionPlaying(session) });
 }
 
 /**

@@ -17,6 +17,16 @@ describe('deleted and hidden tracks', () => {
 		expect(describePlayer()).toBe('B playing at 0');
 	});
 
+	it('stops when only unavailable tracks follow the deleted one', async () => {
+		const fixture = await createPlayingFixture(['A', 'B', 'Short']);
+		fixture.sdCard.isMounted = false;
+		await fixture.playback.skipToNext();
+
+		await fixture.deleteTrack('B');
+
+		expect(fixture.describePlayer()).toBe('A paused at 0');
+	});
+
 	it('removes a blacklisted track from the queue and the preload', async () => {
 		const fixture = await createPlayingFixture(['A', 'B', 'C']);
 
