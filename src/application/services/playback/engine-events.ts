@@ -11,9 +11,14 @@ import { consumeEndOfTrackTimer, repeatAbRange } from './playback-modes';
 import { saveResumeState } from './playback-persistence';
 import { getCrossfadeMs, isSessionPlaying, type PlaybackSession } from './playback-session';
 import { handleProgress } from './progress-events';
-import { loadCurrentTrack, replaceSources, returnToQueue, skipFailedTrack } from './track-loading';
 import {
 	advanceQueue,
+	loadCurrentTrack,
+	replaceSources,
+	returnToQueue,
+	skipFailedTrack,
+} from './track-loading';
+import {
 	pausePlayback,
 	resumePlayback,
 	seekToPosition,
@@ -77,7 +82,7 @@ async function continueAfterTrack(session: PlaybackSession): Promise<void> {
 	const { currentTrack, repeatMode } = session.store.getState();
 	const shouldPlay = !consumeEndOfTrackTimer(session) && isSessionPlaying(session);
 	if (currentTrack?.id !== null) {
-		return advanceQueue(session, getTrackEndSearch(session.queue, repeatMode), shouldPlay);
+		return advanceQueue(session, getTrackEndSearch(session.queue, repeatMode), { shouldPlay });
 	}
 	if (repeatMode !== 'one') return returnToQueue(session, false);
 	setCurrentTrack(session, { queue: session.queue, track: currentTrack });

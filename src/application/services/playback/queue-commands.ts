@@ -71,6 +71,8 @@ export function clearQueue(session: PlaybackSession): Promise<UndoAction> {
 	const { currentItemId } = session.store.getState();
 	const itemIds = new Set(session.queue.itemIds);
 	if (currentItemId !== null && itemIds.size > 1) itemIds.delete(currentItemId);
+	// Otherwise a track that is taken off the blacklist would return to the cleared queue.
+	session.exclusions = [];
 	return removeQueueItems(session, itemIds);
 }
 

@@ -45,6 +45,16 @@ export async function loadQueue(session: PlaybackSession, options: LoadOptions):
 	await selectWithoutLoading(session, queue, resumePoint);
 }
 
+/** Loads the first playable item of `search`, or else returns to the start of the queue, paused. */
+export async function advanceQueue(
+	session: PlaybackSession,
+	search: QueueSearch,
+	{ shouldPlay, queue = session.queue }: LoadOptions
+): Promise<void> {
+	if (await loadPlayableItem(session, search, { shouldPlay, queue })) return;
+	await loadQueue(session, { queue: { ...queue, currentIndex: 0 }, shouldPlay: false });
+}
+
 /** Shows the current item of `queue`, playable or not, as paused. */
 export async function selectWithoutLoading(
 	session: PlaybackSession,

@@ -7,7 +7,6 @@ import {
 	getCurrentItemSearch,
 	getSkipSearch,
 	shouldRestartTrack,
-	type QueueSearch,
 } from '@/src/domain/queue/queue-search';
 
 import { isCurrentSourceStale } from './audio-sources';
@@ -20,9 +19,9 @@ import {
 	type PlaybackSession,
 } from './playback-session';
 import {
+	advanceQueue,
 	loadCurrentTrack,
 	loadPlayableItem,
-	loadQueue,
 	returnToQueue,
 	unloadEngine,
 } from './track-loading';
@@ -93,30 +92,24 @@ export async function stopPlayback(session: PlaybackSession): Promise<void> {
 }
 
 export function skipToNext(session: PlaybackSession): Promise<void> {
+	session.consecutiveFailureCount = 0;
 	const shouldPlay = isSessionPlaying(session);
 	if (isExternalSourceCurrent(session)) return returnToQueue(session, shouldPlay);
 	const { repeatMode } = session.store.getState();
-	return advanceQueue(session, getSkipSearch(session.queue, 1, repeatMode), shouldPlay);
+	return advanceQueue(session, getSkipSearch(session.queue, 1, repeatMode), { shouldPlay });
 }
 
 export async function skipToPrevious(session: PlaybackSession): Promise<void> {
+	session.consecutiveFailureCount = 0;
 	const { positionMs } = session.progressStore.getState();
 	if (!shouldRestartTrack(positionMs) && !isExternalSourceCurrent(session)) {
 		const search = getSkipSearch(session.queue, -1, session.store.getState().repeatMode);
 		const shouldPlay = isSessionPlaying(session);
 		if (await loadPlayableItem(session, search, { shouldPlay })) return;
 	}
+	// A restart begins a new play, unlike a seek.
+	session.playedMs = 0;
 	await seekToPosition(session, 0);
-}
-
-/** Loads the first playable item of `search`, or else returns to the start of the queue, paused. */
-export async function advanceQueue(
-	session: PlaybackSession,
-	search: QueueSearch,
-	shouldPlay: boolean
-): Promise<void> {
-	if (await loadPlayableItem(session, search, { shouldPlay })) return;
-	await loadQueue(session, { queue: { ...session.queue, currentIndex: 0 }, shouldPlay: false });
 }
 
 export async function seekToPosition(session: PlaybackSession, requestedMs: number): Promise<void> {

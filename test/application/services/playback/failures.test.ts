@@ -51,6 +51,18 @@ describe('unplayable files', () => {
 		expect(describePlayer()).toBe('B playing at 1000');
 	});
 
+	it('resets the failure count at a skip while paused', async () => {
+		const { playback, engine, describePlayer } = await createPlayingFixture([...'ABCBDBE']);
+		engine.failUri('B.mp3');
+		await playback.pause();
+
+		for (let skipCount = 0; skipCount < 3; skipCount += 1) {
+			await engine.emitEvent({ type: 'remoteCommand', command: 'next' });
+		}
+
+		expect(describePlayer()).toBe('E paused at 0');
+	});
+
 	it('does not interrupt the current track for a failed preload', async () => {
 		const { engine, describePlayer } = await createPlayingFixture(['A', 'B']);
 		const { sourceId } = engine.state.nextSource!;

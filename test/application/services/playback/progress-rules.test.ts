@@ -101,6 +101,16 @@ describe('play counts', () => {
 		expect(await catalog.getTrack(getTrackId('A'))).toMatchObject({ playCount: 1 });
 	});
 
+	it('counts a second play after Previous restarts the track', async () => {
+		const { playback, engine, catalog, getTrackId } = await createPlayingFixture(['A']);
+		await engine.advanceTime(50_000);
+
+		await playback.skipToPrevious();
+		await engine.advanceTime(50_000);
+
+		expect(await catalog.getTrack(getTrackId('A'))).toMatchObject({ playCount: 2 });
+	});
+
 	it('counts each repetition of a repeated track', async () => {
 		const { playback, engine, catalog, getTrackId } = await createPlayingFixture(['A']);
 		await playback.cycleRepeatMode();

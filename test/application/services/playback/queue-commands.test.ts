@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createBlacklistService } from '@/src/application/services/blacklist/blacklist-service';
 import { createPlaybackFixture, createPlayingFixture } from '@/test/support/playback-fixture';
 
 describe('queue commands', () => {
@@ -104,6 +105,17 @@ describe('queue commands', () => {
 		await playback.clearQueue();
 
 		expect(getQueueTitles()).toEqual(['B']);
+	});
+
+	it('does not return an item that was blacklisted before Clear', async () => {
+		const fixture = await createPlayingFixture(['A', 'B', 'C']);
+		const blacklist = createBlacklistService(fixture);
+		const entryIds = await blacklist.hideCollection(fixture.selectTracks('B').collection);
+		await fixture.playback.clearQueue();
+
+		await blacklist.removeEntries(entryIds);
+
+		expect(fixture.getQueueTitles()).toEqual(['A']);
 	});
 
 	it('stops on Clear when the current item is the only one', async () => {
