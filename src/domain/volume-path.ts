@@ -6,6 +6,15 @@ export function removeVolumeRoot(path: string): string {
 	return path.replace(VOLUME_ROOT_PATTERN, '');
 }
 
+export function replaceVolumeRoot(path: string, rootPath: string): string {
+	return rootPath + removeVolumeRoot(path);
+}
+
 export function isOnInternalStorage(path: string): boolean {
 	return path.startsWith('/storage/emulated/');
+}
+
+/** Returns true when both paths are on internal storage, or both on removable volumes. */
+export function isSameVolumeKind(firstPath: string, secondPath: string): boolean {
+	return isOnInternalStorage(firstPath) === isOnInternalStorage(secondPath);
 }

@@ -1,6 +1,6 @@
 import type { DirectorySelection } from '@/src/domain/libraries/directory-selection';
 import { getParentPath, getPathKey, isWithinDirectory } from '@/src/domain/path';
-import { isOnInternalStorage, removeVolumeRoot } from '@/src/domain/volume-path';
+import { isSameVolumeKind, replaceVolumeRoot } from '@/src/domain/volume-path';
 import { forEachYielding, type YieldControl } from '@/src/domain/yielding-loops';
 
 /** Returns `directory` and its exclusions as paths of this device, or null when it has no music. */
@@ -37,9 +37,7 @@ export async function createDirectoryMapper(
 			);
 		const preferredRootPaths = [
 			...mountedRootPaths.filter((rootPath) => isWithinDirectory(directory, rootPath)),
-			...mountedRootPaths.filter(
-				(rootPath) => isOnInternalStorage(rootPath) === isOnInternalStorage(directory)
-			),
+			...mountedRootPaths.filter((rootPath) => isSameVolumeKind(rootPath, directory)),
 		];
 		return (
 			[...preferredRootPaths, ...mountedRootPaths].find(hasBackupTracks) ??
@@ -68,8 +66,4 @@ async function getDirectoryKeys(
 		keys.add(getPathKey(getParentPath(path)))
 	);
 	return keys;
-}
-
-function replaceVolumeRoot(path: string, rootPath: string): string {
-	return rootPath + removeVolumeRoot(path);
 }

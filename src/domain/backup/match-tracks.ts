@@ -1,7 +1,12 @@
 import { isWithinDirectory } from '@/src/domain/path';
-import { indexCandidates, type PathCandidate } from '@/src/domain/path-matcher';
+import {
+	indexCandidates,
+	type PathCandidate,
+	type PathMatch,
+	type PathMatcher,
+} from '@/src/domain/path-matcher';
 import { getGroupingKey } from '@/src/domain/text-keys';
-import { removeVolumeRoot } from '@/src/domain/volume-path';
+import { isSameVolumeKind, removeVolumeRoot, replaceVolumeRoot } from '@/src/domain/volume-path';
 import {
 	filterYielding,
 	forEachYielding,
@@ -35,10 +40,10 @@ export async function matchTracks(
 	yieldControl: YieldControl
 ): Promise<(DeviceTrack | null)[]> {
 	const candidates = await omitReplacedTracks(deviceTracks, mountedRootPaths, yieldControl);
-	const { matchPath } = await indexCandidates(candidates, yieldControl);
+	const matcher = await indexCandidates(candidates, yieldControl);
 	const matches = await mapYielding(tracks, yieldControl, (track) => ({
 		track,
-		...matchPath(track.uri),
+		...matchUri(matcher, track.uri, mountedRootPaths),
 	}));
 
 	const bestMatches = new Map<
@@ -60,6 +65,24 @@ export async function matchTracks(
 		const isBestMatch = bestMatches.get(candidate)?.track === track;
 		return isBestMatch && hasCompatibleDuration(track, candidate) ? candidate : null;
 	});
+}
+
+/** A tie goes to the same path within a volume, preferably one of the same kind. */
+function matchUri(
+	{ matchPath }: PathMatcher<DeviceTrack>,
+	uri: string,
+	mountedRootPaths: readonly string[]
+): PathMatch<DeviceTrack> {
+	const match = matchPath(uri);
+	if (match.candidate || match.segmentCount === 0) return match;
+
+	const preferredRootPaths = mountedRootPaths.filter((rootPath) =>
+		isSameVolumeKind(rootPath, uri)
+	);
+	const exactMatch = [...preferredRootPaths, ...mountedRootPaths]
+		.map((rootPath) => matchPath(replaceVolumeRoot(uri, rootPath)))
+		.find(({ segmentCount }) => segmentCount === Infinity);
+	return exactMatch ?? match;
 }
 
 /** A replaced card leaves unavailable tracks, which must not take precedence over their copies. */

@@ -5,6 +5,7 @@ import { skipYield } from '@/test/support/skip-yield';
 
 const ROOT = '/storage/emulated/0';
 const OLD_ROOT = '/storage/9F00-11AA';
+const NEW_ROOT = '/storage/1A2B-3C4D';
 
 async function getMatchedUris(
 	backupUris: string[],
@@ -18,7 +19,7 @@ async function getMatchedUris(
 			durationMs: 60_000,
 			...track,
 		})),
-		[ROOT],
+		[ROOT, NEW_ROOT],
 		skipYield
 	);
 	return matches.map((track) => track?.uri ?? null);
@@ -62,6 +63,22 @@ describe('matchTracks', () => {
 				[{ uri: `${ROOT}/C/01.mp3` }]
 			)
 		).toEqual([null, null]);
+	});
+
+	it('prefers the same path within a volume to a copy in a subdirectory', async () => {
+		const deviceTracks = [{ uri: `${ROOT}/Old/A/01.mp3` }, { uri: `${ROOT}/A/01.mp3` }];
+
+		expect(await getMatchedUris([`${OLD_ROOT}/A/01.mp3`], deviceTracks)).toEqual([
+			`${ROOT}/A/01.mp3`,
+		]);
+	});
+
+	it("gives an old card's track to the copy on the new card", async () => {
+		const deviceTracks = [{ uri: `${ROOT}/A/01.mp3` }, { uri: `${NEW_ROOT}/A/01.mp3` }];
+
+		expect(await getMatchedUris([`${OLD_ROOT}/A/01.mp3`], deviceTracks)).toEqual([
+			`${NEW_ROOT}/A/01.mp3`,
+		]);
 	});
 
 	it('matches a track of an unmounted card', async () => {
