@@ -8,8 +8,6 @@ export interface IndexedFile {
 	readonly isAvailable: number;
 }
 
-const LACKS_LOCAL_ART = `art_source IN ('none', 'fetched')`;
-
 /**
  * Resolves with up to `limit` local tracks after `afterRowId`, in `rowId` order. They are read as one
  * JSON value, which is cheaper than rows to pass from native code.
@@ -53,9 +51,18 @@ export async function getAvailableLocalPaths(sql: SqlReader): Promise<string[]> 
 export async function getDirectoriesWithoutArt(sql: SqlReader): Promise<string[]> {
 	const rows = await sql.getRows<{ path: string }>(
 		`SELECT DISTINCT directory_path AS path FROM tracks
-		WHERE source = 'local' AND is_available = 1 AND ${LACKS_LOCAL_ART}`
+		WHERE source = 'local' AND is_available = 1 AND art_source IN ('none', 'fetched')`
 	);
 	return rows.map((row) => row.path);
+}
+
+export function getDirectoryArt(
+	sql: SqlReader
+): Promise<{ readonly directoryPath: string; readonly artPath: string }[]> {
+	return sql.getRows(
+		`SELECT DISTINCT directory_path AS directoryPath, art_path AS artPath FROM tracks
+		WHERE art_source = 'directory' AND is_available = 1`
+	);
 }
 
 export async function updateDirectoryArt(
@@ -65,7 +72,7 @@ export async function updateDirectoryArt(
 ): Promise<void> {
 	await transaction.runStatement(
 		`UPDATE tracks SET art_path = ?, art_source = 'directory'
-		WHERE directory_path = ? AND ${LACKS_LOCAL_ART}`,
+		WHERE directory_path = ? AND art_source <> 'embedded'`,
 		[artPath, directoryPath]
 	);
 }
