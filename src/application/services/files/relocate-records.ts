@@ -1,5 +1,6 @@
 import { createDirectoryCache } from '@/src/application/services/scan/directory-cache';
-import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
+import { indexFile } from '@/src/application/services/scan/index-file';
+import type { ReadDependencies } from '@/src/application/services/scan/scan-dependencies';
 import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
 import { listTrackPathsWithin } from '@/src/database/files/file-track-repository';
 import {
@@ -11,7 +12,7 @@ import type { JournalEntry } from '@/src/domain/files/journal-entry';
 
 /** Points libraries and tracks at the destination, and resolves with the new track paths. */
 export async function relocateRecords(
-	dependencies: IndexDependencies,
+	dependencies: ReadDependencies,
 	{ sourcePath, destinationPath }: JournalEntry
 ): Promise<string[]> {
 	const trackPaths = await dependencies.sql.runTransaction(async (transaction) => {
@@ -28,11 +29,11 @@ export async function relocateRecords(
 }
 
 export async function relocateAndIndexFile(
-	dependencies: IndexDependencies,
+	dependencies: ReadDependencies,
 	entry: JournalEntry
 ): Promise<void> {
 	const hasTrack = (await relocateRecords(dependencies, entry)).length > 0;
-	await indexFiles(dependencies, [entry.destinationPath]);
+	await indexFile(dependencies, entry.destinationPath);
 	if (hasTrack) return;
 	// Another app may have moved the file since the last scan, which leaves its track at a third path.
 	await dependencies.sql.runTransaction((transaction) =>
@@ -41,7 +42,7 @@ export async function relocateAndIndexFile(
 }
 
 async function hideUnscannableTracks(
-	dependencies: IndexDependencies,
+	dependencies: ReadDependencies,
 	trackPaths: readonly string[]
 ): Promise<void> {
 	const directoryCache = await createDirectoryCache(dependencies);

@@ -1,6 +1,7 @@
 import type { FileStorage } from '@/src/application/ports/file-storage';
 import type { ServiceContext } from '@/src/application/service-context';
-import { indexFiles, type IndexDependencies } from '@/src/application/services/scan/index-files';
+import { indexFile } from '@/src/application/services/scan/index-file';
+import type { ReadDependencies } from '@/src/application/services/scan/scan-dependencies';
 import { deleteJournalEntry } from '@/src/database/files/file-journal-repository';
 import { deleteTracks } from '@/src/database/tracks/track-index-repository';
 import {
@@ -14,7 +15,7 @@ import { relocateAndIndexFile, relocateRecords } from './relocate-records';
 import { hasEntry } from './storage-checks';
 import { requireWriteAccess } from './write-access';
 
-export type SettleDependencies = IndexDependencies & Pick<ServiceContext, 'permissions'>;
+export type SettleDependencies = ReadDependencies & Pick<ServiceContext, 'permissions'>;
 
 /**
  * Removes the entry's intermediate files, makes the database agree with the disk, and deletes the
@@ -70,7 +71,7 @@ async function settleWrite(dependencies: SettleDependencies, entry: JournalEntry
 
 	const isMoved = entry.operation === 'move' && !(await hasEntry(storage, entry.sourcePath));
 	if (isMoved) await relocateAndIndexFile(dependencies, entry);
-	else await indexFiles(dependencies, [entry.destinationPath]);
+	else await indexFile(dependencies, entry.destinationPath);
 }
 
 /** The temporary file is deleted last: its presence proves that the commit did not happen. */

@@ -4,7 +4,6 @@ import type { ServiceContext } from '@/src/application/service-context';
 import { requireEntry } from '@/src/application/services/files/storage-checks';
 import { isMidiFormat } from '@/src/domain/audio-format';
 import { FileValidationError } from '@/src/domain/files/failure-reason';
-import { logError } from '@/src/domain/log-error';
 import { getExtension } from '@/src/domain/path';
 import { BYTES_PER_MEGABYTE, StorageError } from '@/src/domain/storage';
 import { listMismatches, omitRedundantEdits } from '@/src/domain/tags/compare-tags';
@@ -62,7 +61,6 @@ export async function createRetaggedBytes(
 			throw new Error(`Verification failed for ${mismatches.join(', ')}`);
 		return updatedBytes;
 	} catch (error) {
-		logError(`Tag writing failed for path ${path}`, error);
 		throw new FileValidationError(REFUSAL_REASONS.unsafe, { cause: error });
 	}
 }

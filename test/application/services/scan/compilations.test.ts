@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { indexFiles } from '@/src/application/services/scan/index-files';
+import { indexFile } from '@/src/application/services/scan/index-file';
 import { addUntaggedFiles, moveHostFile, MUSIC_PATH } from '@/test/support/scan-fixture';
 import { scanDirectories, startTestApp, type TestApp } from '@/test/support/test-app';
 
@@ -89,9 +89,10 @@ describe('tracks that share an album title and have no album artist', () => {
 		const app = await createScannedMix(THREE_ARTISTS);
 		await addMixTrack(app, 'c.mp3', 'Mara');
 
-		await indexFiles({ ...app.device.adapters, ...app.services, sql: app.sql }, [
-			`${MUSIC_PATH}/c.mp3`,
-		]);
+		await indexFile(
+			{ ...app.device.adapters, ...app.services, sql: app.sql },
+			`${MUSIC_PATH}/c.mp3`
+		);
 
 		expect(await getMixAlbumArtists(app)).toEqual(['Halden', 'Mara']);
 	});
