@@ -67,9 +67,9 @@ describe('index.ts', () => {
 		expect(logWarning).not.toHaveBeenCalled();
 	});
 
-	it('registers the playback service and the widget task', () => {
+	it('registers the widget task', () => {
 		const taskNames = registerHeadlessTask.mock.calls.map(([taskName]) => taskName);
 
-		expect(taskNames).toEqual(['TrackPlayer', 'RNWidgetBackgroundTask']);
+		expect(taskNames).toEqual(['RNWidgetBackgroundTask']);
 	});
 });
