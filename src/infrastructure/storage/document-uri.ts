@@ -4,6 +4,8 @@ import { isWithinDirectory, joinPath } from '@/src/domain/path';
 
 const PROVIDER_URI = 'content://com.android.externalstorage.documents';
 const PRIMARY_VOLUME_ID = 'primary';
+/** Up to Android 10, the provider treats the primary volume's Documents as a separate volume. */
+const HOME_ROOT_ID = /^home:/;
 const SHARED_STORAGE_PATH = /^\/storage\/(?:emulated\/\d+|([^/]+))(?:\/|$)/;
 const FIRST_RESTRICTING_API_LEVEL = 30;
 const RESTRICTED_DOCUMENT_ID = /^[^:]+:(Download|Android|Android\/(data|obb)(\/.*)?)?$/i;
@@ -18,7 +20,10 @@ export function toDocumentId(path: string): string | null {
 export function parseDocumentId(uri: string): string | null {
 	if (!uri.startsWith(`${PROVIDER_URI}/`)) return null;
 	const encodedId = /([^/]+)\/?$/.exec(uri)?.[1];
-	return encodedId ? decodeURIComponent(encodedId) : null;
+	if (!encodedId) return null;
+	return decodeURIComponent(encodedId)
+		.replace(HOME_ROOT_ID, `${PRIMARY_VOLUME_ID}:Documents/`)
+		.replace(/\/$/, '');
 }
 
 /** Returns the absolute path of a tree or document URI on one of the volumes at `rootPaths`. */

@@ -39,6 +39,15 @@ describe('findDocumentUri', () => {
 		}
 	);
 
+	it.each(['home%3A', 'home%3AMusic'])(
+		'finds a path in Documents under the tree %s',
+		(treeId) => {
+			expect(
+				findDocumentUri(`${PRIMARY_ROOT}/Documents/Music`, [`${TREE_URI}/${treeId}`])
+			).toBe(`${TREE_URI}/${treeId}/document/primary%3ADocuments%2FMusic`);
+		}
+	);
+
 	it('is inverted by findDocumentPath for any name', () => {
 		const names = fc
 			.string({ unit: 'grapheme', minLength: 1 })
