@@ -2,30 +2,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 
-export interface ToastAction {
-	readonly label: string;
-	readonly onPress: () => void;
-}
-
-export interface ToastOptions {
-	readonly onUndo?: () => void;
-	readonly action?: ToastAction;
-}
-
 export interface Toast {
 	readonly id: number;
 	readonly message: string;
-	readonly action?: ToastAction;
+	readonly onUndo?: () => void;
 }
 
 export interface ToastControls {
 	/** Replaces the visible toast, if there is one. */
-	readonly showToast: (message: string, options?: ToastOptions) => void;
+	readonly showToast: (message: string, options?: Pick<Toast, 'onUndo'>) => void;
 	readonly dismissToast: () => void;
 }
 
 interface ToastState {
 	readonly toast: Toast | null;
+	/** The total height of the bars above the bottom safe area inset. */
 	readonly bottomOffset: number;
 }
 
@@ -34,12 +25,8 @@ export const useToastState = create<ToastState>(() => ({ toast: null, bottomOffs
 let lastToastId = 0;
 
 const toastControls: ToastControls = {
-	showToast: (message, { onUndo, action } = {}) => {
-		const undoAction = onUndo && { label: 'Undo', onPress: onUndo };
-		useToastState.setState({
-			toast: { id: ++lastToastId, message, action: undoAction ?? action },
-		});
-	},
+	showToast: (message, options) =>
+		useToastState.setState({ toast: { ...options, id: ++lastToastId, message } }),
 	dismissToast: () => useToastState.setState({ toast: null }),
 };
 
@@ -47,12 +34,16 @@ export function useToast(): ToastControls {
 	return toastControls;
 }
 
-/** Raises toasts by `bottomOffset` while the calling screen is focused. */
-export function useToastOffset(bottomOffset: number): void {
+function addBottomOffset(height: number): void {
+	useToastState.setState(({ bottomOffset }) => ({ bottomOffset: bottomOffset + height }));
+}
+
+/** Raises toasts by `barHeight` while the calling screen is focused. Stacked bars add up. */
+export function useToastOffset(barHeight: number): void {
 	useFocusEffect(
 		useCallback(() => {
-			useToastState.setState({ bottomOffset });
-			return () => useToastState.setState({ bottomOffset: 0 });
-		}, [bottomOffset])
+			addBottomOffset(barHeight);
+			return () => addBottomOffset(-barHeight);
+		}, [barHeight])
 	);
 }

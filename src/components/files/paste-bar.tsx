@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MINI_PLAYER_HEIGHT, MINI_PLAYER_MARGIN } from '@/lib/theme/layout';
+import { MAX_CONTENT_WIDTH, MINI_PLAYER_HEIGHT, MINI_PLAYER_MARGIN } from '@/lib/theme/layout';
 import { RADIUS, SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
@@ -11,6 +11,7 @@ import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { formatCount } from '@/src/domain/format';
 import type { ClipboardContents } from '@/src/hooks/files/use-file-clipboard';
+import { useToastOffset } from '@/src/hooks/use-toast';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
 export const PASTE_BAR_HEIGHT = MINI_PLAYER_HEIGHT;
@@ -32,6 +33,8 @@ export function PasteBar({
 }: PasteBarProps): ReactElement {
 	const { colors } = useAppTheme();
 	const { hasLargeText } = useWindowClass();
+	useToastOffset(PASTE_BAR_HEIGHT + MINI_PLAYER_MARGIN);
+
 	const title = `${mode === 'copy' ? 'Copy' : 'Move'} ${formatCount(entries.length, 'item')}`;
 	const names = entries.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
 	const textProps = {
@@ -41,33 +44,30 @@ export function PasteBar({
 	} as const;
 
 	return (
-		<View
-			style={[
-				styles.bar,
-				{ bottom: bottomOffset, backgroundColor: colors.secondaryContainer },
-			]}
-		>
-			<IconButton
-				icon="close"
-				color="onSecondaryContainer"
-				accessibilityLabel={`Cancel ${mode}`}
-				onPress={onCancel}
-			/>
-			<View accessible accessibilityLiveRegion="polite" style={styles.text}>
-				<AppText {...textProps} variant="titleMedium">
-					{title}
-				</AppText>
-				<AppText {...textProps}>
-					{onPaste ? names.join(', ') : 'Open a folder to paste into'}
-				</AppText>
-			</View>
-			{onPaste && (
-				<Button
-					icon={hasLargeText ? undefined : 'content-paste'}
-					label="Paste"
-					onPress={onPaste}
+		<View style={[styles.container, { bottom: bottomOffset }]}>
+			<View style={[styles.bar, { backgroundColor: colors.secondaryContainer }]}>
+				<IconButton
+					icon="close"
+					color="onSecondaryContainer"
+					accessibilityLabel={`Cancel ${mode}`}
+					onPress={onCancel}
 				/>
-			)}
+				<View accessible accessibilityLiveRegion="polite" style={styles.text}>
+					<AppText {...textProps} variant="titleMedium">
+						{title}
+					</AppText>
+					<AppText {...textProps}>
+						{onPaste ? names.join(', ') : 'Open a folder to paste into'}
+					</AppText>
+				</View>
+				{onPaste && (
+					<Button
+						icon={hasLargeText ? undefined : 'content-paste'}
+						label="Paste"
+						onPress={onPaste}
+					/>
+				)}
+			</View>
 		</View>
 	);
 }
@@ -97,15 +97,19 @@ export function InlinePasteActions({
 }
 
 const styles = StyleSheet.create({
-	bar: {
+	container: {
 		position: 'absolute',
-		left: 0,
-		right: 0,
+		width: '100%',
+		maxWidth: MAX_CONTENT_WIDTH,
+		alignSelf: 'center',
+		padding: MINI_PLAYER_MARGIN,
+	},
+	bar: {
 		minHeight: PASTE_BAR_HEIGHT,
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: SPACING.xs,
-		margin: MINI_PLAYER_MARGIN,
+
 		paddingRight: SPACING.sm,
 		borderRadius: RADIUS.card,
 		boxShadow: SHADOW.floating,

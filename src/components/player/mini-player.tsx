@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { MINI_PLAYER_HEIGHT, THUMBNAIL_SIZE } from '@/lib/theme/layout';
+import { MINI_PLAYER_HEIGHT, MINI_PLAYER_MARGIN, THUMBNAIL_SIZE } from '@/lib/theme/layout';
 import { RADIUS, SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
@@ -13,6 +13,7 @@ import { UNKNOWN_ARTIST } from '@/src/domain/track';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
 import { useCurrentTrack, useIsPlaying, useProgress } from '@/src/hooks/player/use-player-state';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useToastOffset } from '@/src/hooks/use-toast';
 
 import { getProgressFraction } from './progress-fraction';
 import { TrackLabel } from './track-label';
@@ -45,6 +46,7 @@ export function MiniPlayer(): ReactElement | null {
 	const isPlaying = useIsPlaying();
 	const { togglePlayback, skipToNext, skipToPrevious } = usePlayerControls();
 	const { gesture, contentStyle, isSwiping } = useSkipGesture();
+	useToastOffset(MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN);
 	if (!track) return null;
 
 	const handlePress = (): void => {

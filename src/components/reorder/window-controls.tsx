@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/spacing';
-import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { BottomActionBar } from '@/src/components/ui/bottom-action-bar';
 import { Button, type ButtonAction } from '@/src/components/ui/button';
 import { LabeledSlider } from '@/src/components/ui/labeled-slider';
 import { formatNumber } from '@/src/domain/format';
@@ -27,27 +26,27 @@ interface WindowSliderProps {
 }
 
 export function WindowSlider({ index, itemCount, onJump }: WindowSliderProps): ReactElement {
-	const { colors } = useAppTheme();
-	const paddingBottom = useSafeAreaInsets().bottom;
 	const itemsPerStep = (itemCount - 1) / SLIDER_STEP_COUNT;
 	const getIndex = (step: number): number => Math.round(step * itemsPerStep);
 
 	return (
-		<View style={[styles.slider, { paddingBottom, backgroundColor: colors.surfaceContainer }]}>
-			<LabeledSlider
-				label="Jump to"
-				value={index / itemsPerStep}
-				maximumValue={SLIDER_STEP_COUNT}
-				formatValue={(step) =>
-					`${formatNumber(getIndex(step) + 1)} of ${formatNumber(itemCount)}`
-				}
-				onSlidingComplete={(step) => onJump(getIndex(step))}
-			/>
-		</View>
+		<BottomActionBar>
+			<View style={styles.slider}>
+				<LabeledSlider
+					label="Jump to"
+					value={index / itemsPerStep}
+					maximumValue={SLIDER_STEP_COUNT}
+					formatValue={(step) =>
+						`${formatNumber(getIndex(step) + 1)} of ${formatNumber(itemCount)}`
+					}
+					onSlidingComplete={(step) => onJump(getIndex(step))}
+				/>
+			</View>
+		</BottomActionBar>
 	);
 }
 
 const styles = StyleSheet.create({
 	button: { height: WINDOW_BUTTON_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-	slider: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+	slider: { flex: 1, marginBottom: -SPACING.md },
 });

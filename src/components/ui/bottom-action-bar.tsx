@@ -7,6 +7,8 @@ import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
+import { ToastAnchor } from './toast-anchor';
+
 interface BottomActionBarProps {
 	readonly children: ReactNode;
 }
@@ -14,24 +16,23 @@ interface BottomActionBarProps {
 export function BottomActionBar({ children }: BottomActionBarProps): ReactElement {
 	const { colors } = useAppTheme();
 	const { isTwoPane, isCompactHeight } = useWindowClass();
-	const paddingTop = isCompactHeight ? SPACING.sm : SPACING.lg;
-	const paddingBottom = useSafeAreaInsets().bottom + paddingTop;
+	const paddingVertical = isCompactHeight ? SPACING.sm : SPACING.lg;
+	const paddingBottom = useSafeAreaInsets().bottom;
 
 	return (
 		<View
 			style={[
-				styles.bar,
 				isTwoPane && styles.roundedBar,
-				{ paddingTop, paddingBottom, backgroundColor: colors.surfaceContainerHigh },
+				{ paddingBottom, backgroundColor: colors.surfaceContainerHigh },
 			]}
 		>
-			{children}
+			<ToastAnchor style={[styles.actions, { paddingVertical }]}>{children}</ToastAnchor>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	bar: {
+	actions: {
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',

@@ -5,12 +5,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-	MAX_SHEET_WIDTH,
-	MINI_PLAYER_HEIGHT,
-	MINI_PLAYER_MARGIN,
-	TOUCH_TARGET_SIZE,
-} from '@/lib/theme/layout';
+import { MAX_SHEET_WIDTH, TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { DURATION_MS } from '@/lib/theme/motion';
 import { RADIUS, SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
@@ -21,34 +16,29 @@ import { AppText } from './app-text';
 import { Touchable } from './touchable';
 
 const MESSAGE_TIMEOUT_MS = 4000;
-const ACTION_TIMEOUT_MS = 8000;
+const UNDO_TIMEOUT_MS = 8000;
 
-/** Clears the mini player, and the action bar of screens that have one instead. */
-const BASE_BOTTOM_OFFSET = MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN + SPACING.lg;
-
-function ToastView({ message, action }: Toast): ReactElement {
+function ToastView({ message, onUndo }: Toast): ReactElement {
 	const { colors } = useAppTheme();
 	const { dismissToast } = useToast();
 	const bottomOffset = useToastState((state) => state.bottomOffset);
 	const keyboard = useKeyboardState();
 	const insets = useSafeAreaInsets();
-	const bottom = keyboard.isVisible
-		? keyboard.height + SPACING.sm
-		: insets.bottom + BASE_BOTTOM_OFFSET + bottomOffset;
+	const bottom = keyboard.isVisible ? keyboard.height : insets.bottom + bottomOffset;
 
 	useEffect(() => {
 		AccessibilityInfo.announceForAccessibility(message);
-		const timeoutId = setTimeout(dismissToast, action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+		const timeoutId = setTimeout(dismissToast, onUndo ? UNDO_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
 		return () => clearTimeout(timeoutId);
-	}, [message, action, dismissToast]);
+	}, [message, onUndo, dismissToast]);
 
-	const handleActionPress = (): void => {
+	const handleUndoPress = (): void => {
 		dismissToast();
-		action?.onPress();
+		onUndo?.();
 	};
 
 	return (
-		<View style={[styles.anchor, { bottom }]}>
+		<View style={[styles.container, { bottom }]}>
 			<Animated.View
 				accessibilityRole="alert"
 				entering={FadeInDown.duration(DURATION_MS.short)}
@@ -58,10 +48,10 @@ function ToastView({ message, action }: Toast): ReactElement {
 				<AppText color="inverseOnSurface" numberOfLines={4} style={styles.message}>
 					{message}
 				</AppText>
-				{action && (
-					<Touchable onPress={handleActionPress} style={styles.action}>
+				{onUndo && (
+					<Touchable onPress={handleUndoPress} style={styles.undoButton}>
 						<AppText variant="labelLarge" color="inversePrimary">
-							{action.label}
+							Undo
 						</AppText>
 					</Touchable>
 				)}
@@ -87,11 +77,12 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-	anchor: {
+	container: {
 		position: 'absolute',
 		left: SPACING.md,
 		right: SPACING.md,
 		alignItems: 'center',
+		paddingBottom: SPACING.sm,
 		pointerEvents: 'box-none',
 	},
 	toast: {
@@ -105,7 +96,7 @@ const styles = StyleSheet.create({
 		boxShadow: SHADOW.floating,
 	},
 	message: { flex: 1, margin: SPACING.md },
-	action: {
+	undoButton: {
 		minHeight: TOUCH_TARGET_SIZE,
 		justifyContent: 'center',
 		paddingHorizontal: SPACING.md,

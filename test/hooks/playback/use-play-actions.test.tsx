@@ -38,7 +38,7 @@ describe('usePlayActions', () => {
 		actions.playCollection(LIBRARY);
 		await waitForToast('Queue replaced');
 
-		useToastState.getState().toast?.action?.onPress();
+		useToastState.getState().toast?.onUndo?.();
 
 		await waitFor(() => expect(playback.store.getState().itemCount).toBe(4));
 	});

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
+import { ToastAnchor } from '@/src/components/ui/toast-anchor';
 
 const MAX_COLUMN_WIDTH = 608;
 
@@ -28,7 +29,9 @@ export function PortraitLayout({
 				]}
 			>
 				{cover}
-				{controls}
+				<ToastAnchor style={{ paddingBottom: isCompact ? SPACING.sm : SPACING.lg }}>
+					{controls}
+				</ToastAnchor>
 			</ScrollView>
 		</>
 	);
@@ -68,8 +71,8 @@ const styles = StyleSheet.create({
 		alignSelf: 'center',
 		paddingHorizontal: SPACING.xl,
 	},
-	regularSpacing: { gap: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-	compactSpacing: { gap: SPACING.lg, paddingBottom: SPACING.sm },
+	regularSpacing: { gap: SPACING.xl, paddingTop: SPACING.sm },
+	compactSpacing: { gap: SPACING.lg },
 	landscape: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
 	coverColumn: { width: '50%', maxWidth: MAX_COLUMN_WIDTH, padding: SPACING.xl },
 	compactCoverColumn: { width: '42%', paddingRight: 0 },
