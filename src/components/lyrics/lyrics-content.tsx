@@ -11,8 +11,6 @@ import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 
 import { SyncedLyrics } from './synced-lyrics';
 
-const PLAIN_LINE_HEIGHT = 32;
-
 interface LyricsContentProps {
 	readonly track: PlayerTrack;
 }
@@ -44,14 +42,17 @@ export function LyricsContent({ track }: LyricsContentProps): ReactElement {
 
 	return (
 		<ScrollView fadingEdgeLength={SPACING.xxl} contentContainerStyle={styles.plainContent}>
-			<AppText selectable variant="titleLarge" style={styles.plainText}>
-				{lyrics.text}
-			</AppText>
+			{lyrics.text.split('\n').map((line, index) => (
+				<AppText key={index} variant="titleLarge" style={line === '' && styles.blankLine}>
+					{line}
+				</AppText>
+			))}
 		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
-	plainContent: { padding: SPACING.xl },
-	plainText: { lineHeight: PLAIN_LINE_HEIGHT },
+	// The gap tells a new line from the continuation of a wrapped one.
+	plainContent: { gap: SPACING.md, padding: SPACING.xl },
+	blankLine: { height: SPACING.md },
 });

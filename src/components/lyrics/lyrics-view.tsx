@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { CoverArt } from '@/src/components/player/now-playing/cover-art';
+import { SeekBar } from '@/src/components/player/seek-bar/seek-bar';
 import { TrackLabel } from '@/src/components/player/track-label';
 import { TransportButtons } from '@/src/components/player/transport-buttons';
 import { ScreenHeader } from '@/src/components/ui/screen-header';
+import { ToastAnchor } from '@/src/components/ui/toast-anchor';
 import type { PlayerTrack } from '@/src/domain/playback/player-state';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
@@ -16,7 +18,7 @@ interface LyricsViewProps {
 }
 
 export function LyricsView({ track }: LyricsViewProps): ReactElement {
-	const { isLandscape } = useWindowClass();
+	const { isLandscape, isCompactHeight } = useWindowClass();
 
 	const header = (
 		<ScreenHeader navigationIcon="down">
@@ -28,9 +30,12 @@ export function LyricsView({ track }: LyricsViewProps): ReactElement {
 			<LyricsContent key={track.uri} track={track} />
 		</View>
 	);
-	const transport = (
-		<View style={styles.transport}>
-			<TransportButtons isCompact />
+	const controls = (
+		<View style={styles.controls}>
+			<SeekBar />
+			<View style={styles.transport}>
+				<TransportButtons isCompact />
+			</View>
 		</View>
 	);
 
@@ -39,7 +44,7 @@ export function LyricsView({ track }: LyricsViewProps): ReactElement {
 			<>
 				{header}
 				{content}
-				{transport}
+				<ToastAnchor>{controls}</ToastAnchor>
 			</>
 		);
 	}
@@ -48,10 +53,8 @@ export function LyricsView({ track }: LyricsViewProps): ReactElement {
 		<View style={styles.columns}>
 			<View style={styles.playerColumn}>
 				{header}
-				<View style={styles.cover}>
-					<CoverArt track={track} />
-				</View>
-				{transport}
+				<View style={styles.cover}>{!isCompactHeight && <CoverArt track={track} />}</View>
+				{controls}
 			</View>
 			{content}
 		</View>
@@ -63,12 +66,11 @@ const styles = StyleSheet.create({
 	playerColumn: { width: '40%' },
 	cover: { flex: 1, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
 	content: { flex: 1, paddingTop: SPACING.sm },
+	controls: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 	transport: {
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: SPACING.xl,
-		paddingTop: SPACING.lg,
-		paddingBottom: SPACING.xl,
 	},
 });

@@ -25,7 +25,7 @@ export function CurrentTrackScreen({ renderTrack }: CurrentTrackScreenProps): Re
 			<Screen
 				edges={ALL_EDGES}
 
-				backdrop={<TintedBackdrop height="75%" />}
+				backdrop={track && <TintedBackdrop height="75%" />}
 			>
 				{track ? (
 					renderTrack(track)

@@ -16,9 +16,9 @@ export function NothingPlayingState({
 		<EmptyState
 			icon="playlist-music-outline"
 			title={title}
-			message="Choose a song, an album or a playlist to start listening."
+			message="Pick a song, album or playlist."
 			action={{
-				label: 'Open library',
+				label: 'Go to Library',
 				onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
 			}}
 		/>

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { OptionSheet, type SheetOption } from '@/src/components/ui/option-sheet';
 import { SettingsRow } from '@/src/components/ui/settings-row';
 import { SettingsSwitchRow } from '@/src/components/ui/settings-switch-row';
+import { hasAnyEffect } from '@/src/domain/equalizer/equalizer-state';
 import type { Settings } from '@/src/domain/settings';
+import { useEqualizerState } from '@/src/hooks/equalizer/use-equalizer';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 import { useSetting, useUpdateSettings } from '@/src/hooks/use-settings';
 
@@ -28,9 +30,13 @@ export function PlaybackSettingsRows(): ReactElement {
 	const isGapless = useSetting('gapless');
 	const hasLockScreenControls = useSetting('lockscreenControls');
 	const isEqualizerEnabled = useSetting('eqMasterEnabled');
+	const isEqualizerUnsupported = useEqualizerState(
+		({ support }) => support !== null && !hasAnyEffect(support)
+	);
 	const replayGainMode = useSetting('replayGainMode');
 	const playbackSpeed = useSetting('playbackSpeed');
 	const [openSheet, setOpenSheet] = useState<'crossfade' | 'replayGain' | 'speed' | null>(null);
+	const equalizerStatus = isEqualizerEnabled ? 'On' : 'Off';
 	const replayGainOption = REPLAY_GAIN_OPTIONS.find((option) => option.value === replayGainMode);
 
 	const handleDismiss = (): void => setOpenSheet(null);
@@ -59,7 +65,7 @@ export function PlaybackSettingsRows(): ReactElement {
 			<SettingsRow
 				icon="tune-vertical"
 				title="Equalizer"
-				subtitle={isEqualizerEnabled ? 'On' : 'Off'}
+				subtitle={isEqualizerUnsupported ? 'Not supported' : equalizerStatus}
 				onPress={() => navigation.navigate('Equalizer')}
 			/>
 			<SettingsRow

@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { formatCount, formatTotalDuration } from '@/src/domain/format';
 import type { SleepTimer } from '@/src/domain/playback/sleep-timer';
-
-export const MS_PER_MINUTE = 60_000;
 
 export function formatSpeed(speed: number): string {
 	return `${Number(speed.toFixed(2))}×`;
@@ -11,7 +11,15 @@ export function formatSpeed(speed: number): string {
 export function formatSleepTimer(timer: SleepTimer | null): string | null {
 	if (timer === null) return null;
 	if (timer.kind === 'endOfTrack') return 'End of song';
-	return formatTotalDuration(Math.ceil(timer.remainingMs / MS_PER_MINUTE) * MS_PER_MINUTE);
+	const minuteCount = Math.ceil(timer.remainingMs / millisecondsInMinute);
+	return formatTotalDuration(minuteCount * millisecondsInMinute);
+}
+
+export function describeSleepTimer(timer: SleepTimer | null): string {
+	if (timer === null) return 'Off';
+	return timer.kind === 'endOfTrack'
+		? 'Pauses after this song'
+		: `Pauses in ${formatSleepTimer(timer)}`;
 }
 
 export function formatCrossfade(crossfadeSec: number): string {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { Chip } from '@/src/components/ui/chip';
+import { ChipRow } from '@/src/components/ui/chip-row';
 import { LabeledSlider } from '@/src/components/ui/labeled-slider';
 import { Sheet } from '@/src/components/ui/sheet';
 import { MAX_PLAYBACK_SPEED, MIN_PLAYBACK_SPEED } from '@/src/domain/settings';
@@ -28,7 +29,7 @@ export function SpeedSheet(sheetProps: SpeedSheetProps): ReactElement {
 
 	return (
 		<Sheet {...sheetProps} title="Playback speed">
-			<View style={styles.content}>
+			<View style={styles.slider}>
 				<LabeledSlider
 					label="Speed"
 					value={playbackSpeed}
@@ -38,22 +39,21 @@ export function SpeedSheet(sheetProps: SpeedSheetProps): ReactElement {
 					formatValue={formatSpeed}
 					onSlidingComplete={handleChange}
 				/>
-				<View style={styles.presets}>
-					{SPEED_PRESETS.map((speed) => (
-						<Chip
-							key={speed}
-							label={formatSpeed(speed)}
-							isSelected={speed === playbackSpeed}
-							onPress={() => handleChange(speed)}
-						/>
-					))}
-				</View>
 			</View>
+			<ChipRow>
+				{SPEED_PRESETS.map((speed) => (
+					<Chip
+						key={speed}
+						label={formatSpeed(speed)}
+						isSelected={speed === playbackSpeed}
+						onPress={() => handleChange(speed)}
+					/>
+				))}
+			</ChipRow>
 		</Sheet>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-	presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+	slider: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -23,6 +23,14 @@ export function useIsPlaying(): boolean {
 	return usePlayerState((state) => isPlaybackActive(state.status));
 }
 
+/** A local file loads too briefly to count as buffering. */
+export function useIsBuffering(): boolean {
+	return usePlayerState(
+		({ status, currentTrack }) =>
+			status === 'loading' && currentTrack?.id !== null && currentTrack?.source === 'cloud'
+	);
+}
+
 /**
  * Progress changes four times a second: call this in a leaf component, or select a coarse value.
  * A hidden screen is not subscribed, so that playback with the display off renders nothing.

@@ -6,8 +6,9 @@ import {
 	getElapsedTime,
 	longPressSeekBar,
 	renderNowPlaying,
+	renderPlayerApp,
 } from '@/test/support/player-screens';
-import { pressButton } from '@/test/support/screen-actions';
+import { openTab, pressButton, pressByRole } from '@/test/support/screen-actions';
 
 describe('seek bar', () => {
 	it('seeks when the slider is released', async () => {
@@ -93,6 +94,34 @@ describe('Now playing', () => {
 		expect(await services.catalog.getTrack(trackIds[0]!)).toMatchObject({ rating: 0 });
 	});
 
+	it('opens the artist from its name', async () => {
+		await renderNowPlaying();
+
+		await pressByRole('link', 'Moss');
+
+		expect(await screen.findByText(/^Artist.*3.songs/)).toBeOnTheScreen();
+	});
+
+	it('offers a choice between several artists', async () => {
+		await renderNowPlaying({ seeds: [{ title: 'Alpha', artist: 'Moss feat. Fern' }] });
+
+		await pressByRole('link', 'Moss feat. Fern');
+
+		expect(await screen.findByRole('button', { name: 'Fern' })).toBeOnTheScreen();
+	});
+
+	it('opens the collection that is playing from the header', async () => {
+		await renderPlayerApp();
+		await openTab('Artists');
+		await pressButton('More options for Moss');
+		await pressButton('Play');
+		await pressButton(/^Now playing/);
+
+		await pressByRole('link', /^Playing from artist/);
+
+		expect(await screen.findByText(/^Artist.*3.songs/)).toBeOnTheScreen();
+	});
+
 	it('shows the time left on the sleep timer', async () => {
 		const { advanceTime } = await renderNowPlaying();
 		await pressButton('Player options');
@@ -124,8 +153,10 @@ describe('Now playing', () => {
 
 		expect(await screen.findByText("Can't play “Bravo”")).toBeOnTheScreen();
 	});
+});
 
-	it('offers no rating or track actions for a file from another app', async () => {
+describe('a file from another app', () => {
+	async function renderExternalTrack() {
 		const { playback } = await renderNowPlaying();
 		const tags = {
 			title: 'Voice memo',
@@ -144,9 +175,20 @@ describe('Now playing', () => {
 			})
 		);
 
-		expect(screen.getByText('Another app')).toBeOnTheScreen();
+		await screen.findByText('Another app');
+	}
+
+	it('has no rating', async () => {
+		await renderExternalTrack();
+
 		expect(screen.queryByRole('button', { name: 'Rate 1 star' })).not.toBeOnTheScreen();
+	});
+
+	it('has no track actions', async () => {
+		await renderExternalTrack();
+
 		await pressButton('Player options');
+
 		expect(screen.queryByText('Song actions')).not.toBeOnTheScreen();
 	});
 });

@@ -57,12 +57,13 @@ describe('a position update', () => {
 		expect(await getRenderedRegions(() => advanceTime(250))).toEqual(['seek-bar']);
 	});
 
-	it('renders only the two lines whose highlight changes in Lyrics', async () => {
+	it('renders only the seek bar and the two lines that change in Lyrics', async () => {
 		const { advanceTime } = await renderLyricsOverPlayer();
 
 		expect(await getRenderedRegions(() => advanceTime(1000))).toEqual([
 			'lyric-line One',
 			'lyric-line Two',
+			'seek-bar',
 		]);
 	});
 

@@ -15,17 +15,15 @@ import { StatusPills } from './status-pills';
 import { TrackHeading } from './track-heading';
 import { TransportRow } from './transport-row';
 
-const REGULAR_MIN_HEIGHT = 700;
-
 interface NowPlayingProps {
 	readonly track: PlayerTrack;
 }
 
 export function NowPlaying({ track }: NowPlayingProps): ReactElement {
-	const { height, isLandscape, isCompactHeight } = useWindowClass();
+	const { isTall, isLandscape, isCompactHeight } = useWindowClass();
 	const [openOverlay, setOpenOverlay] = useState<PlayerOverlayName | null>(null);
 	const handleSeekBarLongPress = useCallback(() => setOpenOverlay('timeEntry'), []);
-	const isCompact = height < REGULAR_MIN_HEIGHT;
+	const isCompact = !isTall;
 	const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
 
 	const controls = (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
-import { formatSpeed } from '@/src/components/player/player-labels';
+import { describeSleepTimer, formatSpeed } from '@/src/components/player/player-labels';
 import { SpeedSheet } from '@/src/components/player/speed-sheet';
 import { TrackArtwork } from '@/src/components/player/track-artwork';
 import { Sheet } from '@/src/components/ui/sheet';
@@ -15,7 +15,7 @@ import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import { useSleepTimer } from '@/src/hooks/player/use-player-state';
 import { useSetting } from '@/src/hooks/use-settings';
 
-import { describeSleepTimer, SleepTimerSheet } from './sleep-timer-sheet';
+import { SleepTimerSheet } from './sleep-timer-sheet';
 import { TimeEntryDialog } from './time-entry-dialog';
 
 export type PlayerOverlayName = 'options' | 'sleepTimer' | 'speed' | 'timeEntry';

@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
-import { formatSleepTimer, MS_PER_MINUTE } from '@/src/components/player/player-labels';
+import { describeSleepTimer } from '@/src/components/player/player-labels';
 import { Button } from '@/src/components/ui/button';
+import type { SheetOption } from '@/src/components/ui/option-sheet';
 import { Sheet } from '@/src/components/ui/sheet';
 import { SheetAction } from '@/src/components/ui/sheet-action';
 import type { SleepTimer } from '@/src/domain/playback/sleep-timer';
@@ -13,12 +15,13 @@ import { useSleepTimer } from '@/src/hooks/player/use-player-state';
 const DURATIONS_MIN = [5, 15, 30, 45, 60, 90];
 const MIN_BUTTON_WIDTH = 104;
 
-export function describeSleepTimer(timer: SleepTimer | null): string {
-	if (timer === null) return 'Off';
-	return timer.kind === 'endOfTrack'
-		? 'Pauses after this song'
-		: `Pauses in ${formatSleepTimer(timer)}`;
-}
+const TIMER_OPTIONS: readonly SheetOption<SleepTimer>[] = [
+	...DURATIONS_MIN.map((minuteCount) => ({
+		label: `${minuteCount} min`,
+		value: { kind: 'duration', remainingMs: minuteCount * millisecondsInMinute } as const,
+	})),
+	{ label: 'End of song', value: { kind: 'endOfTrack' } },
+];
 
 interface SleepTimerSheetProps {
 	readonly isVisible: boolean;
@@ -37,24 +40,17 @@ export function SleepTimerSheet({ isVisible, onDismiss }: SleepTimerSheetProps):
 
 	return (
 		<Sheet isVisible={isVisible} onDismiss={onDismiss} title="Sleep timer">
-			<View style={styles.durations}>
-				{DURATIONS_MIN.map((minutes) => (
+			<View style={styles.options}>
+				{TIMER_OPTIONS.map(({ label, value }) => (
 					<Button
-						key={minutes}
-						label={`${minutes} min`}
+						key={label}
+						label={label}
 						variant="tonal"
-						onPress={() =>
-							handleSelect({ kind: 'duration', remainingMs: minutes * MS_PER_MINUTE })
-						}
-						style={styles.duration}
+						onPress={() => handleSelect(value)}
+						style={[styles.option, value.kind === 'endOfTrack' && styles.fullWidth]}
 					/>
 				))}
 			</View>
-			<SheetAction
-				icon="music-note"
-				label="End of song"
-				onPress={() => handleSelect({ kind: 'endOfTrack' })}
-			/>
 			{isRunning && (
 				<SheetAction
 					icon="timer-off-outline"
@@ -68,12 +64,13 @@ export function SleepTimerSheet({ isVisible, onDismiss }: SleepTimerSheetProps):
 }
 
 const styles = StyleSheet.create({
-	durations: {
+	options: {
 		flexDirection: 'row',
 		flexWrap: 'wrap',
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.sm,
 	},
-	duration: { flexGrow: 1, flexBasis: '30%', minWidth: MIN_BUTTON_WIDTH },
+	option: { flexGrow: 1, flexBasis: '30%', minWidth: MIN_BUTTON_WIDTH },
+	fullWidth: { flexBasis: '100%' },
 });

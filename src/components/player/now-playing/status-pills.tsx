@@ -78,7 +78,12 @@ export function StatusPills({ onOpenOverlay }: StatusPillsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	pills: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+	pills: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'center',
+		columnGap: SPACING.xs,
+	},
 	touchTarget: { height: TOUCH_TARGET_SIZE, justifyContent: 'center', borderRadius: RADIUS.full },
 	pill: {
 		height: SPACING.xxl,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
+import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { CloudBadge } from '@/src/components/player/cloud-badge';
 import { AppText } from '@/src/components/ui/app-text';
@@ -10,6 +11,7 @@ import { UNKNOWN_ARTIST } from '@/src/domain/track';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
+import { ArtistLink } from './artist-link';
 import { RatingStars } from './rating-stars';
 
 interface TrackHeadingProps {
@@ -20,6 +22,19 @@ interface TrackHeadingProps {
 export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElement {
 	const { setRating } = usePlayerControls();
 	const { hasLargeText } = useWindowClass();
+	const artist = (
+		<>
+			<CloudBadge track={track} />
+			<AppText
+				variant="bodyLarge"
+				color="onSurfaceVariant"
+				numberOfLines={1}
+				style={styles.artist}
+			>
+				{track.artist ?? UNKNOWN_ARTIST}
+			</AppText>
+		</>
+	);
 
 	return (
 		<View>
@@ -31,23 +46,19 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 				{track.title}
 			</AppText>
 			<View style={hasLargeText ? styles.stackedDetails : styles.details}>
-				<View style={styles.artistRow}>
-					<CloudBadge track={track} />
-					<AppText
-						variant="bodyLarge"
-						color="onSurfaceVariant"
-						numberOfLines={1}
-						style={styles.artist}
-					>
-						{track.artist ?? UNKNOWN_ARTIST}
-					</AppText>
-				</View>
-				{track.id !== null && (
-					<RatingStars
-						rating={track.rating}
-						isInline={!hasLargeText}
-						onChange={(rating) => setRating(track.id, rating)}
-					/>
+				{track.id === null ? (
+					<View style={styles.artistRow}>{artist}</View>
+				) : (
+					<>
+						<ArtistLink key={track.id} trackId={track.id} style={styles.artistRow}>
+							{artist}
+						</ArtistLink>
+						<RatingStars
+							rating={track.rating}
+							isInline={!hasLargeText}
+							onChange={(rating) => setRating(track.id, rating)}
+						/>
+					</>
 				)}
 			</View>
 		</View>
@@ -56,7 +67,6 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 
 const styles = StyleSheet.create({
 	details: {
-		minHeight: TOUCH_TARGET_SIZE,
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
@@ -64,6 +74,13 @@ const styles = StyleSheet.create({
 		marginTop: -SPACING.md,
 	},
 	stackedDetails: { paddingBottom: SPACING.xs },
-	artistRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+	artistRow: {
+		minHeight: TOUCH_TARGET_SIZE,
+		flexShrink: 1,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.xs,
+		borderRadius: RADIUS.thumbnail,
+	},
 	artist: { flexShrink: 1 },
 });

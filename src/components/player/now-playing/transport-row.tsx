@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { withAlpha } from '@/lib/theme/colors';
+import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { TransportButtons } from '@/src/components/player/transport-buttons';
+import type { IconName } from '@/src/components/ui/icon';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
 import { usePlayerState } from '@/src/hooks/player/use-player-state';
 
-const SELECTED_BACKGROUND_OPACITY = 0.16;
+const DOT_SIZE = 5;
 
 const REPEAT_BUTTONS = {
 	off: { icon: 'repeat', accessibilityLabel: 'Repeat off' },
@@ -17,35 +18,49 @@ const REPEAT_BUTTONS = {
 	one: { icon: 'repeat-once', accessibilityLabel: 'Repeat one' },
 } as const;
 
+interface ModeButtonProps {
+	readonly icon: IconName;
+	readonly accessibilityLabel: string;
+	readonly isSelected: boolean;
+	readonly onPress: () => void;
+}
+
+/** The dot shows the state without relying on the icon's color. */
+function ModeButton(buttonProps: ModeButtonProps): ReactElement {
+	const { colors } = useAppTheme();
+
+	return (
+		<View>
+			{buttonProps.isSelected && (
+				<View style={[styles.dot, { backgroundColor: colors.primary }]} />
+			)}
+			<IconButton {...buttonProps} />
+		</View>
+	);
+}
+
 interface TransportRowProps {
 	readonly isCompact: boolean;
 }
 
 export function TransportRow({ isCompact }: TransportRowProps): ReactElement {
-	const { colors } = useAppTheme();
 	const isShuffled = usePlayerState((state) => state.isShuffled);
 	const repeatMode = usePlayerState((state) => state.repeatMode);
 	const { toggleShuffle, cycleRepeatMode } = usePlayerControls();
-	const isRepeating = repeatMode !== 'off';
-	const selectedStyle = {
-		backgroundColor: withAlpha(colors.primary, SELECTED_BACKGROUND_OPACITY),
-	};
 
 	return (
 		<View style={styles.row}>
-			<IconButton
+			<ModeButton
 				icon="shuffle-variant"
 				accessibilityLabel="Shuffle"
 				isSelected={isShuffled}
 				onPress={toggleShuffle}
-				style={isShuffled && selectedStyle}
 			/>
 			<TransportButtons isCompact={isCompact} />
-			<IconButton
+			<ModeButton
 				{...REPEAT_BUTTONS[repeatMode]}
-				isSelected={isRepeating}
+				isSelected={repeatMode !== 'off'}
 				onPress={cycleRepeatMode}
-				style={isRepeating && selectedStyle}
 			/>
 		</View>
 	);
@@ -56,6 +71,14 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
-		marginHorizontal: -SPACING.sm,
+		marginHorizontal: -SPACING.md,
+	},
+	dot: {
+		position: 'absolute',
+		bottom: SPACING.xxs,
+		alignSelf: 'center',
+		width: DOT_SIZE,
+		height: DOT_SIZE,
+		borderRadius: RADIUS.full,
 	},
 });

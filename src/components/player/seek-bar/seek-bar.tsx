@@ -18,12 +18,12 @@ const SLIDER_STEP = 0.001;
 
 interface SeekBarProps {
 	/** Must be stable. */
-	readonly onLongPress: () => void;
+	readonly onLongPress?: () => void;
 }
 
 /**
- * Belongs inside a ScrollView. There Android's slider waits for movement before it claims a touch,
- * which leaves a still touch to the long press.
+ * With `onLongPress`, it belongs inside a ScrollView. There Android's slider waits for movement
+ * before it claims a touch, which leaves a still touch to the long press.
  */
 export function SeekBar({ onLongPress }: SeekBarProps): ReactElement {
 	const { positionMs, durationMs } = useProgress((progress) => progress);

@@ -6,7 +6,7 @@ import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { AppText } from '@/src/components/ui/app-text';
 import { formatDuration } from '@/src/domain/format';
 import type { AbRange } from '@/src/domain/playback/ab-range';
-import { usePlayerState } from '@/src/hooks/player/use-player-state';
+import { useIsBuffering, usePlayerState } from '@/src/hooks/player/use-player-state';
 
 const LABEL_PROPS = {
 	variant: 'labelMedium',
@@ -29,6 +29,7 @@ interface TimeLabelsProps {
 
 export function TimeLabels({ positionMs, durationMs }: TimeLabelsProps): ReactElement {
 	const abRange = usePlayerState((state) => state.abRange);
+	const isBuffering = useIsBuffering();
 
 	return (
 		<View style={styles.labels}>
@@ -40,9 +41,9 @@ export function TimeLabels({ positionMs, durationMs }: TimeLabelsProps): ReactEl
 				accessibilityLiveRegion="polite"
 				color="tertiary"
 				isCentered
-				style={styles.range}
+				style={styles.status}
 			>
-				{abRange && formatAbRange(abRange)}
+				{abRange ? formatAbRange(abRange) : isBuffering && 'Loading…'}
 			</AppText>
 			<AppText {...LABEL_PROPS} color="onSurfaceVariant">
 				{formatDuration(durationMs)}
@@ -58,5 +59,5 @@ const styles = StyleSheet.create({
 		marginTop: -SPACING.sm,
 		pointerEvents: 'box-none',
 	},
-	range: { flex: 1 },
+	status: { flex: 1 },
 });

@@ -14,7 +14,7 @@ interface SeekHandlers {
 
 interface SeekCallbacks {
 	readonly onSeek: (fraction: number) => Promise<void>;
-	readonly onLongPress: () => void;
+	readonly onLongPress?: () => void;
 }
 
 /** The events of one tap arrive before the next render, so the touch state lives outside React. */
@@ -28,13 +28,14 @@ function createSeekHandlers(
 	return {
 		longPressGesture: Gesture.LongPress()
 			.withTestId('seek-bar-long-press')
+			.enabled(onLongPress !== undefined)
 			.runOnJS(true)
 			.onStart(() => {
 				// A slider that is already tracking this touch reports a completed slide when it ends.
 				touch.isSeekCancelled = true;
 				setDragFraction(null);
 				triggerLongPressHaptic();
-				onLongPress();
+				onLongPress?.();
 			}),
 		sliderHandlers: {
 			onSlidingStart() {
