@@ -119,6 +119,8 @@ test('Equalizer', async ({ page, preview }) => {
 	await page.getByRole('slider', { name: 'Bass boost' }).click();
 	await page.getByText('Equalizer saved').waitFor({ state: 'hidden' });
 	await captureScreen(page, 'equalizer', ALL_VARIANTS);
+	await pressButtons(page, /^Reverb/);
+	await captureScreen(page, 'equalizer-reverb');
 
 	await preview.launchApp({ effects: 'unsupported' });
 	await pressButtons(page, 'Settings', /^Crossfade/);

@@ -17,6 +17,7 @@ import {
 import { REVERB_LABELS } from './equalizer-labels';
 
 const STRENGTH_STEP = 10;
+const MIN_SLIDER_WIDTH = 260;
 const UNSUPPORTED_LABEL = 'Not supported';
 const REVERB_OPTIONS = REVERB_PRESETS.map((value) => ({ value, label: REVERB_LABELS[value] }));
 
@@ -47,18 +48,19 @@ export function EffectControls({
 	return (
 		<View style={styles.controls}>
 			{STRENGTH_EFFECTS.map(({ label, settingName, supportName }) => (
-				<LabeledSlider
-					key={settingName}
-					label={label}
-					value={settings[settingName]}
-					maximumValue={MAX_EFFECT_STRENGTH}
-					step={STRENGTH_STEP}
-					formatValue={(strength) =>
-						support[supportName] ? String(strength) : UNSUPPORTED_LABEL
-					}
-					isDisabled={isDisabled || !support[supportName]}
-					onValueChange={(strength) => onChange({ [settingName]: strength })}
-				/>
+				<View key={settingName} style={styles.slider}>
+					<LabeledSlider
+						label={label}
+						value={settings[settingName]}
+						maximumValue={MAX_EFFECT_STRENGTH}
+						step={STRENGTH_STEP}
+						formatValue={(strength) =>
+							support[supportName] ? String(strength) : UNSUPPORTED_LABEL
+						}
+						isDisabled={isDisabled || !support[supportName]}
+						onValueChange={(strength) => onChange({ [settingName]: strength })}
+					/>
+				</View>
 			))}
 			<View style={styles.reverb}>
 				<AppText variant="titleMedium" style={isReverbDisabled && styles.disabled}>
@@ -85,8 +87,15 @@ export function EffectControls({
 }
 
 const styles = StyleSheet.create({
-	controls: { paddingHorizontal: SPACING.lg },
+	controls: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		columnGap: SPACING.xxl,
+		paddingHorizontal: SPACING.lg,
+	},
+	slider: { flexGrow: 1, flexBasis: MIN_SLIDER_WIDTH },
 	reverb: {
+		width: '100%',
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',

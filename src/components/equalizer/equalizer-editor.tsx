@@ -11,6 +11,7 @@ import {
 	useEqualizerState,
 	useRevertOnUnmount,
 } from '@/src/hooks/equalizer/use-equalizer';
+import { useUpdateSettings } from '@/src/hooks/use-settings';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { BandGraph } from './band-graph';
@@ -18,14 +19,22 @@ import { EffectControls } from './effect-controls';
 import { PresetChips } from './preset-chips';
 import { ScopeSelector } from './scope-selector';
 
-/** In a shorter window the graph would fill a single column and leave nowhere to scroll it. */
-const SINGLE_COLUMN_MIN_HEIGHT = 500;
+function EnableBar(): ReactElement {
+	const updateSettings = useUpdateSettings();
 
-interface SaveBarProps {
-	readonly isDisabled: boolean;
+	return (
+		<BottomActionBar>
+			<Button
+				label="Turn on"
+				icon="power"
+				onPress={() => updateSettings({ eqMasterEnabled: true })}
+				style={styles.column}
+			/>
+		</BottomActionBar>
+	);
 }
 
-function SaveBar({ isDisabled }: SaveBarProps): ReactElement {
+function SaveBar(): ReactElement {
 	const hasTrackProfile = useEqualizerState((state) => state.trackSettings !== null);
 	const hasChanges = useEqualizerState(hasUnsavedChanges);
 	const { saveSettings, deleteTrackProfile } = useEqualizerActions();
@@ -37,27 +46,28 @@ function SaveBar({ isDisabled }: SaveBarProps): ReactElement {
 					<Button
 						label="Use global settings"
 						variant="text"
-						isDisabled={isDisabled}
 						onPress={deleteTrackProfile}
 					/>
 				)}
 			</View>
-			<Button label="Save" isDisabled={isDisabled || !hasChanges} onPress={saveSettings} />
+			<Button label="Save" isDisabled={!hasChanges} onPress={saveSettings} />
 		</BottomActionBar>
 	);
 }
 
-interface EqualizerEditorProps extends SaveBarProps {
+interface EqualizerEditorProps {
 	readonly support: EffectSupport;
+	readonly isDisabled: boolean;
 }
 
 export function EqualizerEditor({ support, isDisabled }: EqualizerEditorProps): ReactElement {
-	const { height, isTwoPane } = useWindowClass();
+	const { isTwoPane, isCompactHeight } = useWindowClass();
 	const settings = useEqualizerState(getActiveSettings);
 	const { previewSettings } = useEqualizerActions();
 	useRevertOnUnmount();
 
-	const hasGraphColumn = isTwoPane && height < SINGLE_COLUMN_MIN_HEIGHT;
+	// In a single column, the graph would fill a short window.
+	const hasGraphColumn = isTwoPane && isCompactHeight;
 	const bandProps = {
 		bandsDb: settings.bandsDb,
 		isDisabled: isDisabled || !support.hasEqualizer,
@@ -83,7 +93,7 @@ export function EqualizerEditor({ support, isDisabled }: EqualizerEditorProps): 
 						onChange={previewSettings}
 					/>
 				</ScrollView>
-				<SaveBar isDisabled={isDisabled} />
+				{isDisabled ? <EnableBar /> : <SaveBar />}
 			</View>
 		</View>
 	);

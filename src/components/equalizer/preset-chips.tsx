@@ -14,6 +14,10 @@ interface PresetChipsProps {
 export function PresetChips({ bandsDb, isDisabled, onChange }: PresetChipsProps): ReactElement {
 	const [replacedBandsDb, setReplacedBandsDb] = useState<readonly number[] | null>(null);
 	const activePreset = findEqPreset(bandsDb);
+	// The row scrolls, so the preset in use starts at its front, where it is in view.
+	const [presets] = useState(() => [
+		...new Set(activePreset ? [activePreset, ...EQ_PRESETS] : EQ_PRESETS),
+	]);
 	const customBandsDb = activePreset ? replacedBandsDb : bandsDb;
 
 	const handlePresetPress = (presetBandsDb: readonly number[]): void => {
@@ -31,7 +35,7 @@ export function PresetChips({ bandsDb, isDisabled, onChange }: PresetChipsProps)
 					onPress={() => onChange(customBandsDb)}
 				/>
 			)}
-			{EQ_PRESETS.map((preset) => (
+			{presets.map((preset) => (
 				<Chip
 					key={preset.name}
 					label={preset.name}

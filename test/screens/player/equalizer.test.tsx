@@ -56,6 +56,15 @@ describe('Equalizer', () => {
 		expect(effects.getAppliedSettings()).toBeNull();
 	});
 
+	it('attaches the effects on Turn on', async () => {
+		const { effects } = await renderNowPlaying();
+		await pressButton('Equalizer');
+
+		await pressButton('Turn on');
+
+		expect(effects.getAppliedSettings()?.bandsDb).toEqual([0, 0, 0, 0, 0, 0, 0]);
+	});
+
 	it('has no controls on a device without effects', async () => {
 		const { services } = await renderEqualizer();
 		const support = {
