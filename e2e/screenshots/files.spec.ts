@@ -16,10 +16,10 @@ test('Files', async ({ page, preview }) => {
 	cpSync(`${directoryPath}/Unsorted`, directoryPath, { recursive: true });
 	await completeFirstRun(page, preview);
 	await openTab(page, 'Files');
-	await captureScreen(page, 'files-roots', ['light', 'dark', 'large-text', 'tablet']);
+	await captureScreen(page, 'files-roots', ALL_VARIANTS);
 
 	const fileRows = getButton(page, /[KkM]B · /);
-	await pressButtons(page, /^All folders 2/, /^FLAC/);
+	await pressButtons(page, /^SD card/, /^FLAC/);
 	await fileRows.first().click();
 	await captureScreen(page, 'files-directory', ALL_VARIANTS);
 
@@ -57,14 +57,18 @@ test('Files', async ({ page, preview }) => {
 	await captureScreen(page, 'files-empty');
 });
 
-test('Files without a tree grant', async ({ page, preview }) => {
+test('Files without a tree grant or a volume', async ({ page, preview }) => {
 	await completeFirstRun(page, preview, { writeAccess: 'absent' });
 	await openTab(page, 'Files');
-	await pressButtons(page, /^All folders 4/, /^Music/);
+	await pressButtons(page, /^Internal storage/, /^Music/);
 	await captureScreen(page, 'files-no-access');
 
 	await pressButtons(page, /^Allow access/);
 	await captureScreen(page, 'files-access-prompt');
+
+	await preview.launchApp({ sdCard: 'ejected' });
+	await openTab(page, 'Files');
+	await captureScreen(page, 'files-ejected');
 });
 
 test('Delete file and long names', async ({ page, preview }) => {
@@ -76,7 +80,7 @@ test('Delete file and long names', async ({ page, preview }) => {
 	await pressButtons(page, 'Cancel');
 
 	await openTab(page, 'Files');
-	await pressButtons(page, /^All folders 4/, /^Music/);
+	await pressButtons(page, /^Internal storage/, /^Music/);
 	await captureLoadingAndError(page, 'files', () => pressButtons(page, /^A Complete/));
 	await captureScreen(page, 'files-long-names', ['light', 'large-text']);
 	await pressButtons(page, 'Back', new RegExp(`^${RIGHT_TO_LEFT_TAGS.album}`));

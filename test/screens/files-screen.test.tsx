@@ -10,7 +10,7 @@ import {
 } from '@/test/support/file-fixtures';
 import { renderFileManager, selectEntry } from '@/test/support/file-screens';
 import { renderApp } from '@/test/support/render-app';
-import { pressButton, pressByRole, pressSystemBack } from '@/test/support/screen-actions';
+import { openTab, pressButton, pressByRole, pressSystemBack } from '@/test/support/screen-actions';
 
 const FILES = { '1.mp3': 'Rain', '2.mp3': 'Storm', 'Live/3.mp3': 'Thunder' };
 
@@ -57,6 +57,15 @@ describe('browsing', () => {
 		await pressSystemBack();
 
 		expect(await screen.findByText('1.mp3')).toBeOnTheScreen();
+	});
+
+	it('returns to the roots when its tab is pressed again', async () => {
+		await renderFileManager(FILES);
+		await pressButton(/^Live/);
+
+		await openTab('Files');
+
+		expect(await screen.findByRole('button', { name: 'Choose folders' })).toBeOnTheScreen();
 	});
 
 	it('explains that a directory no longer exists', async () => {
@@ -134,7 +143,7 @@ describe('Paste', () => {
 	});
 });
 
-describe('names', () => {
+describe('New folder and Rename', () => {
 	it('creates a directory', async () => {
 		await renderFileManager(FILES);
 		await pressButton('New folder');
@@ -152,7 +161,7 @@ describe('names', () => {
 		await selectEntry('1.mp3');
 		await pressButton('Rename');
 
-		await submitName(name, 'Save');
+		await submitName(name, 'Rename');
 
 		expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
 	});
@@ -162,7 +171,7 @@ describe('Delete', () => {
 	it.each([
 		['Delete', false],
 		['Cancel', true],
-	])('names a directory and honours %s', async (label, isKept) => {
+	])('names a directory and applies %s', async (label, isKept) => {
 		const app = await renderFileManager(FILES);
 		await selectEntry('Live');
 		await pressButton('Delete selected');

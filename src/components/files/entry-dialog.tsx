@@ -60,7 +60,7 @@ export function EntryDialog({ command, onConfirm, onClose }: EntryDialogProps): 
 					title={command.entry.isDirectory ? 'Rename folder' : 'Rename file'}
 					label="Name"
 					initialValue={command.entry.name}
-					confirmLabel="Save"
+					confirmLabel="Rename"
 					validate={(text) => validateEntryName(text.trim())}
 					onSubmit={(text) =>
 						renameEntry(command.entry.path, text.trim()).then(onConfirm)

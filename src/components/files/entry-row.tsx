@@ -48,6 +48,7 @@ export function EntryRow({ entry, isSelected, onPress, onLongPress }: EntryRowPr
 	return (
 		<ListRow
 			title={entry.name}
+			titleEllipsizeMode="middle"
 			subtitle={entry.isDirectory ? directoryDetails : formatFileDetails(entry)}
 			leading={thumbnail}
 			isActive={isCurrentTrack}

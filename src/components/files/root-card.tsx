@@ -1,74 +1,76 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { AppText } from '@/src/components/ui/app-text';
 import { Icon } from '@/src/components/ui/icon';
-import { IconBadge } from '@/src/components/ui/icon-badge';
-import { ListRow } from '@/src/components/ui/list-row';
-import type { FileLocation, FileRoot } from '@/src/domain/files/file-entry';
+import { Scallop } from '@/src/components/ui/scallop';
+import { Touchable } from '@/src/components/ui/touchable';
+import { getLocationName, type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import { getFileName, getParentPath } from '@/src/domain/path';
 import { useEntryCount } from '@/src/hooks/files/use-file-queries';
-import { useToast } from '@/src/hooks/use-toast';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { getVolumeIcon } from './volume-icon';
+
+function describeRoot({ path, volume }: FileRoot, entryCount: number | undefined): string {
+	if (!volume) return 'Insert its SD card or drive to open it';
+	return joinDetails([
+		path === volume.rootPath
+			? 'All folders'
+			: volume.name + getParentPath(path).slice(volume.rootPath.length),
+		entryCount !== undefined && formatCount(entryCount, 'item'),
+	]);
+}
 
 interface RootCardProps {
 	readonly root: FileRoot;
 	readonly onNavigate: (location: FileLocation) => void;
 }
 
-export function RootCard({ root: { path, volume }, onNavigate }: RootCardProps): ReactElement {
+export function RootCard({ root, onNavigate }: RootCardProps): ReactElement {
 	const { colors } = useAppTheme();
-	const { showToast } = useToast();
+	const { hasLargeText } = useWindowClass();
+	const { path, volume } = root;
 	const entryCount = useEntryCount(path, volume !== null).data;
-	const cardStyle = [styles.card, { backgroundColor: colors.surfaceContainer }];
+	const location = volume && { volume, rootPath: path, path };
 
-	if (!volume) {
-		return (
-			<ListRow
-				title={getFileName(path)}
-				subtitle="Its SD card or drive was removed"
-				leading={
-					<IconBadge
-						icon="folder-off-outline"
-						shape="square"
-						tone="error"
-						size={THUMBNAIL_SIZE}
-					/>
-				}
-				onPress={() => showToast('Insert the SD card or drive to open this folder')}
-				style={cardStyle}
-			/>
-		);
-	}
-
-	const isVolumeRoot = path === volume.rootPath;
-	const icon = isVolumeRoot ? getVolumeIcon(volume) : 'folder-music';
-	const relativeParentPath = getParentPath(path).slice(volume.rootPath.length + 1);
 	return (
-		<ListRow
-			title={isVolumeRoot ? 'All folders' : getFileName(path)}
-			subtitle={joinDetails([
-				entryCount === undefined ? 'Folder' : formatCount(entryCount, 'item'),
-				relativeParentPath && `in ${relativeParentPath}`,
-			])}
-			leading={<IconBadge icon={icon} shape="square" tone="primary" size={THUMBNAIL_SIZE} />}
-			trailing={<Icon name="chevron-right" />}
-			onPress={() => onNavigate({ volume, rootPath: path, path })}
-			style={cardStyle}
-		/>
+		<Touchable
+			onPress={location ? () => onNavigate(location) : undefined}
+			style={[styles.card, { backgroundColor: colors.surfaceContainer }]}
+		>
+			{!hasLargeText && (
+				<Scallop size={64} color={volume ? colors.primary : colors.outline}>
+					<Icon
+						name={volume ? getVolumeIcon(volume) : 'folder-off-outline'}
+						size={28}
+						color="onPrimary"
+					/>
+				</Scallop>
+			)}
+			<View style={styles.text}>
+				<AppText variant="headlineSmall" numberOfLines={1}>
+					{location ? getLocationName(location) : getFileName(path)}
+				</AppText>
+				<AppText color="onSurfaceVariant">{describeRoot(root, entryCount)}</AppText>
+			</View>
+			{location && <Icon name="chevron-right" />}
+		</Touchable>
 	);
 }
 
 const styles = StyleSheet.create({
 	card: {
-		marginHorizontal: SPACING.lg,
-		marginBottom: SPACING.sm,
-		borderRadius: RADIUS.group,
-		overflow: 'hidden',
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACING.lg,
+		margin: SPACING.xs,
+		padding: SPACING.lg,
+		borderRadius: RADIUS.sheet,
 	},
+	text: { flex: 1 },
 });

@@ -8,11 +8,11 @@ import { EmptyLibraryState } from '@/src/components/scan/empty-library-state';
 import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { ErrorState } from '@/src/components/ui/error-state';
-import { SectionHeading } from '@/src/components/ui/section-heading';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { getFailureReason } from '@/src/domain/files/failure-reason';
 import type { FileLocation, FileRoot } from '@/src/domain/files/file-entry';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { RootCard } from './root-card';
 
@@ -21,7 +21,7 @@ function RootListFooter(): ReactElement {
 
 	return (
 		<View style={styles.footer}>
-			<AppText color="onSurfaceVariant">
+			<AppText color="onSurfaceVariant" isCentered>
 				Songs that you move or rename here keep their ratings, play counts and playlists.
 			</AppText>
 			<Button
@@ -41,6 +41,8 @@ interface RootListProps {
 }
 
 export function RootList({ rootsQuery, bottomPadding, onNavigate }: RootListProps): ReactElement {
+	const { isTwoPane } = useWindowClass();
+
 	if (rootsQuery.isPending) return <ListSkeleton />;
 	if (rootsQuery.isError) {
 		return (
@@ -52,27 +54,19 @@ export function RootList({ rootsQuery, bottomPadding, onNavigate }: RootListProp
 	}
 	const roots = rootsQuery.data;
 	if (roots.length === 0) return <EmptyLibraryState />;
-	const isFirstOnVolume = (index: number): boolean =>
-		index === 0 || roots[index]?.volume?.rootPath !== roots[index - 1]?.volume?.rootPath;
-
 	return (
 		<FlashList
 			data={roots}
 			keyExtractor={({ path }) => path}
-			contentContainerStyle={{ paddingBottom: bottomPadding }}
+			numColumns={isTwoPane ? 2 : 1}
+			contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
 			ListFooterComponent={RootListFooter}
-			renderItem={({ item, index }) => (
-				<>
-					{isFirstOnVolume(index) && (
-						<SectionHeading title={item.volume?.name ?? 'Not connected'} />
-					)}
-					<RootCard root={item} onNavigate={onNavigate} />
-				</>
-			)}
+			renderItem={({ item }) => <RootCard root={item} onNavigate={onNavigate} />}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
-	footer: { alignItems: 'flex-start', gap: SPACING.lg, padding: SPACING.lg },
+	content: { paddingHorizontal: SPACING.md },
+	footer: { alignItems: 'center', gap: SPACING.lg, padding: SPACING.xl },
 });

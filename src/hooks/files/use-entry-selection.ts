@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { FileEntry } from '@/src/domain/files/file-entry';
 
@@ -15,13 +15,13 @@ export interface EntrySelection {
 export function useEntrySelection(entries: readonly FileEntry[]): EntrySelection {
 	const [selectedPaths, setSelectedPaths] = useState<ReadonlySet<string> | null>(null);
 
-	const toggleEntry = useCallback(({ path }: FileEntry) => {
+	function toggleEntry({ path }: FileEntry): void {
 		setSelectedPaths((previousPaths) => {
 			const paths = new Set(previousPaths);
 			if (!paths.delete(path)) paths.add(path);
 			return paths.size > 0 ? paths : null;
 		});
-	}, []);
+	}
 
 	return {
 		selectedPaths,

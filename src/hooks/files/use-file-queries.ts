@@ -1,5 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+	keepPreviousData,
+	useQuery,
+	useQueryClient,
+	type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
 
@@ -15,7 +20,7 @@ export function useFileRoots(): UseQueryResult<FileRoot[]> {
 	return useQuery({
 		queryKey: [FILES_KEY, 'roots', directories],
 		queryFn: () => files.listRoots(),
-		placeholderData: (previousRoots) => previousRoots,
+		placeholderData: keepPreviousData,
 		meta: { topics: ['trackVisibility'] },
 	});
 }
