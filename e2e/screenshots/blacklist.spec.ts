@@ -23,16 +23,16 @@ test('Blacklist', async ({ page, preview }) => {
 
 	await chooseBlacklist(page, 'Genres', 'Jazz');
 	await captureScreen(page, 'blacklist-confirm', ['light', 'small']);
-	await page.getByRole('button', { name: 'Hide', exact: true }).click();
+	await pressButtons(page, 'Hide');
 
-	await page.getByRole('button', { name: 'Settings' }).click();
+	await pressButtons(page, 'Settings');
 	await captureLoadingAndError(page, 'blacklist', () => pressButtons(page, /^Blacklist/));
 	await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden({ timeout: 15_000 });
 	await captureScreen(page, 'blacklist', ALL_VARIANTS);
 
-	await page.getByRole('button', { name: 'Restore all', exact: true }).click();
+	await pressButtons(page, 'Restore all');
 	await captureScreen(page, 'blacklist-restore-all', ['dark']);
-	await page.getByRole('button', { name: 'Restore', exact: true }).click();
+	await pressButtons(page, 'Restore');
 	await expect(page.getByRole('heading', { name: 'Nothing hidden' })).toBeVisible();
-	await captureScreen(page, 'blacklist-empty', ['light']);
+	await captureScreen(page, 'blacklist-empty');
 });

@@ -13,7 +13,7 @@ test('Online locker and Fetch missing art', async ({ page, preview }) => {
 	await captureScreen(page, 'locker-invalid', ['light']);
 	await submitSignIn(page, { password: 'incorrect' });
 	await expect(page.getByText(/didn't accept/)).toBeVisible();
-	await captureScreen(page, 'locker-incorrect-password', ['light']);
+	await captureScreen(page, 'locker-incorrect-password');
 	await submitSignIn(page);
 	await expect(page.getByText(/^Last synced/)).toBeVisible();
 	await captureScreen(page, 'locker-connected', ALL_VARIANTS);
@@ -28,13 +28,13 @@ test('Online locker and Fetch missing art', async ({ page, preview }) => {
 
 	await preview.launchApp({ network: 'offline' });
 	await openLocker(page);
-	await captureScreen(page, 'locker-offline', ['light']);
+	await captureScreen(page, 'locker-offline');
 
 	await preview.launchApp({ locker: 'timeout' });
 	await openLocker(page);
 	await expect(page.getByRole('heading', { name: "Couldn't sync" })).toBeVisible();
-	await captureScreen(page, 'locker-timeout', ['dark']);
-	await page.getByRole('button', { name: 'Retry' }).click();
+	await captureScreen(page, 'locker-timeout');
+	await pressButtons(page, 'Retry');
 	await captureScreen(page, 'locker-syncing', ['light']);
 
 	await preview.launchApp({ locker: 'rejecting' });
@@ -42,7 +42,7 @@ test('Online locker and Fetch missing art', async ({ page, preview }) => {
 	await expect(page.getByText('Sign in again')).toBeVisible();
 	await captureScreen(page, 'locker-rejected');
 
-	await page.getByRole('button', { name: 'Back', exact: true }).click();
-	await page.getByRole('button', { name: /^Fetch missing art/ }).click();
+	await pressButtons(page, 'Back');
+	await pressButtons(page, /^Fetch missing art/);
 	await captureScreen(page, 'art-fetch-options');
 });

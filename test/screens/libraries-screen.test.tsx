@@ -4,7 +4,7 @@ import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import { scanDirectoryFromPicker } from '@/test/support/first-run-screens';
 import { renderApp } from '@/test/support/render-app';
 import { createRatedTrackFixture, MUSIC_PATH } from '@/test/support/scan-fixture';
-import { pressByRole } from '@/test/support/screen-actions';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 
 /** Opens the switcher with the libraries "Phone", which has one track, and an empty "Podcasts". */
 async function openSwitcher() {
@@ -12,17 +12,17 @@ async function openSwitcher() {
 	app.device.addFixture('formats/tone.flac', `${INTERNAL_ROOT}/Books/1.flac`);
 	await app.services.libraries.createLibrary('Podcasts');
 	await renderApp(app);
-	await pressByRole('button', 'Phone, switch library');
+	await pressButton('Phone, switch library');
 }
 
 async function openLibraries() {
 	await openSwitcher();
-	await pressByRole('button', 'Manage libraries');
+	await pressButton('Manage libraries');
 }
 
 async function submitName(name: string, confirmLabel: string) {
 	await fireEventAsync.changeText(await screen.findByLabelText('Name'), name);
-	await pressByRole('button', confirmLabel);
+	await pressButton(confirmLabel);
 }
 
 describe('Libraries', () => {
@@ -36,7 +36,7 @@ describe('Libraries', () => {
 
 	it('creates a library, scans its directory and shows it', async () => {
 		await openLibraries();
-		await pressByRole('button', 'New library');
+		await pressButton('New library');
 
 		await submitName('Audiobooks', 'Create');
 		await scanDirectoryFromPicker('Books');
@@ -52,7 +52,7 @@ describe('Libraries', () => {
 		['phone', 'You already have a library with this name'],
 	])('rejects the name "%s"', async (name, expectedMessage) => {
 		await openLibraries();
-		await pressByRole('button', 'New library');
+		await pressButton('New library');
 
 		await submitName(name, 'Create');
 
@@ -61,8 +61,8 @@ describe('Libraries', () => {
 
 	it('renames a library', async () => {
 		await openLibraries();
-		await pressByRole('button', 'More options for Podcasts');
-		await pressByRole('button', 'Rename');
+		await pressButton('More options for Podcasts');
+		await pressButton('Rename');
 
 		await submitName('Talks', 'Rename');
 
@@ -71,10 +71,10 @@ describe('Libraries', () => {
 
 	it('deletes a library after confirmation', async () => {
 		await openLibraries();
-		await pressByRole('button', 'More options for Podcasts');
-		await pressByRole('button', 'Delete library');
+		await pressButton('More options for Podcasts');
+		await pressButton('Delete library');
 
-		await pressByRole('button', 'Delete');
+		await pressButton('Delete');
 
 		expect(await screen.findByText('Deleted “Podcasts”')).toBeOnTheScreen();
 		expect(screen.getAllByRole('radio')).toHaveLength(1);
@@ -85,11 +85,11 @@ describe('Rescan', () => {
 	it('reports a file added since the last scan', async () => {
 		const { app } = await createRatedTrackFixture();
 		await renderApp(app);
-		await pressByRole('button', 'Settings');
+		await pressButton('Settings');
 		await screen.findByText(/^Last scanned/);
 		app.device.addFixture('formats/tone.flac', `${MUSIC_PATH}/2.flac`);
 
-		await pressByRole('button', /Rescan/);
+		await pressButton(/Rescan/);
 
 		expect(await screen.findByText('1 song added')).toBeOnTheScreen();
 	});

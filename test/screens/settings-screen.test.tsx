@@ -1,14 +1,15 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
 import { renderApp } from '@/test/support/render-app';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
 async function openSettings(rowTitle?: string) {
 	const app = await startSeededApp();
 	await renderApp(app);
-	await fireEventAsync.press(await screen.findByLabelText('Settings'));
-	if (rowTitle) await fireEventAsync.press(await screen.findByText(rowTitle));
+	await pressButton('Settings');
+	if (rowTitle) await pressButton(rowTitle);
 	return app.services.settingsStore;
 }
 
@@ -22,9 +23,7 @@ describe('Settings', () => {
 	it('turns the lock screen extension on', async () => {
 		const settingsStore = await openSettings();
 
-		await fireEventAsync.press(
-			await screen.findByRole('switch', { name: 'Lock screen extension' })
-		);
+		await pressByRole('switch', 'Lock screen extension');
 
 		expect(settingsStore.getState().isLockScreenExtensionEnabled).toBe(true);
 	});
@@ -34,8 +33,8 @@ describe('Theme', () => {
 	it('stores the chosen mode and color as one themeId', async () => {
 		const settingsStore = await openSettings('Theme');
 
-		await fireEventAsync.press(screen.getByLabelText('Dark'));
-		await fireEventAsync.press(screen.getByLabelText('Jade'));
+		await pressByRole('radio', 'Dark');
+		await pressByRole('radio', 'Jade');
 
 		expect(settingsStore.getState()).toMatchObject({ themeId: 15, isSystemModeEnabled: false });
 	});
@@ -43,8 +42,8 @@ describe('Theme', () => {
 	it('applies the chosen color to other screens', async () => {
 		await openSettings('Theme');
 
-		await fireEventAsync.press(screen.getByLabelText('Jade'));
-		await fireEventAsync.press(screen.getByLabelText('Back'));
+		await pressByRole('radio', 'Jade');
+		await pressButton('Back');
 
 		expect(await screen.findByText('Appearance')).toHaveStyle({ color: '#206a4e' });
 	});
@@ -52,7 +51,7 @@ describe('Theme', () => {
 	it('gives the status bar light icons in dark mode', async () => {
 		await openSettings('Theme');
 
-		await fireEventAsync.press(screen.getByLabelText('Dark'));
+		await pressByRole('radio', 'Dark');
 
 		expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
 	});
@@ -60,7 +59,7 @@ describe('Theme', () => {
 	it('turns color from album art off', async () => {
 		const settingsStore = await openSettings('Theme');
 
-		await fireEventAsync.press(screen.getByRole('switch', { name: 'Colour from album art' }));
+		await pressByRole('switch', 'Colour from album art');
 
 		expect(settingsStore.getState().isArtColorEnabled).toBe(false);
 	});
@@ -76,7 +75,7 @@ describe('About', () => {
 	it('opens the license text of a font', async () => {
 		await openSettings('About');
 
-		await fireEventAsync.press(screen.getByText('Oswald'));
+		await pressButton('Oswald');
 
 		expect(await screen.findByText(/^SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
 	});

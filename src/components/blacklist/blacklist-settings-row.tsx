@@ -13,14 +13,13 @@ function formatEntryCount(entryCount: number | undefined): string {
 export function BlacklistSettingsRow(): ReactElement {
 	const navigation = useAppNavigation();
 	const { data: entryCount } = useBlacklistEntryCount();
-	const handlePress = (): void => navigation.navigate('Blacklist');
 
 	return (
 		<SettingsRow
 			icon="eye-off-outline"
 			title="Blacklist"
 			subtitle={formatEntryCount(entryCount)}
-			onPress={handlePress}
+			onPress={() => navigation.navigate('Blacklist')}
 		/>
 	);
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/src/components/ui/confirm-dialog';
 import { MessageDialog } from '@/src/components/ui/message-dialog';
 import type { NamedCollection } from '@/src/domain/collection';
+import { getFailureReason } from '@/src/domain/files/failure-reason';
 import { formatCount } from '@/src/domain/format';
 import { useTrackCountToHide } from '@/src/hooks/blacklist/use-blacklist';
 
@@ -25,7 +26,7 @@ export function HideTracksDialog({
 		return (
 			<MessageDialog
 				title={error ? "Couldn't count the songs" : 'Nothing to hide'}
-				message={error?.message ?? `There are no songs in ${scope}.`}
+				message={error ? getFailureReason(error) : `There are no songs in ${scope}.`}
 				onDismiss={onDismiss}
 			/>
 		);

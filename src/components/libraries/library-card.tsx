@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
+import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsRow } from '@/src/components/ui/settings-row';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import type { Library } from '@/src/domain/libraries/library';
 import { useDirectoryNames, useLibraryTrackCounts } from '@/src/hooks/libraries/use-libraries';
 import { useLibraryActions } from '@/src/hooks/libraries/use-library-actions';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { LibraryMenu } from './library-menu';
 
@@ -23,13 +24,14 @@ export function LibraryCard({ library }: LibraryCardProps): ReactElement {
 	const { id, name, isActive } = library;
 	const navigation = useAppNavigation();
 	const { colors } = useAppTheme();
+	const { hasLargeText } = useWindowClass();
 	const { switchLibrary } = useLibraryActions();
 	const trackCounts = useLibraryTrackCounts();
 	const directoryNames = useDirectoryNames(library.directories);
 	const trackCountText = trackCounts && formatCount(trackCounts[id] ?? 0, 'song');
 
 	return (
-		<View style={styles.card}>
+		<SettingsGroup>
 			<ListRow
 				accessibilityRole="radio"
 				aria-checked={isActive}
@@ -37,14 +39,16 @@ export function LibraryCard({ library }: LibraryCardProps): ReactElement {
 				subtitle={joinDetails([isActive && 'In use', trackCountText])}
 				isActive={isActive}
 				leading={
-					<IconBadge
-						icon={isActive ? 'check' : 'bookshelf'}
-						tone={isActive ? 'primary' : 'secondary'}
-					/>
+					!hasLargeText && (
+						<IconBadge
+							icon={isActive ? 'check' : 'bookshelf'}
+							tone={isActive ? 'primary' : 'secondary'}
+						/>
+					)
 				}
 				action={<LibraryMenu library={library} />}
 				onPress={() => switchLibrary(id)}
-				style={{ backgroundColor: colors.surfaceContainer }}
+				style={[styles.row, { backgroundColor: colors.surfaceContainer }]}
 			/>
 			<SettingsRow
 				icon="folder-outline"
@@ -53,10 +57,10 @@ export function LibraryCard({ library }: LibraryCardProps): ReactElement {
 				accessibilityHint={`Edits the folders of ${name}`}
 				onPress={() => navigation.navigate('DirectoryPicker', { libraryId: id })}
 			/>
-		</View>
+		</SettingsGroup>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: { gap: SPACING.xxs, borderRadius: RADIUS.group, overflow: 'hidden' },
+	row: { paddingRight: SPACING.xs },
 });

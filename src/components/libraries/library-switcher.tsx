@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
+import { SPACING } from '@/lib/theme/spacing';
 import { Chip } from '@/src/components/ui/chip';
 import { OptionSheet } from '@/src/components/ui/option-sheet';
 import { SheetAction } from '@/src/components/ui/sheet-action';
@@ -40,6 +43,7 @@ export function LibrarySwitcher(): ReactElement {
 				onSelect={switchLibrary}
 				onDismiss={() => setIsSheetVisible(false)}
 			>
+				<Divider style={styles.divider} />
 				<SheetAction
 					icon="folder-edit-outline"
 					label="Edit folders"
@@ -54,3 +58,7 @@ export function LibrarySwitcher(): ReactElement {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	divider: { marginVertical: SPACING.sm },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/src/components/ui/button';
+import { Notice } from '@/src/components/ui/notice';
 import { ScreenHero, type ScreenHeroProps } from '@/src/components/ui/screen-hero';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsRow } from '@/src/components/ui/settings-row';
@@ -9,8 +10,7 @@ import type { LockerState } from '@/src/domain/locker/locker-state';
 import { useLockerActions } from '@/src/hooks/locker/use-locker';
 
 import { DisconnectRow } from './disconnect-row';
-import { FAILURE_MESSAGES, formatLastSync } from './locker-messages';
-import { UnofficialWarning } from './locker-notice';
+import { FAILURE_MESSAGES, formatLastSync, UNOFFICIAL_WARNING } from './locker-messages';
 import { SyncRow } from './sync-row';
 
 interface ConnectedViewProps {
@@ -42,7 +42,7 @@ export function ConnectedView({ state }: ConnectedViewProps): ReactElement {
 				/>
 				<DisconnectRow />
 			</SettingsGroup>
-			<UnofficialWarning />
+			<Notice icon="alert-outline" message={UNOFFICIAL_WARNING} />
 		</>
 	);
 }
@@ -58,7 +58,7 @@ function getHeroProps(state: LockerState): ScreenHeroProps {
 	}
 	if (syncFailure) {
 		return {
-			icon: 'cloud-alert',
+			icon: 'cloud-alert-outline',
 			title: "Couldn't sync",
 			message: FAILURE_MESSAGES[syncFailure],
 			isError: true,

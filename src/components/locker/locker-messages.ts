@@ -6,6 +6,9 @@ import {
 } from '@/src/domain/format';
 import type { LockerFailure, LockerState, SyncProgress } from '@/src/domain/locker/locker-state';
 
+export const UNOFFICIAL_WARNING =
+	"This connection is unofficial. Access may stop without notice if the service changes. Subscription songs aren't included.";
+
 export const FAILURE_MESSAGES: Record<LockerFailure, string> = {
 	offline: "You're offline. Connect to a network and try again.",
 	unreachable: "Can't reach the server. Check its address and that its certificate is valid.",

@@ -12,7 +12,7 @@ export function LockerSettingsRow(): ReactElement {
 
 	return (
 		<SettingsRow
-			icon={state.status === 'failed' ? 'cloud-alert' : 'cloud-outline'}
+			icon={state.status === 'failed' ? 'cloud-alert-outline' : 'cloud-outline'}
 			title="Online locker"
 			subtitle={formatLockerSummary(state)}
 			onPress={() => navigation.navigate('Locker')}

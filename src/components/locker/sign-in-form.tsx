@@ -5,11 +5,11 @@ import { SPACING } from '@/lib/theme/spacing';
 import { Button } from '@/src/components/ui/button';
 import { DiscardGuard } from '@/src/components/ui/discard-guard';
 import { FormTextField } from '@/src/components/ui/form-text-field';
+import { Notice } from '@/src/components/ui/notice';
 import type { LockerIdentity } from '@/src/domain/locker/locker-state';
 import { useSignInForm } from '@/src/hooks/locker/use-sign-in-form';
 
 import { FAILURE_MESSAGES } from './locker-messages';
-import { LockerNotice } from './locker-notice';
 
 interface SignInFormProps {
 	readonly identity: LockerIdentity | null;
@@ -68,7 +68,9 @@ export function SignInForm({ identity }: SignInFormProps): ReactElement {
 					}}
 				/>
 			</View>
-			{failure && <LockerNotice tone="error" message={FAILURE_MESSAGES[failure]} />}
+			{failure && (
+				<Notice isError icon="alert-circle-outline" message={FAILURE_MESSAGES[failure]} />
+			)}
 			<View style={styles.group}>
 				<Button
 					label={isConnecting ? 'Connecting…' : 'Connect'}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/src/components/ui/notice';
 import { ScreenHero } from '@/src/components/ui/screen-hero';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import type { LockerState } from '@/src/domain/locker/locker-state';
 
 import { DisconnectRow } from './disconnect-row';
-import { FAILURE_MESSAGES } from './locker-messages';
-import { UnofficialWarning } from './locker-notice';
+import { FAILURE_MESSAGES, UNOFFICIAL_WARNING } from './locker-messages';
 import { SignInForm } from './sign-in-form';
 import { SyncRow } from './sync-row';
 
@@ -22,7 +22,7 @@ export function SignInView({ state }: SignInViewProps): ReactElement {
 		<>
 			{hasLostAccess ? (
 				<ScreenHero
-					icon="cloud-alert"
+					icon="cloud-alert-outline"
 					title="Sign in again"
 					message="Your saved sign-in no longer works, so your locker songs are hidden. Their ratings and playlist entries are safe."
 					isError
@@ -34,7 +34,7 @@ export function SignInView({ state }: SignInViewProps): ReactElement {
 					message="Add the songs on your Subsonic-compatible server to your library."
 				/>
 			)}
-			<UnofficialWarning />
+			<Notice icon="alert-outline" message={UNOFFICIAL_WARNING} />
 			<SignInForm identity={identity} />
 			{identity && (
 				<SettingsGroup>
