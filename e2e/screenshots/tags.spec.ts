@@ -37,7 +37,7 @@ test('Tag editor', async ({ page, preview }) => {
 	await captureScreen(page, 'tag-editor-progress', ['dark']);
 	resumeSave();
 	await page.getByText("File can't be modified").waitFor();
-	await captureScreen(page, 'tag-editor-failure', ['light']);
+	await captureScreen(page, 'tag-editor-failure');
 });
 
 test('Tag editor states', async ({ page, preview }) => {

@@ -9,6 +9,7 @@ import { IconButton } from '@/src/components/ui/icon-button';
 import { formatCount, formatDuration, formatFileSize, joinDetails } from '@/src/domain/format';
 import { getExtension, getFileName } from '@/src/domain/path';
 import type { TagSelection } from '@/src/domain/tags/tag-selection';
+import { UNKNOWN_ALBUM } from '@/src/domain/track';
 import type { CoverEdit } from '@/src/hooks/tags/use-cover-edit';
 
 export const COVER_SIZE = 120;
@@ -33,12 +34,16 @@ export function CoverEditor({ name, selection, coverEdit }: CoverEditorProps): R
 
 	return (
 		<View style={styles.container}>
-			<Artwork artPath={coverUri} name={name} size={coverSize} />
+			<Artwork
+				artPath={coverUri}
+				name={selection.sharedTexts.album || UNKNOWN_ALBUM}
+				size={coverSize}
+			/>
 			<View style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
 				<AppText variant="titleMedium" numberOfLines={2}>
 					{title}
 				</AppText>
-				<AppText color="onSurfaceVariant">{formatFileDetails(selection)}</AppText>
+				<AppText color="onSurfaceVariant">{describeFiles(selection)}</AppText>
 				{notice !== '' && (
 					<AppText accessibilityLiveRegion="polite" color="primary">
 						{notice}
@@ -70,7 +75,7 @@ export function CoverEditor({ name, selection, coverEdit }: CoverEditorProps): R
 	);
 }
 
-function formatFileDetails({ trackIds, samplePath, durationMs, sizeBytes }: TagSelection): string {
+function describeFiles({ trackIds, samplePath, durationMs, sizeBytes }: TagSelection): string {
 	const details =
 		trackIds.length === 1
 			? [getExtension(samplePath).toUpperCase(), formatDuration(durationMs)]

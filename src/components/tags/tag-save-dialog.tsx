@@ -22,6 +22,7 @@ export function TagSaveDialog({ state, trackCount }: TagSaveDialogProps): ReactE
 				title="Replace mixed values?"
 				message={overwritePrompt.content}
 				confirmLabel="Replace"
+				isDestructive
 				onConfirm={() => overwritePrompt.respond(true)}
 				onDismiss={() => overwritePrompt.respond(false)}
 			/>
