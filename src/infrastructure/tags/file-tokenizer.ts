@@ -1,50 +1,48 @@
 import {
 	AbstractRandomAccessTokenizer,
 	EndOfStreamError,
-	ReadAheadTokenizer,
+	type IGetToken,
 	type INormalizedReadChunkOptions,
 	type IRandomAccessFileInfo,
-	type IRandomAccessTokenizer,
 } from 'strtok3/core';
 
-import type { RandomAccessFile } from '@/src/application/ports/file-storage';
+import type { BufferedFile } from './buffered-file';
 
-const INITIAL_READ_AHEAD_BYTES = 16 * 1024;
-const MAX_READ_AHEAD_BYTES = 256 * 1024;
-
-class FileTokenizer extends AbstractRandomAccessTokenizer {
+export class FileTokenizer extends AbstractRandomAccessTokenizer {
 	readonly fileInfo: IRandomAccessFileInfo;
-	private readonly file: RandomAccessFile;
+	private readonly file: BufferedFile;
 
-	constructor(file: RandomAccessFile, format: string) {
+	constructor(file: BufferedFile, format: string) {
 		super();
 		this.file = file;
 		// The parser uses the extension when it does not recognize the content.
 		this.fileInfo = { size: file.sizeBytes, path: `file.${format}` };
 	}
 
+	/** The inherited method awaits three more promises for each of an MP4 file's many tokens. */
+	override async readToken<Value>(
+		token: IGetToken<Value>,
+		position = this.position
+	): Promise<Value> {
+		this.validateLength(token.len, 'token.len');
+		const bytes =
+			this.file.getBufferedBytes(position, token.len) ??
+			(await this.file.readBytes(position, token.len));
+		if (bytes.length < token.len) throw new EndOfStreamError();
+		this.position = position + token.len;
+		// A token may keep or modify its bytes.
+		return token.get(bytes.slice(), 0);
+	}
+
 	protected async readAt(
 		target: Uint8Array,
 		{ position, length, mayBeLess }: INormalizedReadChunkOptions
 	): Promise<number> {
-		const availableLength = Math.min(length, this.file.sizeBytes - position);
 		const bytes =
-			availableLength > 0
-				? await this.file.readBytes(position, availableLength)
-				: new Uint8Array();
+			this.file.getBufferedBytes(position, length) ??
+			(await this.file.readBytes(position, length));
 		if (bytes.length < length && !mayBeLess) throw new EndOfStreamError();
 		target.set(bytes);
 		return bytes.length;
 	}
-}
-
-/** Serves a parser's many small reads from a few large ones. The caller closes `file`. */
-export function createFileTokenizer(
-	file: RandomAccessFile,
-	format: string
-): IRandomAccessTokenizer {
-	return new ReadAheadTokenizer(new FileTokenizer(file, format), {
-		windowSize: INITIAL_READ_AHEAD_BYTES,
-		maxWindowSize: MAX_READ_AHEAD_BYTES,
-	});
 }

@@ -1,6 +1,6 @@
 import type { IFormat } from 'music-metadata';
 
-import type { RandomAccessFile } from '@/src/application/ports/file-storage';
+import type { BufferedFile } from './buffered-file';
 
 /** Holds two frames of 24-bit stereo at the usual block sizes. */
 const TAIL_SIZE_BYTES = 64 * 1024;
@@ -22,7 +22,7 @@ interface FrameHeader {
 
 /** Resolves with true when the frames end before the sample count that the stream declares. */
 export async function isFlacTruncated(
-	file: RandomAccessFile,
+	file: BufferedFile,
 	{ bitrate, duration = 0, sampleRate = 0 }: IFormat
 ): Promise<boolean> {
 	// The parser computes the bit rate from the bytes that follow the metadata.

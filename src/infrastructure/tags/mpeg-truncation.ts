@@ -1,5 +1,4 @@
-import type { RandomAccessFile } from '@/src/application/ports/file-storage';
-
+import type { BufferedFile } from './buffered-file';
 import { getId3v2TagLength, ID3V2_HEADER_LENGTH } from './id3v2-frames';
 
 /** Covers the frame header, the side information and the Xing header up to its stream size. */
@@ -12,7 +11,7 @@ const FRAME_COUNT_AND_SIZE_FLAGS = 0b11;
 const MIN_SIZE_RATIO = 0.95;
 
 /** Resolves with true when the stream is shorter than its first frame declares. */
-export async function isMpegTruncated(file: RandomAccessFile): Promise<boolean> {
+export async function isMpegTruncated(file: BufferedFile): Promise<boolean> {
 	const streamOffset = getId3v2TagLength(await file.readBytes(0, ID3V2_HEADER_LENGTH));
 	if (streamOffset >= file.sizeBytes) return true;
 	const declaredSizeBytes = parseStreamSize(

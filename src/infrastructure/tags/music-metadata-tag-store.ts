@@ -4,16 +4,18 @@ import type { TagStore } from '@/src/application/ports/tag-store';
 import type { CoverImage } from '@/src/domain/tags/file-tags';
 
 import { applyTagEdits } from './apply-tag-edits';
+import { createBufferedFile } from './buffered-file';
 import { convertToFileTags } from './convert-metadata';
 import { selectFrontCover } from './cover-pictures';
-import { createFileTokenizer } from './file-tokenizer';
+import { FileTokenizer } from './file-tokenizer';
 import { isTruncated } from './truncation';
 
 export function createMusicMetadataTagStore(): TagStore {
 	return {
 		applyTagEdits,
 		async readMetadata(file, format, knownDurationMs) {
-			const metadata = await parseFromTokenizer(createFileTokenizer(file, format), {
+			const bufferedFile = createBufferedFile(file);
+			const metadata = await parseFromTokenizer(new FileTokenizer(bufferedFile, format), {
 				// The default separator, "/", splits a name such as "AM/FM".
 				id3v23Separator: '',
 				estimateDuration: true,
@@ -24,7 +26,7 @@ export function createMusicMetadataTagStore(): TagStore {
 			return {
 				tags: { ...tags, durationMs },
 				cover: getCoverImage(metadata),
-				isDamaged: durationMs === null || (await isTruncated(file, metadata)),
+				isDamaged: durationMs === null || (await isTruncated(bufferedFile, metadata)),
 			};
 		},
 	};

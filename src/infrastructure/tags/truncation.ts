@@ -1,7 +1,6 @@
 import type { IAudioMetadata } from 'music-metadata';
 
-import type { RandomAccessFile } from '@/src/application/ports/file-storage';
-
+import type { BufferedFile } from './buffered-file';
 import { isFlacTruncated } from './flac-truncation';
 import { isMpegTruncated } from './mpeg-truncation';
 
@@ -10,7 +9,7 @@ const TRUNCATION_WARNING_PATTERN = /End-of-stream|exceeding file length/;
 
 /** Resolves with false for a stream that declares no length, such as MP3 without a Xing header. */
 export async function isTruncated(
-	file: RandomAccessFile,
+	file: BufferedFile,
 	{ format, quality }: IAudioMetadata
 ): Promise<boolean> {
 	if (quality.warnings.some(({ message }) => TRUNCATION_WARNING_PATTERN.test(message)))

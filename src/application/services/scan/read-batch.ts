@@ -2,6 +2,7 @@ import { Semaphore } from 'async-mutex';
 
 import type { MediaFile } from '@/src/application/ports/file-storage';
 import { logError } from '@/src/domain/log-error';
+import { getParentPath } from '@/src/domain/path';
 import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
 import type { CoverImage } from '@/src/domain/tags/file-tags';
 
@@ -25,7 +26,7 @@ interface ReadLimits {
 	readonly coverMemory: Semaphore;
 }
 
-/** Parses `files` in order, while native threads make the thumbnails of those already parsed. */
+/** Parses `files` while native threads make the thumbnails of those already parsed. */
 export async function readBatch(
 	pass: ScanPass,
 	files: readonly MediaFile[]
@@ -34,18 +35,26 @@ export async function readBatch(
 		openFiles: new Semaphore(MAX_OPEN_FILE_COUNT),
 		coverMemory: new Semaphore(COVER_PERMIT_COUNT),
 	};
-	const pendingResults = files.map((file) => readFile(pass, limits, file));
+	const pendingResults = files.map((file, index) =>
+		readFile(pass, limits, file, getReadPriority(file, files[index - 1]))
+	);
 	// After a rejection, the other reads must still end before the storage mutex is released.
 	await Promise.allSettled(pendingResults);
 	return (await Promise.all(pendingResults)).filter((result) => result !== null);
 }
 
+/** A directory's first file usually has a new cover, so the batch would otherwise end waiting for one. */
+function getReadPriority(file: MediaFile, previousFile: MediaFile | undefined): number {
+	return previousFile && getParentPath(previousFile.path) === getParentPath(file.path) ? 0 : 1;
+}
+
 async function readFile(
 	pass: ScanPass,
 	{ openFiles, coverMemory }: ReadLimits,
-	file: MediaFile
+	file: MediaFile,
+	priority: number
 ): Promise<TrackReadResult | null> {
-	const [, releaseFile] = await openFiles.acquire();
+	const [, releaseFile] = await openFiles.acquire(1, priority);
 	let result: TrackReadResult | null;
 	try {
 		if (pass.isCancelled()) return null;
