@@ -8,6 +8,8 @@ export interface FileMetadata {
 	readonly cover: CoverImage | null;
 	/** True when the file has no audio or the parser noticed that it is truncated. */
 	readonly isDamaged: boolean;
+	/** True when the audio ends inside a frame. Recorded streams do, so their tags stay editable. */
+	readonly hasPartialFrame?: boolean;
 }
 
 /** `format` is the lowercase file extension. */

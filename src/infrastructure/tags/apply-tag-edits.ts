@@ -7,6 +7,8 @@ import { replaceFrontCover } from './cover-pictures';
 import { convertId3v1ToFrames, updateId3v1Trailer } from './id3v1';
 import { encodeId3Tag, getId3v2Flags, getId3v2Version, readId3Tag } from './id3v2-frames';
 import { upgradeId3v22Frame } from './id3v22';
+import { findNativeTags } from './native-tags';
+import { CUSTOM_LYRICS_TAG_PATTERN } from './stored-lyrics';
 
 const ID3_CONTAINER_PATTERN = /^(MPEG$|ADTS)/;
 
@@ -67,6 +69,10 @@ function createPatch(edits: TagEdits, { common, native }: IAudioMetadata): TagPa
 	if (edits.artist !== undefined) patch.artists = null;
 	if (edits.albumArtist !== undefined) patch.albumArtists = null;
 	if (edits.year !== undefined && native.vorbis) patch.native = { YEAR: null };
+	if (edits.lyrics !== undefined) {
+		for (const { id } of findNativeTags(native, CUSTOM_LYRICS_TAG_PATTERN))
+			patch.native = { ...patch.native, [id]: null };
+	}
 	if (cover !== undefined) patch.picture = replaceFrontCover(common.picture ?? [], cover);
 	return patch;
 }

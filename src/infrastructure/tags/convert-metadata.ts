@@ -3,10 +3,11 @@ import type { IAudioMetadata } from 'music-metadata';
 
 import type { FileTags } from '@/src/domain/tags/file-tags';
 
+import { findNativeTags } from './native-tags';
 import { getStoredLyrics } from './stored-lyrics';
 
 const VALUE_SEPARATOR = '\0';
-const ID3_YEAR_FRAME_IDS = new Set(['TYE', 'TYER']);
+const YEAR_TAG_PATTERN = /^(TYER?|YEAR)$/;
 
 type CommonTags = IAudioMetadata['common'];
 
@@ -41,12 +42,10 @@ function getArtistValues({ artist, artists = [] }: CommonTags): string[] {
 	return artist === undefined || artist === artists[0] ? artists : [artist];
 }
 
-/** `common.year` is right only for dates that start with the year. */
+/** `common.year` is right only for dates that start with the year, and ignores a Vorbis YEAR. */
 function getYear({ common, native }: IAudioMetadata): number | null {
-	const yearFrame = Object.values(native)
-		.flat()
-		.find(({ id }) => ID3_YEAR_FRAME_IDS.has(id));
-	const match = /\d{4}/.exec([common.date, yearFrame?.value, common.year].join(' '));
+	const [yearTag] = findNativeTags(native, YEAR_TAG_PATTERN);
+	const match = /\d{4}/.exec([common.date, yearTag?.value, common.year].join(' '));
 	return match ? Number(match[0]) : null;
 }
 

@@ -12,13 +12,19 @@ const MIN_SIZE_RATIO = 0.95;
 
 /** Resolves with true when the stream is shorter than its first frame declares. */
 export async function isMpegTruncated(file: BufferedFile): Promise<boolean> {
+	return ((await readStreamSizeRatio(file)) ?? 1) < MIN_SIZE_RATIO;
+}
+
+/** Resolves with the stream's actual size over its declared size, or null if it declares none. */
+export async function readStreamSizeRatio(file: BufferedFile): Promise<number | null> {
 	const streamOffset = getId3v2TagLength(await file.readBytes(0, ID3V2_HEADER_LENGTH));
-	if (streamOffset >= file.sizeBytes) return true;
+	if (streamOffset >= file.sizeBytes) return 0;
 	const declaredSizeBytes = parseStreamSize(
 		await file.readBytes(streamOffset, FRAME_PREFIX_LENGTH)
 	);
-	if (declaredSizeBytes === null || declaredSizeBytes === file.sizeBytes) return false;
-	return file.sizeBytes - streamOffset < declaredSizeBytes * MIN_SIZE_RATIO;
+	if (!declaredSizeBytes) return null;
+	if (declaredSizeBytes === file.sizeBytes) return 1;
+	return (file.sizeBytes - streamOffset) / declaredSizeBytes;
 }
 
 function parseStreamSize(frame: Uint8Array): number | null {

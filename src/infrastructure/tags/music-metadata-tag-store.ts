@@ -8,7 +8,11 @@ import { createBufferedFile } from './buffered-file';
 import { convertToFileTags } from './convert-metadata';
 import { selectFrontCover } from './cover-pictures';
 import { FileTokenizer } from './file-tokenizer';
+import { hasPartialLastFrame } from './partial-frame';
 import { isTruncated } from './truncation';
+
+/** Finding the duration of these takes one read, and also reveals truncation. */
+const OGG_FORMATS = ['ogg', 'opus'];
 
 export function createMusicMetadataTagStore(): TagStore {
 	return {
@@ -19,7 +23,7 @@ export function createMusicMetadataTagStore(): TagStore {
 				// The default separator, "/", splits a name such as "AM/FM".
 				id3v23Separator: '',
 				estimateDuration: true,
-				duration: knownDurationMs === null,
+				duration: knownDurationMs === null || OGG_FORMATS.includes(format),
 			});
 			const tags = convertToFileTags(metadata);
 			const durationMs = tags.durationMs ?? knownDurationMs;
@@ -27,6 +31,7 @@ export function createMusicMetadataTagStore(): TagStore {
 				tags: { ...tags, durationMs },
 				cover: getCoverImage(metadata),
 				isDamaged: durationMs === null || (await isTruncated(bufferedFile, metadata)),
+				hasPartialFrame: await hasPartialLastFrame(bufferedFile, metadata.format),
 			};
 		},
 	};

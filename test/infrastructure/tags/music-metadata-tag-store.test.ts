@@ -1,6 +1,10 @@
+import fs from 'node:fs';
+
+import { updateBuffer } from 'music-metadata';
 import { describe, expect, it, vi } from 'vitest';
 
 import { StorageError } from '@/src/domain/storage';
+import { concatenateBytes } from '@/src/domain/tags/bytes';
 import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
 import { readFixture } from '@/test/support/test-device';
 
@@ -51,6 +55,14 @@ describe('tag conversion', () => {
 		}
 	);
 
+	it('takes the year from a Vorbis YEAR comment', async () => {
+		const bytes = await updateBuffer(readFixture('formats/tone.flac'), {
+			native: { DATE: null, YEAR: '1999' },
+		});
+
+		expect((await readTags(bytes, 'flac')).year).toBe(1999);
+	});
+
 	it('reads a track number with a leading zero', async () => {
 		expect((await readSingleFrame('TRCK', '03')).trackNumber).toBe(3);
 	});
@@ -71,7 +83,42 @@ describe('tag conversion', () => {
 	});
 });
 
+describe.each([
+	['mp3', 'TXXX:USLT'],
+	['mp3', 'TXXX:lyrics-eng'],
+	['mp3', 'TXXX:UNSYNCEDLYRICS'],
+	['flac', 'lyrics-eng'],
+	['opus', 'lyrics-XXX'],
+])('lyrics in a %s file with the tag %s', (format, tagId) => {
+	const createBytes = () =>
+		updateBuffer(readFixture(`formats/tone.${format}`), {
+			lyrics: null,
+			native: { [tagId]: 'Rain / Sun\nSnow' },
+		});
+
+	it('are read', async () => {
+		expect((await readTags(await createBytes(), format)).lyrics).toBe('Rain / Sun\nSnow');
+	});
+
+	it('can be removed', async () => {
+		const bytes = await tagStore.applyTagEdits(await createBytes(), format, { lyrics: null });
+
+		expect((await readTags(bytes, format)).lyrics).toBeNull();
+	});
+});
+
 describe('readMetadata', () => {
+	it('reads an MP3 file with a 300 KB cover with three storage calls', async () => {
+		const taggedBytes = await updateBuffer(readFixture('formats/tone.mp3'), {
+			picture: [{ format: 'image/jpeg', data: new Uint8Array(300_000) }],
+		});
+		const file = createMemoryFile(concatenateBytes([taggedBytes, new Uint8Array(1_000_000)]));
+
+		await tagStore.readMetadata(file, 'mp3', null);
+
+		expect(file.readBytes).toHaveBeenCalledTimes(3);
+	});
+
 	it('reads a small Ogg file with one storage call', async () => {
 		const file = createMemoryFile(readFixture('formats/tone.ogg'));
 
@@ -85,10 +132,10 @@ describe('readMetadata', () => {
 		async (format) => {
 			const file = createMemoryFile(readFixture(`formats/tone.${format}`));
 
-			const { tags, isDamaged } = await tagStore.readMetadata(file, format, 2000);
+			const metadata = await tagStore.readMetadata(file, format, 2000);
 
-			expect(isDamaged).toBe(false);
-			expect(tags.durationMs).toBeCloseTo(2000, -3);
+			expect(metadata).toMatchObject({ isDamaged: false, hasPartialFrame: false });
+			expect(metadata.tags.durationMs).toBeCloseTo(2000, -3);
 		}
 	);
 
@@ -97,6 +144,31 @@ describe('readMetadata', () => {
 		const file = createMemoryFile(bytes.subarray(0, Math.floor(bytes.length / 2)));
 
 		expect((await tagStore.readMetadata(file, format, null)).isDamaged).toBe(true);
+	});
+
+	it('detects a long truncated Ogg file whose duration is known', async () => {
+		const bytes = new Uint8Array(fs.readFileSync('dev/sample-library/clips/102s.ogg'));
+		const file = createMemoryFile(bytes.subarray(0, -10_000));
+
+		expect((await tagStore.readMetadata(file, 'ogg', 98_000)).isDamaged).toBe(true);
+	});
+
+	it('accepts a WAV file whose sizes are unset', async () => {
+		const bytes = readFixture('formats/tone.wav').slice();
+		const dataSizeOffset = Buffer.from(bytes).indexOf('data') + 4;
+		bytes.fill(0xff, 4, 8).fill(0xff, dataSizeOffset, dataSizeOffset + 4);
+
+		const { isDamaged } = await tagStore.readMetadata(createMemoryFile(bytes), 'wav', null);
+
+		expect(isDamaged).toBe(false);
+	});
+
+	it.each(['mp3', 'aac'])('detects a partial last frame in an %s file', async (format) => {
+		const file = createMemoryFile(readFixture(`formats/tone.${format}`).subarray(0, -3));
+
+		const metadata = await tagStore.readMetadata(file, format, 2000);
+
+		expect(metadata).toMatchObject({ isDamaged: false, hasPartialFrame: true });
 	});
 
 	it('rejects with the storage error when a read fails', async () => {

@@ -45,13 +45,13 @@ export async function parseFile(
 export async function completeTrack(
 	dependencies: ReadDependencies,
 	directoryCache: DirectoryCache,
-	{ mediaFile, sizeBytes, tags, cover, isDamaged }: ParsedFile
+	{ mediaFile, sizeBytes, tags, cover, isDamaged, hasPartialFrame }: ParsedFile
 ): Promise<TrackReadResult> {
 	const art = await storeTrackArt(dependencies, directoryCache, mediaFile.path, cover);
 	const record = createTrackRecord(tags, createOrigin(mediaFile, sizeBytes, art));
 
 	if (sizeBytes === 0) return { record, problem: 'empty' };
-	return { record, problem: isDamaged ? 'damaged' : null };
+	return { record, problem: isDamaged || hasPartialFrame ? 'damaged' : null };
 }
 
 /** Lists an unreadable file by its name. */
