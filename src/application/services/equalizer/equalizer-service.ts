@@ -18,6 +18,7 @@ import {
 	type EqualizerState,
 } from '@/src/domain/equalizer/equalizer-state';
 import { logError } from '@/src/domain/log-error';
+import type { UndoAction } from '@/src/domain/playback/player-state';
 
 import { createEffectsUpdater } from './effects-updater';
 
@@ -34,7 +35,7 @@ export interface EqualizerService {
 	/** Discards unsaved changes and the selected scope. */
 	revertSettings(): Promise<void>;
 	/** Returns the current track to the global profile. */
-	deleteTrackProfile(): Promise<void>;
+	deleteTrackProfile(): Promise<UndoAction>;
 }
 
 type EqualizerDependencies = Pick<
@@ -93,6 +94,11 @@ export function createEqualizerService(dependencies: EqualizerDependencies): Equ
 		await updateEffects();
 	}
 
+	async function saveProfile(trackId: string | null, settings: EqSettings): Promise<void> {
+		await sql.runTransaction((transaction) => saveEqProfile(transaction, trackId, settings));
+		await changes.publish('eqProfiles');
+	}
+
 	return {
 		store,
 		async start() {
@@ -122,20 +128,18 @@ export function createEqualizerService(dependencies: EqualizerDependencies): Equ
 		async saveSettings() {
 			const state = store.getState();
 			const trackId = getActiveScope(state) === 'track' ? state.trackId : null;
-			await sql.runTransaction((transaction) =>
-				saveEqProfile(transaction, trackId, getActiveSettings(state))
-			);
-			await changes.publish('eqProfiles');
+			await saveProfile(trackId, getActiveSettings(state));
 			if (store.getState().draftSettings === state.draftSettings)
 				await updateState({ draftSettings: null });
 		},
 		revertSettings: () => updateState(NO_EDITS),
 		async deleteTrackProfile() {
-			const { trackId } = store.getState();
-			if (trackId === null) return;
+			const { trackId, trackSettings } = store.getState();
+			if (trackId === null || trackSettings === null) return async () => {};
 			await sql.runTransaction((transaction) => deleteEqProfile(transaction, trackId));
 			await changes.publish('eqProfiles');
 			await updateState(NO_EDITS);
+			return () => saveProfile(trackId, trackSettings);
 		},
 	};
 }

@@ -92,6 +92,16 @@ describe('equalizer service', () => {
 		expect(getBassBoost()).toBe(100);
 	});
 
+	it('restores a deleted track profile on undo', async () => {
+		const { equalizer, saveBassBoost, getBassBoost } = await createEqualizerFixture();
+		await saveBassBoost('track', 600);
+		const undoDeletion = await equalizer.deleteTrackProfile();
+
+		await undoDeletion();
+
+		expect(getBassBoost()).toBe(600);
+	});
+
 	it.each([
 		['track', 0],
 		['global', 400],
