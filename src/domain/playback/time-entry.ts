@@ -13,7 +13,7 @@ const TIME_PATTERN = /^(\d{1,6}(?::[0-5]?\d){0,2})(?:[.,](\d{1,3}))?$/;
 
 export const AB_RANGE_ERROR_MESSAGES: Record<AbRangeError, string> = {
 	outsideTrack: 'A and B must be within the song',
-	endNotAfterStart: 'B must come after A',
+	endNotAfterStart: 'B must be after A',
 	tooShort: 'A and B must be at least 1 second apart',
 };
 

@@ -81,7 +81,7 @@ describe('createTimeEntrySchema', () => {
 		[{ position: '4:13' }, 'position', 'The song ends at 4:12'],
 		[{ start: 'intro' }, 'start', 'Enter a time like 2:34'],
 		[{ end: '1:00' }, 'start', 'Enter A as well'],
-		[{ start: '1:00', end: '0:30' }, 'end', 'B must come after A'],
+		[{ start: '1:00', end: '0:30' }, 'end', 'B must be after A'],
 		[{ start: '1:00', end: '1:00.9' }, 'end', 'A and B must be at least 1 second apart'],
 	])('reports %j on the field %s', (fields, fieldName, message) => {
 		const { error } = schema.safeParse({ position: '0:00', start: '', end: '', ...fields });
