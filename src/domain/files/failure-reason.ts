@@ -1,3 +1,4 @@
+import { logError } from '@/src/domain/log-error';
 import { getFileName } from '@/src/domain/path';
 import { isDiskFullError } from '@/src/domain/scan/disk-full-error';
 import { StorageError, type StorageErrorCode } from '@/src/domain/storage';
@@ -29,6 +30,8 @@ export function getFailureReason(error: unknown): string {
 	return 'Something went wrong. Try again.';
 }
 
+/** Also logs `error`, because the sentence for users omits its cause. */
 export function toFileFailure(path: string, error: unknown): FileFailure {
+	logError(`File operation failed for path ${path}`, error);
 	return { name: getFileName(path), reason: getFailureReason(error) };
 }

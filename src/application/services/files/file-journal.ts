@@ -35,8 +35,8 @@ export interface FileTransfer {
 
 /**
  * Changes one entry at a time under the storage mutex, such that the old or the new file is whole
- * after any failure. See docs/storage.md. Callers of `transferFile`, `renameEntry` and `deleteFile`
- * work in batches, and publish `FILE_CHANGE_TOPICS` themselves.
+ * after any failure. See docs/storage.md. The caller of a change publishes `FILE_CHANGE_TOPICS`, so
+ * that a batch does not publish for each file.
  */
 export interface FileJournal {
 	/** `createBytes` runs under the mutex, so the file that it reads is the file that is replaced. */
@@ -82,6 +82,8 @@ export function createFileJournal(dependencies: FileJournalDependencies): FileJo
 		performSteps: (entry: JournalEntry) => Promise<void>
 	): Promise<void> {
 		await requireWriteAccess(permissions, getParentPath(fields.destinationPath));
+		// Rejects for an ejected volume, where each remaining file of a batch would stay pending.
+		await storage.getFileInfo(fields.destinationPath);
 		const entry = { ...fields, id: createId() };
 		await recordEntry(entry);
 		try {
@@ -102,7 +104,6 @@ export function createFileJournal(dependencies: FileJournalDependencies): FileJo
 					{ operation: 'write', sourcePath: path, destinationPath: path },
 					(entry) => performWrite(storage, entry, bytes)
 				);
-				await changes.publish('files');
 			}),
 
 		transferFile: ({ isReplacing, ...fields }) =>

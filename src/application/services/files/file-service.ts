@@ -56,14 +56,10 @@ export function createFileService(dependencies: FileServiceDependencies): FileSe
 		dependencies;
 	const getRootPaths = (): readonly string[] => libraries.getActiveLibrary().directories;
 
-	async function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
-		// Moving a directory would separate a pending entry from its intermediate files.
+	/** Moving a directory would otherwise separate a pending entry from its intermediate files. */
+	async function runAfterRecovery<Result>(change: () => Promise<Result>): Promise<Result> {
 		await fileJournal.recoverOperations();
-		try {
-			return await change();
-		} finally {
-			await changes.publish(...FILE_CHANGE_TOPICS);
-		}
+		return change();
 	}
 
 	return {
@@ -86,19 +82,22 @@ export function createFileService(dependencies: FileServiceDependencies): FileSe
 			const newName = preserveAudioExtension(await requireEntry(storage, path), name);
 			requireValidName(newName);
 			if (newName === getFileName(path)) return;
-			await runChange(async () => {
-				await fileJournal.renameEntry(path, newName);
+			try {
+				await runAfterRecovery(() => fileJournal.renameEntry(path, newName));
 				// A running scan has listed the old name, so it needs another pass.
 				if (scan.store.getState().progress) scan.rescanInBackground();
-			});
+			} finally {
+				await changes.publish(...FILE_CHANGE_TOPICS);
+			}
 		},
 		pasteFiles: (clipboard, path, options) =>
-			runChange(() => pasteFiles(dependencies, clipboard, path, options)),
+			runAfterRecovery(() => pasteFiles(dependencies, clipboard, path, options)),
 
 		planEntryDelete: (paths) => planEntryDelete(storage, paths),
 		planTrackDelete: async (collection) =>
 			planTrackDelete(sql, await catalog.getTrackIds(collection)),
-		deleteFiles: (plan, options) => runChange(() => deleteFiles(dependencies, plan, options)),
+		deleteFiles: (plan, options) =>
+			runAfterRecovery(() => deleteFiles(dependencies, plan, options)),
 
 		findUngrantedDirectory: (paths) =>
 			findUngrantedDirectory(permissions, getRootPaths(), paths),

@@ -44,12 +44,11 @@ export async function pasteFiles(
 		files.map((item) => createTransferTask(dependencies, mode, item)),
 		options
 	);
-	const isSourceObsolete =
-		mode === 'move' && !fileResult.isCancelled && directoryResult.failures.length === 0;
-	const sourceDirectories = plan.directories.map(({ source }) => source.path).reverse();
-	const cleanupFailures = isSourceObsolete
-		? await deleteEmptyDirectories(dependencies, sourceDirectories)
-		: [];
+	const obsoletePaths =
+		directoryResult.failures.length === 0
+			? listObsoleteDirectories(plan.directories, mode, fileResult)
+			: [];
+	const cleanupFailures = await deleteEmptyDirectories(dependencies, obsoletePaths.reverse());
 
 	return {
 		...fileResult,
@@ -61,6 +60,18 @@ export async function pasteFiles(
 			...cleanupFailures,
 		],
 	};
+}
+
+/** Lists the directories that a cancelled paste has created, or that a finished move has left. */
+function listObsoleteDirectories(
+	directories: readonly PasteItem[],
+	mode: FileClipboard['mode'],
+	{ isCancelled }: FileOperationResult
+): string[] {
+	if (isCancelled) {
+		return directories.filter(({ existing }) => !existing).map((item) => item.destinationPath);
+	}
+	return mode === 'move' ? directories.map(({ source }) => source.path) : [];
 }
 
 /** Returns the items that are not skipped, or null when the user cancels. */

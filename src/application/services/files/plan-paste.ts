@@ -68,13 +68,20 @@ export async function planPaste(
 	for (const item of createItems(sources, destinationDirectory, existingEntries)) {
 		await addItem(item);
 	}
-	return { ...plan, files: sortAudioLast(plan.files) };
+	return plan;
 }
 
-/** Covers and `.nomedia` files must be present when the tracks beside them are indexed. */
-function sortAudioLast(items: readonly PasteItem[]): PasteItem[] {
-	const isAudio = ({ source }: PasteItem): boolean => isSupportedAudioPath(source.path);
-	return [...items.filter((item) => !isAudio(item)), ...items.filter(isAudio)];
+/**
+ * Covers and `.nomedia` files come first, because indexing a track reads them. Subdirectories come
+ * last, so that an interrupted move splits the files of at most one directory.
+ */
+function sortForTransfer(entries: readonly FileInfo[]): FileInfo[] {
+	const files = entries.filter(({ isDirectory }) => !isDirectory);
+	return [
+		...files.filter(({ path }) => !isSupportedAudioPath(path)),
+		...files.filter(({ path }) => isSupportedAudioPath(path)),
+		...entries.filter(({ isDirectory }) => isDirectory),
+	];
 }
 
 function createItems(
@@ -83,7 +90,7 @@ function createItems(
 	existingEntries: readonly FileInfo[]
 ): PasteItem[] {
 	const existingByKey = new Map(existingEntries.map((entry) => [getPathKey(entry.path), entry]));
-	return sources.map((source) => {
+	return sortForTransfer(sources).map((source) => {
 		const path = joinPath(directoryPath, getFileName(source.path));
 		const existing = existingByKey.get(getPathKey(path)) ?? null;
 		return { source, destinationPath: existing?.path ?? path, existing };

@@ -1,8 +1,8 @@
 import { createDirectoryCache } from '@/src/application/services/scan/directory-cache';
 import { indexFile } from '@/src/application/services/scan/index-file';
 import type { ReadDependencies } from '@/src/application/services/scan/scan-dependencies';
-import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
 import { listTrackPathsWithin } from '@/src/database/files/file-track-repository';
+import { relocateLibraryDirectories } from '@/src/database/libraries/library-repository';
 import {
 	insertMoveCandidates,
 	moveAndMergeTracks,

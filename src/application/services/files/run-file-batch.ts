@@ -15,13 +15,13 @@ export interface FileTask {
 	readonly run: () => Promise<void>;
 }
 
-/** Runs `tasks` in order and collects their failures. The caller publishes the final change. */
+/** Runs `tasks` in order, publishes their changes and collects their failures. */
 export async function runFileBatch(
 	changes: ChangeNotifier,
 	tasks: readonly FileTask[],
 	{ signal, onProgress }: FileOperationOptions = {}
 ): Promise<FileOperationResult> {
-	const { reportChange } = createThrottledPublisher(changes);
+	const { reportChange, publishPendingTopics } = createThrottledPublisher(changes);
 	const failures: FileFailure[] = [];
 	let processedCount = 0;
 
@@ -38,8 +38,9 @@ export async function runFileBatch(
 			failures.push(toFileFailure(task.path, error));
 		}
 		processedCount += 1;
-		if (processedCount < tasks.length) await reportChange(...FILE_CHANGE_TOPICS);
+		await reportChange(...FILE_CHANGE_TOPICS);
 	}
+	await publishPendingTopics();
 
 	return {
 		completedCount: processedCount - failures.length,

@@ -66,7 +66,7 @@ describe('renameEntry', () => {
 		expect(await getTrackId(app, expectedPath)).toBe(trackId);
 	});
 
-	it('leaves a sibling directory with the same prefix alone', async () => {
+	it('does not change a sibling directory with the same prefix', async () => {
 		const app = await startAppWithFiles({
 			'A/1.mp3': 'One',
 			'A0/2.mp3': 'Two',
@@ -146,7 +146,7 @@ describe('deleteFiles', () => {
 });
 
 describe('planTrackDelete', () => {
-	it('leaves out cloud and blacklisted tracks and counts a repeated track once', async () => {
+	it('omits cloud and blacklisted tracks', async () => {
 		const app = await startAppWithFiles({
 			'local.mp3': 'Local',
 			'cloud.mp3': 'Cloud',
@@ -161,21 +161,30 @@ describe('planTrackDelete', () => {
 				"UPDATE tracks SET source = 'cloud', uri = 'locker:1' WHERE id = ?",
 				[cloudId]
 			);
-			await runStatement(
-				"INSERT INTO blacklist_entries (id, type, key, created_at) VALUES ('1', 'track', ?, 0)",
-				[hiddenId]
-			);
 		});
+		await app.services.blacklist.addEntries({ type: 'track', keys: [hiddenId] });
 
 		const plan = await app.services.files.planTrackDelete({
 			kind: 'tracks',
-			trackIds: [localId, localId, cloudId, hiddenId],
+			trackIds: [localId, cloudId, hiddenId],
 		});
 
 		expect(plan).toMatchObject({ filePaths: [toMusicPath('local.mp3')], cloudTrackCount: 1 });
 	});
 
-	it('leaves out the non-audio files of a directory', async () => {
+	it('lists a repeated track once', async () => {
+		const app = await startAppWithFiles({ '1.mp3': 'One' });
+		const trackId = await getTrackId(app, '1.mp3');
+
+		const plan = await app.services.files.planTrackDelete({
+			kind: 'tracks',
+			trackIds: [trackId, trackId],
+		});
+
+		expect(plan.filePaths).toEqual([toMusicPath('1.mp3')]);
+	});
+
+	it('omits the non-audio files of a directory', async () => {
 		const { services } = await startAppWithFiles({ 'A/1.mp3': 'One', 'A/rip.log': '' });
 
 		const plan = await services.files.planTrackDelete({
