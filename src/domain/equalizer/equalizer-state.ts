@@ -3,7 +3,7 @@ import type { EffectSupport, EqSettings } from './eq-settings';
 export type EqScope = 'global' | 'track';
 
 export interface EqualizerState {
-	/** Null until the device has answered. */
+	/** Null until `getSupport` resolves. */
 	readonly support: EffectSupport | null;
 	/** The current library track. Without one, the `track` scope is unavailable. */
 	readonly trackId: string | null;

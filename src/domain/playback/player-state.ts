@@ -1,6 +1,7 @@
 import type { NamedCollection } from '@/src/domain/collection';
 import type { SortOrder } from '@/src/domain/settings';
 import type { Track, TrackSummary } from '@/src/domain/track';
+import type { UndoAction } from '@/src/domain/undo-action';
 
 import type { AbRange } from './ab-range';
 import type { RepeatMode } from './repeat-mode';
@@ -53,8 +54,6 @@ export interface QueueRow {
 	/** False for a track that playback skips, such as one on an ejected card. */
 	readonly isAvailable: boolean;
 }
-
-export type UndoAction = () => Promise<void>;
 
 export interface PlayOptions {
 	/** Defaults to the first track, or to a random one when shuffled. */

@@ -10,7 +10,7 @@ async function loadStore(stateStorage = createMemoryStateStorage()) {
 	return store;
 }
 
-function createStorageWith(storedText: string) {
+function createSeededStorage(storedText: string) {
 	const stateStorage = createMemoryStateStorage();
 	stateStorage.values.set('settings', storedText);
 	return stateStorage;
@@ -29,7 +29,7 @@ describe('createSettingsStore', () => {
 	it('resets only the stored field that is invalid', async () => {
 		const storedText = '{"version":0,"state":{"themeId":400,"crossfadeSec":5}}';
 
-		const store = await loadStore(createStorageWith(storedText));
+		const store = await loadStore(createSeededStorage(storedText));
 
 		expect(store.getState()).toMatchObject({ themeId: 26, crossfadeSec: 5 });
 	});
@@ -37,7 +37,7 @@ describe('createSettingsStore', () => {
 	it.each(['{"state":{"them', 'null', '{"state":"text"}', ''])(
 		'uses the defaults when the stored text is %j',
 		async (storedText) => {
-			const store = await loadStore(createStorageWith(storedText));
+			const store = await loadStore(createSeededStorage(storedText));
 
 			expect(store.getState()).toEqual(DEFAULT_SETTINGS);
 		}

@@ -26,7 +26,7 @@ async function getMatchedUris(
 }
 
 describe('matchTracks', () => {
-	it('matches the same path on another volume whatever its duration', async () => {
+	it('matches the same path on another volume regardless of its duration', async () => {
 		expect(
 			await getMatchedUris(
 				[`${OLD_ROOT}/A/01.mp3`],

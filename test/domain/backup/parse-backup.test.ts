@@ -29,7 +29,7 @@ describe('parseBackup', () => {
 		expect(parseBackup(BACKUP_V1_TEXT)).toEqual(JSON.parse(BACKUP_V1_TEXT));
 	});
 
-	it('refuses a newer version whatever its contents', () => {
+	it('refuses a newer version regardless of its contents', () => {
 		expect(() => parseBackup('{"format":"spindle-backup","version":2}')).toThrow(
 			'This backup was made by a newer version of Spindle.'
 		);

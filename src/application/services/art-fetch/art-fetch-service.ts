@@ -1,5 +1,4 @@
-import { Mutex } from 'async-mutex';
-
+import { coalesceCalls } from '@/src/application/coalesce-calls';
 import { logError } from '@/src/domain/log-error';
 
 import type { ArtFetchDependencies } from './look-up-album';
@@ -10,33 +9,26 @@ export interface ArtFetchService {
 	start(): Promise<void>;
 	/** Resolves after a pass that began after this call. Never rejects. */
 	fetchMissingArt(): Promise<void>;
-	/** Puts an album ahead of the others until the returned function is called. */
+	/** Gives an album the highest priority until the returned function is called. */
 	prioritizeAlbum(albumKey: string): () => void;
 }
 
 export function createArtFetchService(dependencies: ArtFetchDependencies): ArtFetchService {
 	const { changes, settingsStore, networkMonitor } = dependencies;
-	const passMutex = new Mutex();
 	const priorityAlbumKeys: string[] = [];
-	let queuedPass: Promise<void> | null = null;
 	let passController = new AbortController();
 
-	async function runQueuedPass(): Promise<void> {
-		queuedPass = null;
+	const requestPass = coalesceCalls(() => {
 		passController = new AbortController();
-		await runFetchPass({
+		return runFetchPass({
 			...dependencies,
 			signal: passController.signal,
 			getPriorityAlbumKey: () => priorityAlbumKeys.at(-1),
-		});
-	}
+		}).catch((error: unknown) => logError('Art fetch pass failed', error));
+	});
 
 	async function fetchMissingArt(): Promise<void> {
-		if (settingsStore.getState().artFetch === 'off') return;
-		queuedPass ??= passMutex
-			.runExclusive(runQueuedPass)
-			.catch((error: unknown) => logError('Art fetch pass failed', error));
-		await queuedPass;
+		if (settingsStore.getState().artFetch !== 'off') await requestPass();
 	}
 
 	return {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { coalesceCalls } from '@/src/application/coalesce-calls';
 import type { ServiceContext } from '@/src/application/service-context';
 import type { PlaybackService } from '@/src/application/services/playback/playback-service';
 import {
@@ -18,9 +19,7 @@ import {
 	type EqualizerState,
 } from '@/src/domain/equalizer/equalizer-state';
 import { logError } from '@/src/domain/log-error';
-import type { UndoAction } from '@/src/domain/playback/player-state';
-
-import { createEffectsUpdater } from './effects-updater';
+import type { UndoAction } from '@/src/domain/undo-action';
 
 /** Applies the current track's profile, or else the global one, while the master switch is on. */
 export interface EqualizerService {
@@ -68,10 +67,16 @@ export function createEqualizerService(dependencies: EqualizerDependencies): Equ
 	const { sql, changes, settingsStore, audioEffects, playback } = dependencies;
 	const store = createStore(() => INITIAL_STATE);
 	const profileMutex = new Mutex();
-	const updateEffects = createEffectsUpdater(audioEffects, () => {
+	/** Null while the effects are released, and undefined before the first update. */
+	let appliedSettings: EqSettings | null | undefined;
+
+	const updateEffects = coalesceCalls(async () => {
 		const state = store.getState();
 		const isEnabled = settingsStore.getState().eqMasterEnabled && hasAnyEffect(state.support);
-		return isEnabled ? getActiveSettings(state) : null;
+		const settings = isEnabled ? getActiveSettings(state) : null;
+		if (settings === appliedSettings) return;
+		await (settings ? audioEffects.applySettings(settings) : audioEffects.releaseEffects());
+		appliedSettings = settings;
 	});
 
 	async function updateState(update: Partial<EqualizerState>): Promise<void> {
@@ -85,7 +90,7 @@ export function createEqualizerService(dependencies: EqualizerDependencies): Equ
 			const globalSettings = (await getEqProfile(sql, null)) ?? FLAT_EQ_SETTINGS;
 			const trackSettings = trackId === null ? null : await getEqProfile(sql, trackId);
 			const state = store.getState();
-			// Only unsaved changes to the global profile outlast the track.
+			// A track change discards unsaved changes, except those to the global profile.
 			const hasGlobalDraft =
 				state.draftSettings !== null && getActiveScope(state) === 'global';
 			const edits = trackId === state.trackId || hasGlobalDraft ? {} : NO_EDITS;

@@ -42,18 +42,18 @@ export function getSourceVolume(session: PlaybackSession, track: PlayerTrack): n
 }
 
 /** Returns true when the file was moved or rewritten between two reads of the same track. */
-export function hasFileChanged(earlier: PlayerTrack, later: PlayerTrack): boolean {
-	if (earlier.id === null || later.id === null) return false;
+export function hasFileChanged(previousTrack: PlayerTrack, track: PlayerTrack): boolean {
+	if (previousTrack.id === null || track.id === null) return false;
 	return (
-		earlier.uri !== later.uri ||
-		earlier.sizeBytes !== later.sizeBytes ||
-		earlier.fileModifiedAt !== later.fileModifiedAt
+		previousTrack.uri !== track.uri ||
+		previousTrack.sizeBytes !== track.sizeBytes ||
+		previousTrack.fileModifiedAt !== track.fileModifiedAt
 	);
 }
 
 /**
- * Returns true when the file changed under the engine. Its open descriptor keeps playing, but a
- * seek would reopen the earlier path at the earlier byte offsets.
+ * Returns true when the file changed after the engine opened it. The open descriptor keeps
+ * playing, but a seek would reopen the previous path at the previous byte offsets.
  */
 export function isCurrentSourceStale({ current, store }: PlaybackSession): boolean {
 	const { currentTrack } = store.getState();

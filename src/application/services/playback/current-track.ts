@@ -21,18 +21,18 @@ export function setCurrentTrack(
 	{ queue, track, resumePoint }: TrackSelection
 ): void {
 	const item = track?.id === null ? null : getCurrentItem(queue);
-	const start = resumePoint?.itemId === item?.id ? resumePoint : null;
-	session.playedMs = start?.playedMs ?? 0;
+	const startPoint = resumePoint?.itemId === item?.id ? resumePoint : null;
+	session.playedMs = startPoint?.playedMs ?? 0;
 	session.failedPreloadItemId = null;
 	session.progressStore.setState({
-		positionMs: start?.positionMs ?? 0,
+		positionMs: startPoint?.positionMs ?? 0,
 		durationMs: track?.durationMs ?? 0,
 	});
 	setQueue(session, queue, {
 		currentTrack: track,
 		currentItemId: item?.id ?? null,
 		context: item?.context ?? null,
-		abRange: start?.abRange ?? null,
+		abRange: startPoint?.abRange ?? null,
 	});
 }
 

@@ -1,3 +1,4 @@
+import type { AudioSource } from '@/src/application/ports/audio-engine';
 import { isAbRangeComplete } from '@/src/domain/playback/ab-range';
 import { planTransition, type Transition } from '@/src/domain/playback/transition';
 import { getTrackEndSearch } from '@/src/domain/queue/queue-search';
@@ -67,7 +68,7 @@ function getTransition(session: PlaybackSession, { itemId, track }: PlayableItem
 function getReusableSource(
 	session: PlaybackSession,
 	{ itemId, track }: PlayableItem
-): NextSource['source'] | null {
+): AudioSource | null {
 	const { next } = session;
 	const isReusable =
 		next?.itemId === itemId &&

@@ -8,9 +8,9 @@ import type {
 	PlayerState,
 	PlayOptions,
 	PlayResult,
-	UndoAction,
 } from '@/src/domain/playback/player-state';
 import type { SleepTimer, SleepTimerState } from '@/src/domain/playback/sleep-timer';
+import type { UndoAction } from '@/src/domain/undo-action';
 
 import { restoreSession } from './library-sync';
 import { createOperationRunner } from './operation-runner';

@@ -1,5 +1,5 @@
 import type { NamedCollection } from '@/src/domain/collection';
-import type { PlayOptions, PlayResult, UndoAction } from '@/src/domain/playback/player-state';
+import type { PlayOptions, PlayResult } from '@/src/domain/playback/player-state';
 import { resolveStartIndex } from '@/src/domain/playback/start-index';
 import {
 	hasUserAddedItems,
@@ -10,6 +10,7 @@ import {
 import { addTracks, moveItem, removeItems, replaceQueue } from '@/src/domain/queue/queue-edits';
 import { restoreItems } from '@/src/domain/queue/queue-restore';
 import { shuffleQueue } from '@/src/domain/queue/queue-shuffle';
+import type { UndoAction } from '@/src/domain/undo-action';
 
 import { getResumePoint } from './current-track';
 import { isSessionPlaying, type PlaybackSession } from './playback-session';

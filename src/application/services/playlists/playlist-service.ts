@@ -22,7 +22,6 @@ import type { SqlTransaction } from '@/src/database/sql-client';
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import type { CollectionRef } from '@/src/domain/collection';
 import { createId } from '@/src/domain/id';
-import type { UndoAction } from '@/src/domain/playback/player-state';
 import {
 	playlistNameSchema,
 	type EntryCounts,
@@ -31,6 +30,7 @@ import {
 	type PlaylistEntry,
 } from '@/src/domain/playlists/playlist';
 import type { PlaylistImport } from '@/src/domain/playlists/resolve-locations';
+import type { UndoAction } from '@/src/domain/undo-action';
 
 import { pickM3uFile, saveM3uFile } from './m3u-files';
 

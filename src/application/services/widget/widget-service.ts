@@ -1,5 +1,4 @@
-import { Mutex } from 'async-mutex';
-
+import { coalesceCalls } from '@/src/application/coalesce-calls';
 import type { ServiceContext } from '@/src/application/service-context';
 import { logError } from '@/src/domain/log-error';
 
@@ -19,25 +18,19 @@ type WidgetDependencies = SnapshotDependencies &
 
 export function createWidgetService(dependencies: WidgetDependencies): WidgetService {
 	const { changes, networkMonitor, playback, settingsStore, widgetPublisher } = dependencies;
-	const mutex = new Mutex();
-	let queuedUpdate: Promise<void> | null = null;
 	let publishedJson: string | null = null;
+	let isRedrawRequested = false;
 
-	async function publishChanges(): Promise<void> {
-		queuedUpdate = null;
+	const updateWidgets = coalesceCalls(async () => {
+		if (isRedrawRequested) publishedJson = null;
+		isRedrawRequested = false;
 		if (!(await widgetPublisher.hasWidgets())) return;
 		const snapshot = await readWidgetSnapshot(dependencies);
 		const snapshotJson = JSON.stringify(snapshot);
 		if (snapshotJson === publishedJson) return;
 		await widgetPublisher.publishSnapshot(snapshot);
 		publishedJson = snapshotJson;
-	}
-
-	/** Calls that arrive before an update has begun share that update. */
-	function updateWidgets(): Promise<void> {
-		queuedUpdate ??= mutex.runExclusive(publishChanges);
-		return queuedUpdate;
-	}
+	});
 
 	function requestUpdate(): void {
 		// Drawing blocks the native modules thread, which a loading track needs for its commands.
@@ -47,11 +40,9 @@ export function createWidgetService(dependencies: WidgetDependencies): WidgetSer
 
 	return {
 		updateWidgets,
-		async redrawWidgets() {
-			await mutex.runExclusive(() => {
-				publishedJson = null;
-			});
-			await updateWidgets();
+		redrawWidgets() {
+			isRedrawRequested = true;
+			return updateWidgets();
 		},
 		async start() {
 			playback.store.subscribe(requestUpdate);

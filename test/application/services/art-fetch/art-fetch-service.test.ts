@@ -119,7 +119,7 @@ describe('album selection', () => {
 });
 
 describe('results', () => {
-	it('fills in missing art and keeps embedded art', async () => {
+	it('sets missing art and keeps embedded art', async () => {
 		const { artSource, fetchArt, getArtSource } = await createArtFixture([
 			...createAlbumSeeds('A'),
 			{ title: 'Tagged', album: 'A', artist: 'Moss', artPath: 'file:///a.jpg' },

@@ -33,17 +33,16 @@ async function createEqualizerFixture({ isSupported = true } = {}) {
 }
 
 describe('equalizer service', () => {
-	it('applies a preview until it is reverted', async () => {
+	it('applies the saved profile again when a preview is reverted', async () => {
 		const { equalizer, getBassBoost } = await createEqualizerFixture();
-
 		await equalizer.previewSettings({ bassBoost: 400 });
-		const previewedBassBoost = getBassBoost();
+
 		await equalizer.revertSettings();
 
-		expect([previewedBassBoost, getBassBoost()]).toEqual([400, 0]);
+		expect(getBassBoost()).toBe(0);
 	});
 
-	it('sends only the last of the values that arrive together', async () => {
+	it('applies only the last of several concurrent previews', async () => {
 		const { equalizer, audioEffects } = await createEqualizerFixture();
 
 		await Promise.all(

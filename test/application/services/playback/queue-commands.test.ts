@@ -74,16 +74,16 @@ describe('queue commands', () => {
 		expect(getQueueTitles()).toEqual(['A']);
 	});
 
-	it('names the context only for items of the played collection', async () => {
-		const { playback, selectTracks } = await createPlayingFixture(['A', 'B']);
+	it.each([
+		['no context for an added item', 1, undefined],
+		['the context of the played collection after an added item', 2, 'A, B'],
+	])('publishes %s', async (_description, index, expectedName) => {
+		const { playback, selectTracks, getItemId } = await createPlayingFixture(['A', 'B']);
 		await playback.playNext(selectTracks('C'));
 
-		await playback.skipToNext();
-		const addedItemContext = playback.store.getState().context;
-		await playback.skipToNext();
+		await playback.playQueueItem(await getItemId(index));
 
-		expect(addedItemContext).toBeNull();
-		expect(playback.store.getState().context?.name).toBe('A, B');
+		expect(playback.store.getState().context?.name).toBe(expectedName);
 	});
 
 	it.each([

@@ -24,7 +24,7 @@ describe('gapless playback', () => {
 		expect(describePlayer()).toBe('B playing at 0');
 	});
 
-	it('loads the right item when the engine advanced to one that was just replaced', async () => {
+	it('loads the next item when the engine advances to a replaced source', async () => {
 		const { playback, engine, selectTracks, describePlayer } = await createPlayingFixture([
 			'A',
 			'B',

@@ -115,7 +115,7 @@ describe('playlist entries', () => {
 		expect(await getFirstPlaylistTitles(app)).toEqual(['B', 'C', 'A', 'D']);
 	});
 
-	it('counts hidden entries apart from playable ones', async () => {
+	it('counts hidden entries separately from playable ones', async () => {
 		const { playlists, playlist, hideTrack } = await createPlaylistFixture();
 
 		await hideTrack('B');
