@@ -54,8 +54,10 @@ async function confirmAbsence(pass: ScanPass, paths: ReadonlySet<string>): Promi
 	const unverifiedPaths: string[] = [];
 
 	for (const path of paths) {
-		if (journaledPaths.some((journaledPath) => isWithinDirectory(path, journaledPath)))
+		if (journaledPaths.some((journaledPath) => isWithinDirectory(path, journaledPath))) {
+			unverifiedPaths.push(path);
 			continue;
+		}
 		const { status } = await probeFile(pass, path);
 		if (status === 'absent') missingPaths.push(path);
 		else if (status !== 'present') unverifiedPaths.push(path);

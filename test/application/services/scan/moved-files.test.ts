@@ -2,6 +2,8 @@ import fs from 'node:fs';
 
 import { describe, expect, it, vi } from 'vitest';
 
+import { INTERNAL_ROOT, SD_CARD_ROOT } from '@/dev/volume-roots';
+import { insertJournalEntry } from '@/src/database/files/file-journal-repository';
 import {
 	addPlaylistEntry,
 	createRatedTrackFixture,
@@ -49,6 +51,28 @@ describe('a file moved by another app', () => {
 			id: trackId,
 			rating: 5,
 		});
+	});
+
+	it('is recognized once a pending operation on its old path has settled', async () => {
+		const { app, trackId, trackPath } = await createRatedTrackFixture();
+		const { storage } = app.device.adapters;
+		await app.sql.runTransaction((transaction) =>
+			insertJournalEntry(transaction, {
+				id: 'pending',
+				operation: 'copy',
+				sourcePath: trackPath,
+				destinationPath: `${MUSIC_PATH}/copy.mp3`,
+			})
+		);
+		storage.unmountVolume(INTERNAL_ROOT);
+		const movedPath = `${SD_CARD_ROOT}/Music/moved.mp3`;
+		moveHostFile(app.device, trackPath, movedPath);
+		await app.services.scan.scanLibrary();
+		storage.mountVolume(INTERNAL_ROOT);
+
+		await app.services.scan.scanLibrary();
+
+		expect(await getTrackByPath(app, movedPath)).toMatchObject({ id: trackId, rating: 5 });
 	});
 
 	it('keeps a playlist entry made before the move was recognized', async () => {
