@@ -13,14 +13,17 @@ export async function getArtPath(sql: SqlReader, digest: string): Promise<string
 	return row?.artPath ?? null;
 }
 
-export async function insertArtwork(
+/** Skips the artworks that already have a row. */
+export async function insertArtworks(
 	transaction: SqlTransaction,
-	{ digest, artPath }: StoredArtwork
+	artworks: readonly StoredArtwork[]
 ): Promise<void> {
-	await transaction.runStatement('INSERT INTO artworks (digest, art_path) VALUES (?, ?)', [
-		digest,
-		artPath,
-	]);
+	await transaction.runStatement(
+		`INSERT INTO artworks (digest, art_path)
+		SELECT value ->> 'digest', value ->> 'artPath' FROM json_each(?) WHERE true
+		ON CONFLICT DO NOTHING`,
+		[JSON.stringify(artworks)]
+	);
 }
 
 export async function getStoredSeedColor(sql: SqlReader, artPath: string): Promise<string | null> {

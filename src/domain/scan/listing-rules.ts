@@ -19,12 +19,12 @@ export function isScannablePath(path: string): boolean {
 	return !isHiddenPath(path) && isSupportedAudioPath(path);
 }
 
-/** Returns the paths of the cover images among a directory's `entries`, the preferred one first. */
-export function getDirectoryArtPaths(entries: readonly FileInfo[]): string[] {
-	const pathsByName = new Map(
+/** Returns the cover images among a directory's `entries`, the preferred one first. */
+export function selectCoverFiles(entries: readonly FileInfo[]): FileInfo[] {
+	const filesByName = new Map(
 		entries
 			.filter((entry) => !entry.isDirectory)
-			.map(({ path }) => [getPathKey(getFileName(path)), path])
+			.map((file) => [getPathKey(getFileName(file.path)), file])
 	);
-	return DIRECTORY_ART_FILE_NAMES.flatMap((fileName) => pathsByName.get(fileName) ?? []);
+	return DIRECTORY_ART_FILE_NAMES.flatMap((fileName) => filesByName.get(fileName) ?? []);
 }

@@ -6,9 +6,11 @@ import {
 	getArtPath,
 	getStoredSeedColor,
 	getUnreferencedArtworks,
-	insertArtwork,
+	insertArtworks,
 	updateSeedColor,
+	type StoredArtwork,
 } from '@/src/database/artwork/artwork-repository';
+import type { FileInfo } from '@/src/domain/storage';
 
 const MAX_THUMBNAIL_SIZE_PX = 720;
 /** Each holds a decoded bitmap in memory. */
@@ -17,38 +19,63 @@ const MAX_CONCURRENT_THUMBNAIL_COUNT = 3;
 export interface ArtworkService {
 	/** Stores a downscaled copy, once for each distinct image, and resolves with its `artPath`. */
 	storeImage(bytes: Uint8Array): Promise<string>;
+	/** Like `storeImage`, but leaves `insertArtworks` to the caller's own transaction. */
+	saveThumbnail(bytes: Uint8Array): Promise<StoredArtwork>;
+	/** Like `saveThumbnail`, but reads `file` only when its path, size or time is new. */
+	saveFileThumbnail(file: FileInfo): Promise<StoredArtwork>;
 	/** Resolves with the most prominent colour of a stored image as `#rrggbb`. */
 	getSeedColor(artPath: string): Promise<string>;
 	/** Deletes the images that no track and no art lookup references. */
 	deleteUnreferencedImages(): Promise<void>;
 }
 
-type ArtworkDependencies = Pick<ServiceContext, 'sql' | 'imageProcessor'>;
+type ArtworkDependencies = Pick<ServiceContext, 'sql' | 'storage' | 'imageProcessor'>;
 
-export function createArtworkService({ sql, imageProcessor }: ArtworkDependencies): ArtworkService {
+type ByteReader = () => Promise<Uint8Array> | Uint8Array;
+
+export function createArtworkService({
+	sql,
+	storage,
+	imageProcessor,
+}: ArtworkDependencies): ArtworkService {
 	// A caller stores an image before it writes the row that references it. The image is therefore
 	// pinned, by digest, until a cleanup has seen such a row.
-	const pinnedImages = new Map<string, Promise<string>>();
+	const pinnedImages = new Map<string, Promise<StoredArtwork>>();
 	const cleanupMutex = new Mutex();
 	const thumbnailSemaphore = new Semaphore(MAX_CONCURRENT_THUMBNAIL_COUNT);
 
-	async function saveImage(bytes: Uint8Array, digest: string): Promise<string> {
+	async function findOrCreateArtwork(
+		digest: string,
+		readBytes: ByteReader
+	): Promise<StoredArtwork> {
 		try {
 			const storedArtPath = await getArtPath(sql, digest);
-			if (storedArtPath) return storedArtPath;
+			if (storedArtPath) return { digest, artPath: storedArtPath };
 
 			const fileName = `${digest}.jpg`;
-			const artPath = await thumbnailSemaphore.runExclusive(() =>
-				imageProcessor.saveThumbnail(bytes, fileName, MAX_THUMBNAIL_SIZE_PX)
+			const artPath = await thumbnailSemaphore.runExclusive(async () =>
+				imageProcessor.saveThumbnail(await readBytes(), fileName, MAX_THUMBNAIL_SIZE_PX)
 			);
-			await sql.runTransaction((transaction) =>
-				insertArtwork(transaction, { digest, artPath })
-			);
-			return artPath;
+			return { digest, artPath };
 		} catch (error) {
 			pinnedImages.delete(digest);
 			throw error;
 		}
+	}
+
+	async function pinArtwork(
+		digestInput: Uint8Array,
+		readBytes: ByteReader
+	): Promise<StoredArtwork> {
+		const digest = await imageProcessor.computeDigest(digestInput);
+		await cleanupMutex.waitForUnlock();
+		const pendingArtwork = pinnedImages.get(digest) ?? findOrCreateArtwork(digest, readBytes);
+		pinnedImages.set(digest, pendingArtwork);
+		return pendingArtwork;
+	}
+
+	function saveThumbnail(bytes: Uint8Array): Promise<StoredArtwork> {
+		return pinArtwork(bytes, () => bytes);
 	}
 
 	async function deleteUnreferencedImages(): Promise<void> {
@@ -67,12 +94,15 @@ export function createArtworkService({ sql, imageProcessor }: ArtworkDependencie
 	}
 
 	return {
+		saveThumbnail,
+		saveFileThumbnail({ path, sizeBytes, modifiedAt }) {
+			const fileKey = new TextEncoder().encode([path, sizeBytes, modifiedAt].join('\0'));
+			return pinArtwork(fileKey, () => storage.readFile(path));
+		},
 		async storeImage(bytes) {
-			const digest = await imageProcessor.computeDigest(bytes);
-			await cleanupMutex.waitForUnlock();
-			const pendingArtPath = pinnedImages.get(digest) ?? saveImage(bytes, digest);
-			pinnedImages.set(digest, pendingArtPath);
-			return pendingArtPath;
+			const artwork = await saveThumbnail(bytes);
+			await sql.runTransaction((transaction) => insertArtworks(transaction, [artwork]));
+			return artwork.artPath;
 		},
 		async getSeedColor(artPath) {
 			const storedSeedColor = await getStoredSeedColor(sql, artPath);

@@ -1,11 +1,12 @@
+import type { StoredArtwork } from '@/src/database/artwork/artwork-repository';
 import { logError } from '@/src/domain/log-error';
 import { memoizeByKey } from '@/src/domain/memoize';
 import { getParentPath, isWithinDirectory, joinPath } from '@/src/domain/path';
 import { isDiskFullError } from '@/src/domain/scan/disk-full-error';
 import {
-	getDirectoryArtPaths,
 	isScannablePath,
 	NO_MEDIA_FILE_NAME,
+	selectCoverFiles,
 } from '@/src/domain/scan/listing-rules';
 import { StorageError } from '@/src/domain/storage';
 
@@ -16,8 +17,8 @@ export interface DirectoryCache {
 	isOnMountedVolume(directoryPath: string): boolean;
 	/** Resolves with true for an audio file that no dot name and no `.nomedia` file hides. */
 	isScannableFile(path: string): Promise<boolean>;
-	/** Stores the directory's cover image and resolves with its `artPath`, or with null. */
-	getArtPath(directoryPath: string): Promise<string | null>;
+	/** Saves a thumbnail of the directory's cover image. Resolves with null without one. */
+	getArtwork(directoryPath: string): Promise<StoredArtwork | null>;
 }
 
 export async function createDirectoryCache(
@@ -41,18 +42,17 @@ export async function createDirectoryCache(
 		isOnMountedVolume,
 		isScannableFile: async (path) =>
 			isScannablePath(path) && !(await isUnderNoMedia(getParentPath(path))),
-		getArtPath: memoizeByKey((directoryPath) => storeDirectoryArt(dependencies, directoryPath)),
+		getArtwork: memoizeByKey((directoryPath) => saveDirectoryArt(dependencies, directoryPath)),
 	};
 }
 
 /** Resolves with null for an image that cannot be read or decoded. Rejects for a full disk. */
-export async function storeCover(
-	{ artwork }: ReadDependencies,
+export async function skipUnusableCover(
 	sourcePath: string,
-	readBytes: () => Promise<Uint8Array> | Uint8Array
-): Promise<string | null> {
+	pendingArtwork: Promise<StoredArtwork>
+): Promise<StoredArtwork | null> {
 	try {
-		return await artwork.storeImage(await readBytes());
+		return await pendingArtwork;
 	} catch (error) {
 		if (isDiskFullError(error)) throw error;
 		logError(`Cover is unusable for path ${sourcePath}`, error);
@@ -73,20 +73,17 @@ async function hasNoMediaFile(
 	}
 }
 
-async function storeDirectoryArt(
-	dependencies: ReadDependencies,
+async function saveDirectoryArt(
+	{ storage, artwork }: ReadDependencies,
 	directoryPath: string
-): Promise<string | null> {
-	const { storage } = dependencies;
+): Promise<StoredArtwork | null> {
 	const entries = await storage.listDirectory(directoryPath).catch((error: unknown) => {
 		logError(`Listing failed for directoryPath ${directoryPath}`, error);
 		return [];
 	});
-	for (const imagePath of getDirectoryArtPaths(entries)) {
-		const artPath = await storeCover(dependencies, imagePath, () =>
-			storage.readFile(imagePath)
-		);
-		if (artPath) return artPath;
+	for (const file of selectCoverFiles(entries)) {
+		const savedArtwork = await skipUnusableCover(file.path, artwork.saveFileThumbnail(file));
+		if (savedArtwork) return savedArtwork;
 	}
 	return null;
 }

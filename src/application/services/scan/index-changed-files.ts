@@ -1,13 +1,12 @@
 import type { MediaFile } from '@/src/application/ports/file-storage';
-import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import { insertMoveCandidates } from '@/src/database/tracks/moved-track-repository';
 import { getIndexedPaths } from '@/src/database/tracks/scan-repository';
-import { upsertTracks } from '@/src/database/tracks/track-index-repository';
 import { splitIntoBatches } from '@/src/domain/split-into-batches';
 
 import { readBatch } from './read-batch';
 import type { TrackReadResult } from './read-track';
 import type { ScanPass } from './scan-pass';
+import { writeTracks } from './write-tracks';
 
 const SCAN_BATCH_SIZE = 100;
 
@@ -49,12 +48,10 @@ async function commitBatch(
 	);
 	if (savedResults.length === 0) return 0;
 
-	const records = savedResults.map(({ record }) => record);
-	const paths = records.map((record) => record.uri);
+	const paths = savedResults.map(({ record }) => record.uri);
 	const newPaths = paths.filter((path) => !indexedPaths.has(path));
 	await sql.runTransaction(async (transaction) => {
-		await upsertTracks(transaction, records);
-		await syncLibraryMembership(transaction, paths);
+		await writeTracks(transaction, savedResults);
 		await insertMoveCandidates(transaction, newPaths);
 	});
 

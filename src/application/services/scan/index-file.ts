@@ -1,10 +1,9 @@
-import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
-import { upsertTracks } from '@/src/database/tracks/track-index-repository';
 import { StorageError } from '@/src/domain/storage';
 
 import { createDirectoryCache } from './directory-cache';
 import { completeTrack, parseFile } from './read-track';
 import type { ReadDependencies } from './scan-dependencies';
+import { writeTracks } from './write-tracks';
 
 /**
  * Reads `path` into the track index whatever its modification time, unless a scan would skip it.
@@ -20,10 +19,6 @@ export async function indexFile(dependencies: ReadDependencies, path: string): P
 	if (!fileInfo) throw new StorageError('notFound', path);
 	const mediaFile = { path, modifiedAt: fileInfo.modifiedAt, durationMs: null };
 	const parsedFile = await parseFile(dependencies, mediaFile);
-	const { record } = await completeTrack(dependencies, directoryCache, parsedFile);
-
-	await sql.runTransaction(async (transaction) => {
-		await upsertTracks(transaction, [record]);
-		await syncLibraryMembership(transaction, [path]);
-	});
+	const result = await completeTrack(dependencies, directoryCache, parsedFile);
+	await sql.runTransaction((transaction) => writeTracks(transaction, [result]));
 }

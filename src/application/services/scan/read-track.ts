@@ -1,5 +1,6 @@
 import type { MediaFile, RandomAccessFile } from '@/src/application/ports/file-storage';
 import type { FileMetadata, TagStore } from '@/src/application/ports/tag-store';
+import type { StoredArtwork } from '@/src/database/artwork/artwork-repository';
 import { isMidiFormat } from '@/src/domain/audio-format';
 import { logError } from '@/src/domain/log-error';
 import { getExtension, getParentPath } from '@/src/domain/path';
@@ -13,9 +14,8 @@ import {
 	type TrackRecord,
 } from '@/src/domain/scan/track-record';
 import { StorageError } from '@/src/domain/storage';
-import type { CoverImage } from '@/src/domain/tags/file-tags';
 
-import { storeCover, type DirectoryCache } from './directory-cache';
+import { skipUnusableCover, type DirectoryCache } from './directory-cache';
 import type { ReadDependencies } from './scan-dependencies';
 
 /** Differs from every real modification time, so the next scan reads the file again. */
@@ -23,6 +23,7 @@ const UNREAD_MODIFIED_AT = -1;
 
 export interface TrackReadResult {
 	readonly record: TrackRecord;
+	readonly artwork: StoredArtwork | null;
 	readonly problem: FileProblem['reason'] | null;
 }
 
@@ -41,24 +42,30 @@ export async function parseFile(
 	return { mediaFile, sizeBytes: file.sizeBytes, ...metadata };
 }
 
-/** Stores the art of a parsed file and creates its record. */
+/** Saves the thumbnail of a parsed file and creates its record. */
 export async function completeTrack(
 	dependencies: ReadDependencies,
 	directoryCache: DirectoryCache,
 	{ mediaFile, sizeBytes, tags, cover, isDamaged, hasPartialFrame }: ParsedFile
 ): Promise<TrackReadResult> {
-	const art = await storeTrackArt(dependencies, directoryCache, mediaFile.path, cover);
+	const { path } = mediaFile;
+	const embeddedArtwork =
+		cover && (await skipUnusableCover(path, dependencies.artwork.saveThumbnail(cover.bytes)));
+	const artwork = embeddedArtwork ?? (await directoryCache.getArtwork(getParentPath(path)));
+	const art: TrackArt = artwork
+		? { artPath: artwork.artPath, artSource: embeddedArtwork ? 'embedded' : 'directory' }
+		: NO_ART;
 	const record = createTrackRecord(tags, createOrigin(mediaFile, sizeBytes, art));
 
-	if (sizeBytes === 0) return { record, problem: 'empty' };
-	return { record, problem: isDamaged || hasPartialFrame ? 'damaged' : null };
+	if (sizeBytes === 0) return { record, artwork, problem: 'empty' };
+	return { record, artwork, problem: isDamaged || hasPartialFrame ? 'damaged' : null };
 }
 
 /** Lists an unreadable file by its name. */
 export function createUnreadableResult(mediaFile: MediaFile): TrackReadResult {
 	const tags = { ...EMPTY_FILE_TAGS, durationMs: mediaFile.durationMs };
 	const origin = createOrigin({ ...mediaFile, modifiedAt: UNREAD_MODIFIED_AT }, 0, NO_ART);
-	return { record: createTrackRecord(tags, origin), problem: 'unreadable' };
+	return { record: createTrackRecord(tags, origin), artwork: null, problem: 'unreadable' };
 }
 
 async function readMetadata(
@@ -78,19 +85,6 @@ async function readMetadata(
 		logError(`Tag parsing failed for path ${path}`, error);
 		return { ...untaggedMetadata, isDamaged: true };
 	}
-}
-
-async function storeTrackArt(
-	dependencies: ReadDependencies,
-	directoryCache: DirectoryCache,
-	path: string,
-	cover: CoverImage | null
-): Promise<TrackArt> {
-	const embeddedArtPath = cover && (await storeCover(dependencies, path, () => cover.bytes));
-	if (embeddedArtPath) return { artPath: embeddedArtPath, artSource: 'embedded' };
-
-	const directoryArtPath = await directoryCache.getArtPath(getParentPath(path));
-	return directoryArtPath ? { artPath: directoryArtPath, artSource: 'directory' } : NO_ART;
 }
 
 function createOrigin(

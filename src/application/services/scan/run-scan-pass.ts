@@ -3,16 +3,13 @@ import type { MediaFile } from '@/src/application/ports/file-storage';
 import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
 import { updateLastScannedAt } from '@/src/database/libraries/library-repository';
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
-import {
-	getAvailableLocalPaths,
-	getDirectoriesWithoutArt,
-	updateDirectoryArt,
-} from '@/src/database/tracks/scan-repository';
+import { getAvailableLocalPaths } from '@/src/database/tracks/scan-repository';
 import { relocateTracks, setTracksAvailable } from '@/src/database/tracks/track-index-repository';
 
 import { createDirectoryCache } from './directory-cache';
 import { indexChangedFiles } from './index-changed-files';
 import { planScan, type ScanPlan } from './plan-scan';
+import { refreshDirectoryArt } from './refresh-directory-art';
 import { resolveMissingTracks } from './resolve-missing-tracks';
 import type { ScanPass } from './scan-pass';
 
@@ -24,7 +21,8 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	const pass = { ...options, directoryCache: await createDirectoryCache(options) };
 	const plan = await planScan(pass, mediaFiles);
 	await updateAvailability(pass, plan);
-	if (pass.isFullPass) await syncAllMemberships(pass);
+	const isFullPass = pass.kind !== 'incremental';
+	if (isFullPass) await syncAllMemberships(pass);
 
 	const unreadNewFileCount = await indexChangedFiles(pass, plan.changedFiles);
 	if (pass.isCancelled()) return 'cancelled';
@@ -33,8 +31,8 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	if (unreadNewFileCount > 0) await hideTracks(pass, plan.unlocatedPaths);
 	else await resolveMissingTracks(pass, plan.unlocatedPaths);
 
-	if (pass.isFullPass) {
-		await addNewDirectoryArt(pass);
+	if (isFullPass) {
+		await refreshDirectoryArt(pass);
 		await pass.storageMutex.runExclusive(() => pass.artwork.deleteUnreferencedImages());
 	}
 	await pass.sql.runTransaction((transaction) => updateLastScannedAt(transaction, Date.now()));
@@ -73,17 +71,4 @@ function hideTracks(options: PassOptions, paths: readonly string[]): Promise<voi
 	return commitInBatches(options, paths, ['trackVisibility'], (transaction, batch) =>
 		setTracksAvailable(transaction, batch, false)
 	);
-}
-
-async function addNewDirectoryArt(pass: ScanPass): Promise<void> {
-	const { sql, directoryCache, reporter } = pass;
-	for (const directoryPath of await getDirectoriesWithoutArt(sql)) {
-		if (pass.isCancelled()) return;
-		const artPath = await directoryCache.getArtPath(directoryPath);
-		if (!artPath) continue;
-		await sql.runTransaction((transaction) =>
-			updateDirectoryArt(transaction, directoryPath, artPath)
-		);
-		await reporter.reportChange('tracks');
-	}
 }

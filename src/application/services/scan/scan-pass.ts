@@ -2,12 +2,14 @@ import type { DirectoryCache } from './directory-cache';
 import type { PassDependencies } from './scan-dependencies';
 import type { ScanReporter } from './scan-reporter';
 
+/** An incremental pass omits the steps whose cost grows with the library even when no file has changed. */
+export type PassKind = 'initial' | 'incremental' | 'manual';
+
 /** The context that the steps of one pass over the libraries' directories share. */
 export interface ScanPass extends PassDependencies {
 	readonly directoryCache: DirectoryCache;
 	readonly reporter: ScanReporter;
-	/** Adds the steps whose cost grows with the library even when no file has changed. */
-	readonly isFullPass: boolean;
+	readonly kind: PassKind;
 	readonly isCancelled: () => boolean;
 	/** Rejects, and so ends the pass, when the storage permission is not granted. */
 	readonly requireReadAccess: () => Promise<void>;

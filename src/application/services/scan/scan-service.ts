@@ -11,6 +11,7 @@ import type { ScanOutcome, ScanResult, ScanState } from '@/src/domain/scan/scan-
 
 import { runScanPass } from './run-scan-pass';
 import type { PassDependencies } from './scan-dependencies';
+import type { PassKind } from './scan-pass';
 import { createScanReporter, INITIAL_PROGRESS, type ScanReporter } from './scan-reporter';
 
 export interface ScanService {
@@ -43,7 +44,8 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 	const store = createStore<ScanState>(() => ({ progress: null, lastResult: null }));
 	let runningScan: Promise<ScanResult> | null = null;
 	let isPassRequested = false;
-	let isFullPassDue = true;
+	let isManualPassDue = false;
+	let hasCompletedLastPass = false;
 	let isCancelled = false;
 
 	async function requireReadAccess(): Promise<void> {
@@ -51,13 +53,13 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 		if (readStatus !== 'granted') throw new ReadAccessError(`readStatus is ${readStatus}`);
 	}
 
-	async function runPass(reporter: ScanReporter, isFullPass: boolean): Promise<ScanOutcome> {
+	async function runPass(reporter: ScanReporter, kind: PassKind): Promise<ScanOutcome> {
 		try {
 			await fileJournal.recoverOperations();
 			const outcome = await runScanPass({
 				...dependencies,
 				reporter,
-				isFullPass,
+				kind,
 				requireReadAccess,
 				isCancelled: () => isCancelled,
 			});
@@ -72,16 +74,21 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 		}
 	}
 
+	function getNextPassKind(): PassKind {
+		if (isManualPassDue) return 'manual';
+		return hasCompletedLastPass ? 'incremental' : 'initial';
+	}
+
 	async function runRequestedPasses(): Promise<ScanResult> {
 		const reporter = createScanReporter(changes, (progress) => store.setState({ progress }));
 		let outcome: ScanOutcome;
 		do {
-			const isFullPass = isFullPassDue;
-			isFullPassDue = false;
+			const kind = getNextPassKind();
+			isManualPassDue = false;
 			isPassRequested = false;
 			isCancelled = false;
-			outcome = await runPass(reporter, isFullPass);
-			if (outcome !== 'completed') isFullPassDue = true;
+			outcome = await runPass(reporter, kind);
+			hasCompletedLastPass = outcome === 'completed';
 		} while (isPassRequested);
 
 		const lastResult = reporter.getResult(outcome);
@@ -103,7 +110,7 @@ export function createScanService(dependencies: ScanDependencies): ScanService {
 	return {
 		store,
 		scanLibrary() {
-			isFullPassDue = true;
+			isManualPassDue = true;
 			return requestPass();
 		},
 		cancelScan() {

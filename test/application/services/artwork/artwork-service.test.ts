@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
 import {
@@ -15,6 +16,15 @@ import { readFixture } from '@/test/support/test-device';
 
 const IMAGE_FIXTURE = 'directory-art/Folder.JPG';
 const TRACK_PATH = `${MUSIC_PATH}/rain.mp3`;
+const IMAGE_PATH = `${MUSIC_PATH}/folder.jpg`;
+
+async function scanWithDirectoryArt() {
+	const app = await startTestApp();
+	app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
+	app.device.addFixture(IMAGE_FIXTURE, IMAGE_PATH);
+	await scanDirectories(app, [MUSIC_PATH]);
+	return app;
+}
 
 describe('art found by a scan', () => {
 	it('prefers the embedded cover to directory art', async () => {
@@ -40,6 +50,32 @@ describe('art found by a scan', () => {
 		await app.services.scan.scanLibrary();
 
 		expect(await getTrackByPath(app, TRACK_PATH)).toMatchObject({ artSource });
+	});
+
+	it('follows a replaced directory image on a manual rescan', async () => {
+		const app = await scanWithDirectoryArt();
+		const { artPath: oldArtPath } = (await getTrackByPath(app, TRACK_PATH))!;
+		app.device.addFile(
+			IMAGE_PATH,
+			await sharp(Buffer.from(readFixture(IMAGE_FIXTURE)))
+				.resize(7)
+				.toBuffer()
+		);
+
+		await app.services.scan.scanLibrary();
+
+		const { artPath } = (await getTrackByPath(app, TRACK_PATH))!;
+		expect(await sharp(fileURLToPath(artPath!)).metadata()).toMatchObject({ width: 7 });
+		expect(fs.existsSync(fileURLToPath(oldArtPath!))).toBe(false);
+	});
+
+	it('does not read an unchanged directory image again', async () => {
+		const app = await scanWithDirectoryArt();
+		const readFile = vi.spyOn(app.device.adapters.storage, 'readFile');
+
+		await app.services.scan.scanLibrary();
+
+		expect(readFile).not.toHaveBeenCalled();
 	});
 
 	it('skips an undecodable image for the next candidate', async () => {
