@@ -13,8 +13,8 @@ test('moves a directory into a new directory on the SD card', async ({ page, pre
 	await completeFirstRun(page, preview);
 	await openTab(page, 'Files');
 
-	await pressButtons(page, /^All folders 4/, /^Music/, 'Select', /^Live/, 'Cut');
-	await pressButtons(page, 'Go to Internal storage', 'Back', /^All folders 2/, 'New folder');
+	await pressButtons(page, /^Internal storage All/, /^Music/, 'Select', /^Live/, 'Cut');
+	await pressButtons(page, 'Go to Internal storage', 'Back', /^SD card/, 'New folder');
 	await page.getByRole('textbox', { name: 'Name' }).fill('100% #1');
 	await pressButtons(page, 'Create', /^100% #1/, 'Paste');
 
