@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { EqSettings } from '@/src/domain/equalizer/eq-settings';
@@ -7,6 +7,7 @@ import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useServices } from '@/src/hooks/use-services';
 
 const APPLY_FAILURE_MESSAGE = "Couldn't apply the equalizer";
+const SAVE_FAILURE_MESSAGE = "Couldn't save the equalizer";
 
 export function useEqualizerState<Value>(selectValue: (state: EqualizerState) => Value): Value {
 	return useStore(useServices().equalizer.store, selectValue);
@@ -21,29 +22,22 @@ interface EqualizerActions {
 
 export function useEqualizerActions(): EqualizerActions {
 	const { equalizer } = useServices();
-	const { showToast, reportFailure } = useActionToasts();
+	const { showToast, showUndoToast, reportFailure } = useActionToasts();
 
-	return useMemo(() => {
-		function reportSave(operation: Promise<void>, successMessage: string): void {
-			void reportFailure(
-				operation.then(() => showToast(successMessage)),
-				"Couldn't save the equalizer"
-			);
-		}
-
-		return {
-			selectScope: (scope) =>
-				reportFailure(equalizer.selectScope(scope), APPLY_FAILURE_MESSAGE),
-			previewSettings: (changes) =>
-				reportFailure(equalizer.previewSettings(changes), APPLY_FAILURE_MESSAGE),
-			saveSettings: () => reportSave(equalizer.saveSettings(), 'Equalizer saved'),
-			deleteTrackProfile: () =>
-				reportSave(
-					equalizer.deleteTrackProfile(),
-					'This song now uses the global settings'
-				),
-		};
-	}, [equalizer, reportFailure, showToast]);
+	return {
+		selectScope: (scope) => reportFailure(equalizer.selectScope(scope), APPLY_FAILURE_MESSAGE),
+		previewSettings: (changes) =>
+			reportFailure(equalizer.previewSettings(changes), APPLY_FAILURE_MESSAGE),
+		saveSettings: () =>
+			reportFailure(
+				equalizer.saveSettings().then(() => showToast('Equalizer saved')),
+				SAVE_FAILURE_MESSAGE
+			),
+		async deleteTrackProfile() {
+			const undo = await reportFailure(equalizer.deleteTrackProfile(), SAVE_FAILURE_MESSAGE);
+			if (undo) showUndoToast('This song now uses the global settings', undo);
+		},
+	};
 }
 
 /** Discards unsaved changes when the calling component unmounts. */

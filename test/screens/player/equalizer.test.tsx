@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { dragSlider, renderNowPlaying } from '@/test/support/player-screens';
 import { pressButton, pressByRole } from '@/test/support/screen-actions';
@@ -46,6 +46,18 @@ describe('Equalizer', () => {
 		await pressButton('Custom');
 
 		expect(effects.getAppliedSettings()?.bandsDb).toEqual([0, 0, -3.5, 0, 0, 0, 0]);
+	});
+
+	it('restores a deleted track profile on Undo', async () => {
+		const { effects } = await renderEqualizer();
+		await pressByRole('radio', 'This song');
+		await dragSlider('Bass boost', 200);
+		await pressButton('Save');
+		await pressButton('Use global settings');
+
+		await pressButton('Undo');
+
+		await waitFor(() => expect(effects.getAppliedSettings()?.bassBoost).toBe(200));
 	});
 
 	it('detaches all effects when switched off', async () => {
