@@ -61,7 +61,7 @@ test('Lyrics', async ({ page, preview }) => {
 	await pressButtons(page, 'Lyrics');
 	await captureScreen(page, 'lyrics-synced', ALL_VARIANTS);
 	await pressButtons(page, 'Next');
-	await captureScreen(page, 'lyrics-none');
+	await captureScreen(page, 'lyrics-none', ['light', 'dark', 'small']);
 
 	await pressButtons(page, 'Close', 'Close', 'Back');
 	await playInAlbum(page, 'Afterglow');

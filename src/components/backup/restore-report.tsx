@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/src/components/ui/notice';
 import { ScreenScrollView } from '@/src/components/ui/screen-scroll-view';
 import { SettingsGroup } from '@/src/components/ui/settings-group';
 import { SettingsRow } from '@/src/components/ui/settings-row';
@@ -61,6 +62,12 @@ export function RestoreReport({ file, plan, status }: RestoreReportProps): React
 						onPress={requestAccess}
 					/>
 				</SettingsGroup>
+			)}
+			{status === 'unchanged' && readStatus === 'granted' && (
+				<Notice
+					icon="information-outline"
+					message="Everything that this backup can restore is already on this device."
+				/>
 			)}
 			<SummaryGroup title="Privacy" rows={summarizePrivacyChanges(plan, isRestored)} />
 			<UnmatchedItemsGroup plan={plan} />

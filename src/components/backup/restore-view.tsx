@@ -8,7 +8,6 @@ import { ErrorState } from '@/src/components/ui/error-state';
 import { ProgressDialog } from '@/src/components/ui/progress-dialog';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import type { BackupFile } from '@/src/domain/backup/backup-format';
-import { getFailureReason } from '@/src/domain/files/failure-reason';
 import { useRestoreBackup, useRestorePreview } from '@/src/hooks/backup/use-backup';
 import { useBackHandler } from '@/src/hooks/use-back-handler';
 
@@ -32,7 +31,7 @@ export function RestoreView({ file, onClose }: RestoreViewProps): ReactElement {
 		return (
 			<ErrorState
 				title="Couldn't check the backup"
-				error={getFailureReason(preview.error)}
+				error={preview.error}
 				onRetry={preview.refetch}
 			/>
 		);

@@ -6,7 +6,6 @@ import { ErrorState } from '@/src/components/ui/error-state';
 import { IconBadge } from '@/src/components/ui/icon-badge';
 import { ListRow } from '@/src/components/ui/list-row';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
-import { getFailureReason } from '@/src/domain/files/failure-reason';
 import {
 	getAccessDirectory,
 	getLocationName,
@@ -74,7 +73,7 @@ export function DirectoryBrowser({
 			return (
 				<ErrorState
 					title="Couldn't open this folder"
-					error={getFailureReason(error)}
+					error={error}
 					onRetry={() => void refetch()}
 				/>
 			);

@@ -9,7 +9,6 @@ import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { ErrorState } from '@/src/components/ui/error-state';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
-import { getFailureReason } from '@/src/domain/files/failure-reason';
 import type { FileLocation, FileRoot } from '@/src/domain/files/file-entry';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 import { useWindowClass } from '@/src/hooks/use-window-class';
@@ -47,7 +46,8 @@ export function RootList({ rootsQuery, bottomPadding, onNavigate }: RootListProp
 	if (rootsQuery.isError) {
 		return (
 			<ErrorState
-				error={getFailureReason(rootsQuery.error)}
+				title="Couldn't load your folders"
+				error={rootsQuery.error}
 				onRetry={() => void rootsQuery.refetch()}
 			/>
 		);

@@ -9,9 +9,10 @@ import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Touchable } from '@/src/components/ui/touchable';
+import type { PlayerTrack } from '@/src/domain/playback/player-state';
 import { UNKNOWN_ARTIST } from '@/src/domain/track';
 import { usePlayerControls } from '@/src/hooks/player/use-player-controls';
-import { useCurrentTrack, useIsPlaying, useProgress } from '@/src/hooks/player/use-player-state';
+import { useIsPlaying, useProgress } from '@/src/hooks/player/use-player-state';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 import { useToastOffset } from '@/src/hooks/use-toast';
 
@@ -39,15 +40,17 @@ function ProgressLine(): ReactElement {
 	);
 }
 
-export function MiniPlayer(): ReactElement | null {
+interface MiniPlayerProps {
+	readonly track: PlayerTrack;
+}
+
+export function MiniPlayer({ track }: MiniPlayerProps): ReactElement {
 	const { colors } = useAppTheme();
 	const navigation = useAppNavigation();
-	const track = useCurrentTrack();
 	const isPlaying = useIsPlaying();
 	const { togglePlayback, skipToNext, skipToPrevious } = usePlayerControls();
 	const { gesture, contentStyle, isSwiping } = useSkipGesture();
 	useToastOffset(MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN);
-	if (!track) return null;
 
 	const handlePress = (): void => {
 		if (!isSwiping()) navigation.navigate('NowPlaying', undefined, { pop: true });

@@ -7,7 +7,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { ErrorState } from '@/src/components/ui/error-state';
 import { Skeleton, SkeletonBlock } from '@/src/components/ui/skeleton';
-import { FileValidationError, getFailureReason } from '@/src/domain/files/failure-reason';
+import { FileValidationError } from '@/src/domain/files/failure-reason';
 import { TAG_FIELDS } from '@/src/domain/tags/tag-fields';
 import { UNMODIFIABLE_FILE_TITLE } from '@/src/domain/tags/tag-messages';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
@@ -40,7 +40,7 @@ export function TagEditorFallback({ query }: TagEditorFallbackProps): ReactEleme
 		return (
 			<ErrorState
 				title="Couldn't read the tags"
-				error={getFailureReason(query.error)}
+				error={query.error}
 				onRetry={() => void query.refetch()}
 			/>
 		);

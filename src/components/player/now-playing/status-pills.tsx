@@ -31,11 +31,11 @@ function StatusPill({ icon, name, value, onPress }: StatusPillProps): ReactEleme
 			onPress={onPress}
 			style={styles.touchTarget}
 		>
-			<View style={[styles.pill, { backgroundColor: colors.secondaryContainer }]}>
-				<Icon name={icon} size={16} color="onSecondaryContainer" />
+			<View style={[styles.pill, { backgroundColor: colors.primary }]}>
+				<Icon name={icon} size={16} color="onPrimary" />
 				<AppText
 					variant="labelMedium"
-					color="onSecondaryContainer"
+					color="onPrimary"
 					isTabular
 					maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 				>
