@@ -28,12 +28,13 @@ export function findVolume(volumes: readonly HostVolume[], devicePath: string): 
 
 /** Ignores letter case, as Android's shared storage does. */
 export function resolveHostPath(volume: HostVolume, devicePath: string): string {
-	const relativePath = devicePath.slice(volume.rootPath.length);
-	const exactPath = path.join(volume.hostPath, relativePath);
-	if (existsSync(exactPath)) return exactPath;
+	return resolveLetterCase(path.join(volume.hostPath, devicePath.slice(volume.rootPath.length)));
+}
 
-	return relativePath.split('/').reduce((parentPath, name) => {
-		const siblingNames = existsSync(parentPath) ? readdirSync(parentPath) : [];
-		return path.join(parentPath, siblingNames.find((other) => isSamePath(other, name)) ?? name);
-	}, volume.hostPath);
+function resolveLetterCase(hostPath: string): string {
+	if (existsSync(hostPath)) return hostPath;
+	const parentPath = resolveLetterCase(path.dirname(hostPath));
+	const name = path.basename(hostPath);
+	const siblingNames = existsSync(parentPath) ? readdirSync(parentPath) : [];
+	return path.join(parentPath, siblingNames.find((other) => isSamePath(other, name)) ?? name);
 }
