@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/src/domain/error-message';
@@ -35,11 +35,17 @@ function TextInputForm({
 		rules: { validate: (text) => validate?.(text) ?? true },
 	});
 
+	// A second Enter can arrive before `formState.isSubmitting` has rendered.
+	const isSubmittedRef = useRef(false);
+
 	const handleConfirm = handleSubmit(async ({ text }) => {
+		if (isSubmittedRef.current) return;
+		isSubmittedRef.current = true;
 		try {
 			await onSubmit(text);
 			onDismiss();
 		} catch (error) {
+			isSubmittedRef.current = false;
 			setError('text', { message: getErrorMessage(error) });
 		}
 	});

@@ -30,6 +30,14 @@ describe('TextInputDialog', () => {
 		expect(onDismiss).toHaveBeenCalledTimes(1);
 	});
 
+	it('submits once when Enter follows the button', async () => {
+		const { onSubmit } = await submitText('Night drive');
+
+		await fireEventAsync(screen.getByLabelText('Name'), 'submitEditing');
+
+		expect(onSubmit).toHaveBeenCalledTimes(1);
+	});
+
 	it('shows the validation error instead of submitting', async () => {
 		const { onSubmit } = await submitText('');
 
