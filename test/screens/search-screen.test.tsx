@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton, pressSystemBack } from '@/test/support/screen-actions';
 import type { TrackSeed } from '@/test/support/seed-tracks';
 import { startSeededApp } from '@/test/support/seeded-app';
 
@@ -13,7 +14,7 @@ const TRACKS = [
 async function searchFor(text: string, seeds: readonly TrackSeed[] = TRACKS) {
 	const app = await startSeededApp(seeds);
 	await renderApp(app);
-	await fireEventAsync.press(await screen.findByRole('tab', { name: 'Search' }));
+	await openTab('Search');
 	await fireEventAsync.changeText(await screen.findByLabelText('Search your music'), text);
 	return app;
 }
@@ -39,7 +40,7 @@ describe('Search', () => {
 	it('shows one category when its chip is selected', async () => {
 		await searchFor('night');
 
-		await fireEventAsync.press(screen.getByRole('button', { name: 'Albums' }));
+		await pressButton('Albums');
 
 		expect(await screen.findByTestId('collection-row')).toHaveTextContent(/Night Signal/);
 		expect(screen.queryByText('Night Bus')).not.toBeOnTheScreen();
@@ -51,7 +52,7 @@ describe('Search', () => {
 			Array.from({ length: 6 }, (_, index) => ({ title: `Étude ${index + 1}` }))
 		);
 
-		await fireEventAsync.press(await screen.findByLabelText('See all: Songs'));
+		await pressButton('See all: Songs');
 
 		expect(await screen.findByText('Étude 6')).toBeOnTheScreen();
 	});
@@ -59,10 +60,28 @@ describe('Search', () => {
 	it('queues the matching tracks and starts at the pressed one', async () => {
 		const { services } = await searchFor('night');
 
-		await fireEventAsync.press(await screen.findByText('Carrier Wave'));
+		await pressButton(/^Carrier Wave/);
 
 		await screen.findByLabelText(/^Carrier Wave, .*current song/);
 		expect(services.playback.store.getState().itemCount).toBe(2);
+	});
+
+	it('selects only the matching tracks on Select all', async () => {
+		await searchFor('night');
+		await pressButton('More options for Night Bus');
+		await pressButton('Select');
+
+		await pressButton('Select all');
+
+		expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+	});
+
+	it('clears the query on system Back', async () => {
+		await searchFor('night');
+
+		await pressSystemBack();
+
+		expect(screen.getByLabelText('Search your music')).toHaveDisplayValue('');
 	});
 
 	it('names the query when nothing matches', async () => {

@@ -16,13 +16,13 @@ import { SearchResultRow } from './search-result-row';
 interface GroupedResultsProps {
 	readonly query: string;
 	readonly onSelectCategory: (category: SearchCategory) => void;
-	readonly onClearQuery: () => void;
+	readonly onNewSearch: () => void;
 }
 
 export function GroupedResults({
 	query,
 	onSelectCategory,
-	onClearQuery,
+	onNewSearch,
 }: GroupedResultsProps): ReactElement {
 	const { data: results, error, refetch } = useGroupedSearch(query);
 
@@ -36,7 +36,7 @@ export function GroupedResults({
 				icon="magnify"
 				title="No results"
 				message={`Nothing in this library matches “${results.query}”.`}
-				action={{ label: 'New search', onPress: onClearQuery }}
+				action={{ label: 'New search', onPress: onNewSearch }}
 			/>
 		);
 	}

@@ -1,25 +1,21 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
 import { SPACING } from '@/lib/theme/spacing';
-import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
-import { useAppNavigation } from '@/src/hooks/use-app-navigation';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
 
 const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
+	readonly inputRef: RefObject<TextInput | null>;
 	readonly text: string;
 	readonly onChangeText: (text: string) => void;
 }
 
-export function SearchField({ text, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ inputRef, text, onChangeText }: SearchFieldProps): ReactElement {
 	const { colors } = useAppTheme();
-	const inputRef = useRef<TextInput>(null);
-	const navigation = useAppNavigation();
-
-	useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
 	return (
 		<Searchbar

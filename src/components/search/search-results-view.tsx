@@ -10,9 +10,14 @@ import { SearchFilterChips } from './search-filter-chips';
 interface SearchResultsViewProps {
 	readonly query: string;
 	readonly onClearQuery: () => void;
+	readonly onNewSearch: () => void;
 }
 
-export function SearchResultsView({ query, onClearQuery }: SearchResultsViewProps): ReactElement {
+export function SearchResultsView({
+	query,
+	onClearQuery,
+	onNewSearch,
+}: SearchResultsViewProps): ReactElement {
 	const [category, setCategory] = useState<SearchCategory | null>(null);
 	const handleClearCategory = (): void => setCategory(null);
 
@@ -25,7 +30,7 @@ export function SearchResultsView({ query, onClearQuery }: SearchResultsViewProp
 				<GroupedResults
 					query={query}
 					onSelectCategory={setCategory}
-					onClearQuery={onClearQuery}
+					onNewSearch={onNewSearch}
 				/>
 			) : (
 				<CategoryResults

@@ -12,7 +12,8 @@ import { useHomeSections } from '@/src/hooks/home/use-home-sections';
 export function SearchSuggestions(): ReactElement {
 	const { data: sections, error, refetch } = useHomeSections();
 
-	if (error) return <ErrorState error={error} onRetry={refetch} />;
+	if (error)
+		return <ErrorState title="Couldn't load suggestions" error={error} onRetry={refetch} />;
 	if (!sections) return <ListSkeleton />;
 	if (sections.trackCount === 0) return <EmptyLibraryState />;
 

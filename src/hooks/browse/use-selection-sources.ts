@@ -33,3 +33,12 @@ export function useAlbumSelectionSource(sortOrder: SortOrder): SelectionSource {
 		[catalog, sortOrder]
 	);
 }
+
+export function useSearchSelectionSource(query: string): SelectionSource {
+	const { catalog } = useServices();
+
+	return useMemo(
+		() => ({ kind: 'tracks', getAllKeys: () => catalog.searchTrackIds(query) }),
+		[catalog, query]
+	);
+}

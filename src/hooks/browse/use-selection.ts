@@ -1,10 +1,9 @@
 import { createContext, useMemo, useState } from 'react';
 
 import type { NamedCollection } from '@/src/domain/collection';
-import { getErrorMessage } from '@/src/domain/error-message';
 import { formatCount } from '@/src/domain/format';
+import { useActionToasts } from '@/src/hooks/use-action-toasts';
 import { useBackHandler } from '@/src/hooks/use-back-handler';
-import { useToast } from '@/src/hooks/use-toast';
 
 export type SelectionKind = 'tracks' | 'albums';
 
@@ -45,7 +44,7 @@ export function toSelectedCollection({ kind, selectedKeys }: Selection): NamedCo
 /** `source` must be memoized, because every row renders again when it changes. */
 export function useSelection(source: SelectionSource): Selection {
 	const [selectedKeys, setSelectedKeys] = useState(NO_KEYS);
-	const { showToast } = useToast();
+	const { reportFailure } = useActionToasts();
 
 	const selection = useMemo<Selection>(
 		() => ({
@@ -54,17 +53,13 @@ export function useSelection(source: SelectionSource): Selection {
 			isActive: selectedKeys.size > 0,
 			toggleKey: (key) => setSelectedKeys((keys) => toggleMember(keys, key)),
 			selectAllKeys: async () => {
-				try {
-					const allKeys = new Set(await source.getAllKeys());
-					// The selection may have been cleared while the keys were loading.
-					setSelectedKeys((keys) => (keys.size > 0 ? allKeys : keys));
-				} catch (error) {
-					showToast(`Couldn't select all. ${getErrorMessage(error)}`);
-				}
+				const allKeys = await reportFailure(source.getAllKeys(), "Couldn't select all");
+				// The selection may have been cleared while the keys were loading.
+				if (allKeys) setSelectedKeys((keys) => (keys.size > 0 ? new Set(allKeys) : keys));
 			},
 			clearSelection: () => setSelectedKeys(NO_KEYS),
 		}),
-		[source, selectedKeys, showToast]
+		[source, selectedKeys, reportFailure]
 	);
 	useBackHandler(selection.isActive, selection.clearSelection);
 

@@ -3,11 +3,10 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import type { SearchCategory, SearchResults } from '@/src/domain/catalog/search-results';
 import type { TrackSummary } from '@/src/domain/track';
+import { COLLECTION_TOPICS } from '@/src/hooks/browse/use-catalog-lists';
 import { usePagedList, type PagedItems } from '@/src/hooks/browse/use-paged-list';
-import { TRACK_TOPICS } from '@/src/hooks/query-client';
 import { useServices } from '@/src/hooks/use-services';
 
-const SEARCH_TOPICS = [...TRACK_TOPICS, 'playlists'] as const;
 const RESULTS_PER_GROUP = 4;
 
 /** The previous results stay on screen while typing, so they carry the query that produced them. */
@@ -22,7 +21,7 @@ export function useGroupedSearch(query: string): UseQueryResult<GroupedSearchRes
 			...(await catalog.searchLibrary(query, RESULTS_PER_GROUP)),
 			query,
 		}),
-		meta: { topics: SEARCH_TOPICS },
+		meta: { topics: COLLECTION_TOPICS },
 		placeholderData: keepPreviousData,
 		gcTime: 0,
 	});
@@ -36,7 +35,7 @@ export function useCategorySearch(
 
 	return usePagedList<TrackSummary | CollectionSummary>({
 		queryKey: ['search', category, query],
-		topics: SEARCH_TOPICS,
+		topics: COLLECTION_TOPICS,
 		countItems: () => catalog.countSearchResults(category, query),
 		getPage: (range) =>
 			category === 'tracks'
