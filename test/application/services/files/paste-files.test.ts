@@ -1,8 +1,8 @@
-import fs from 'node:fs';
-
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { SD_CARD_ROOT } from '@/dev/volume-roots';
+import { saveEqProfile } from '@/src/database/equalizer/eq-profile-repository';
+import { FLAT_EQ_SETTINGS } from '@/src/domain/equalizer/eq-presets';
 import type { ConflictResolution } from '@/src/domain/files/file-operation';
 import {
 	getTrackId,
@@ -29,23 +29,11 @@ function createResolver(action: ConflictResolution['action'], isAppliedToAll = f
 /** Gives the track a rating, three plays, a playlist entry and an equalizer profile. */
 async function addUserData(app: TestApp, relativePath: string, rating: number) {
 	const trackId = await getTrackId(app, relativePath);
-	await app.sql.runTransaction(async ({ runStatement }) => {
-		await runStatement('UPDATE tracks SET rating = ?, play_count = 3 WHERE id = ?', [
-			rating,
-			trackId,
-		]);
-		await runStatement(`INSERT OR IGNORE INTO playlists (id, name, position, search_text, created_at)
-			VALUES ('mix', 'Mix', 0, 'mix', 0)`);
-		await runStatement(
-			`INSERT INTO playlist_entries (id, playlist_id, track_id, position)
-			VALUES (?, 'mix', ?, 0)`,
-			[trackId, trackId]
-		);
-		await runStatement(
-			`INSERT INTO eq_profiles (id, scope, track_id, bands_db, bass_boost, virtualizer, reverb_preset)
-			VALUES (?, 'track', ?, '[6,0,0,0,0,0,0]', 0, 0, 'none')`,
-			[trackId, trackId]
-		);
+	await app.services.catalog.setRating(trackId, rating);
+	await app.services.playlists.createPlaylist('Mix', { kind: 'tracks', trackIds: [trackId] });
+	await app.sql.runTransaction(async (transaction) => {
+		await transaction.runStatement('UPDATE tracks SET play_count = 3 WHERE id = ?', [trackId]);
+		await saveEqProfile(transaction, trackId, FLAT_EQ_SETTINGS);
 	});
 	return trackId;
 }
