@@ -1,19 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilesScreen } from '@/app/screens/files-screen';
 import { HomeScreen } from '@/app/screens/home-screen';
 import { LibraryScreen } from '@/app/screens/library-screen';
 import { SearchScreen } from '@/app/screens/search-screen';
-import {
-	BOTTOM_BAR_HEIGHT,
-	COMPACT_BOTTOM_BAR_HEIGHT,
-	DETAIL_PANE_MARGIN,
-	LIST_PANE_WIDTH,
-} from '@/lib/theme/layout';
+import { BOTTOM_BAR_HEIGHT, COMPACT_BOTTOM_BAR_HEIGHT } from '@/lib/theme/layout';
 import { FloatingMiniPlayer } from '@/src/components/shell/floating-mini-player';
 import { TabBar, type TabBarItem } from '@/src/components/shell/tab-bar';
 import type { IconName } from '@/src/components/ui/icon';
@@ -68,18 +62,13 @@ function TabScene({ tabName, children }: TabSceneProps): ReactElement {
 		() => (hasRail ? { ...windowInsets, left: 0 } : { ...windowInsets, bottom: 0 }),
 		[windowInsets, hasRail]
 	);
-	const detailPaneStyle: ViewStyle = {
-		left: LIST_PANE_WIDTH,
-		right: insets.right + DETAIL_PANE_MARGIN,
-		bottom: insets.bottom + DETAIL_PANE_MARGIN,
-	};
+	// The Library places the mini player in its detail pane.
+	const hasMiniPlayer = isSelectedTab && !(isTwoPane && tabName === 'Library');
 
 	return (
 		<SafeAreaInsetsContext value={insets}>
 			{children}
-			{isSelectedTab && (
-				<FloatingMiniPlayer style={isTwoPane && tabName === 'Library' && detailPaneStyle} />
-			)}
+			{hasMiniPlayer && <FloatingMiniPlayer />}
 		</SafeAreaInsetsContext>
 	);
 }
@@ -87,7 +76,7 @@ function TabScene({ tabName, children }: TabSceneProps): ReactElement {
 export function TabNavigator(): ReactElement {
 	const { hasRail, isCompactHeight } = useWindowClass();
 	const bottomBarHeight = isCompactHeight ? COMPACT_BOTTOM_BAR_HEIGHT : BOTTOM_BAR_HEIGHT;
-	useToastOffset(hasRail ? DETAIL_PANE_MARGIN : bottomBarHeight);
+	useToastOffset(hasRail ? 0 : bottomBarHeight);
 
 	return (
 		<Tab.Navigator

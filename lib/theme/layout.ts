@@ -20,7 +20,4 @@ export const MAX_DIALOG_WIDTH = 440;
 export const TWO_PANE_MIN_WIDTH = 600;
 export const RAIL_MIN_WIDTH = 840;
 export const REGULAR_MIN_HEIGHT = 480;
-
-export const LIST_PANE_WIDTH = '46%';
-/** The gap to the right of and below the detail pane, in addition to the safe area insets. */
-export const DETAIL_PANE_MARGIN = SPACING.md;
+export const TALL_MIN_HEIGHT = 700;

@@ -32,3 +32,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 export const BAR_MAX_FONT_SCALE = 1.3;
 
 export const LARGE_TEXT_MIN_FONT_SCALE = 1.5;
+
+export const NO_BREAK_SPACE = '\u00a0';

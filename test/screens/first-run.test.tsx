@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { PermissionState } from '@/dev/fakes/fake-storage-permissions';
 import { renderApp } from '@/test/support/render-app';
 import { addUntaggedFiles, MUSIC_PATH } from '@/test/support/scan-fixture';
-import { pressByRole } from '@/test/support/screen-actions';
+import { pressButton, pressByRole } from '@/test/support/screen-actions';
 import { createTestApp, type TestApp } from '@/test/support/test-app';
 
 function createFreshInstall(permissionState: Partial<PermissionState> = {}) {
@@ -29,14 +29,14 @@ function pauseScan({ device }: TestApp) {
 async function saveMusicDirectory(app: TestApp) {
 	await renderApp(app);
 	await pressByRole('checkbox', /^Music,/);
-	await pressByRole('button', 'Save');
+	await pressButton('Save');
 }
 
 describe('First run', () => {
 	it('opens the directory picker when access is granted', async () => {
 		await renderApp(createFreshInstall({ readStatus: 'undetermined' }));
 
-		await pressByRole('button', 'Grant access');
+		await pressButton('Grant access');
 
 		expect(
 			await screen.findByText('Music in these folders goes into “Phone”.')
@@ -46,7 +46,7 @@ describe('First run', () => {
 	it('shows the empty state when access is declined', async () => {
 		await renderApp(createFreshInstall({ readStatus: 'undetermined', readResponse: 'denied' }));
 
-		await pressByRole('button', 'Grant access');
+		await pressButton('Grant access');
 
 		expect(
 			await screen.findByRole('button', { name: 'Open system settings' })
@@ -57,7 +57,7 @@ describe('First run', () => {
 		const app = createFreshInstall({ readStatus: 'blocked', readResponse: 'blocked' });
 		await renderApp(app);
 
-		await pressByRole('button', 'Grant access');
+		await pressButton('Grant access');
 
 		expect(app.device.adapters.permissions.state.settingsOpenCount).toBe(1);
 	});
@@ -65,7 +65,7 @@ describe('First run', () => {
 	it('continues to the picker when access is granted from the empty state', async () => {
 		await renderApp(createFreshInstall({ readStatus: 'denied' }));
 
-		await pressByRole('button', 'Grant access');
+		await pressButton('Grant access');
 
 		expect(await screen.findByRole('checkbox', { name: 'Music, 2 songs' })).toBeOnTheScreen();
 	});
@@ -73,7 +73,7 @@ describe('First run', () => {
 	it('opens the Backup screen on "Restore a backup"', async () => {
 		await renderApp(createFreshInstall({ readStatus: 'undetermined' }));
 
-		await pressByRole('button', 'Restore a backup');
+		await pressButton('Restore a backup');
 
 		expect(await screen.findByRole('header', { name: 'Backup' })).toBeOnTheScreen();
 	});
@@ -81,7 +81,7 @@ describe('First run', () => {
 	it('offers a restore in a library without directories', async () => {
 		await renderApp(createFreshInstall());
 
-		await pressByRole('button', 'Back');
+		await pressButton('Back');
 
 		expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
 	});
@@ -97,7 +97,7 @@ describe('Directory picker', () => {
 	it('marks a parent as mixed when its subdirectory is unticked', async () => {
 		await renderApp(createFreshInstall());
 		await pressByRole('checkbox', 'Music, 2 songs');
-		await pressByRole('button', 'Expand Music');
+		await pressButton('Expand Music');
 
 		await pressByRole('checkbox', 'Live, 1 song');
 
@@ -111,7 +111,7 @@ describe('Directory picker', () => {
 		);
 		await renderApp(app);
 
-		await pressByRole('button', 'Retry');
+		await pressButton('Retry');
 
 		expect(await screen.findByRole('checkbox', { name: 'Music, 2 songs' })).toBeOnTheScreen();
 	});
@@ -120,7 +120,7 @@ describe('Directory picker', () => {
 		await saveMusicDirectory(createFreshInstall({ writeAccess: 'absent' }));
 		await screen.findByText('Allow access to “Music”?');
 
-		await pressByRole('button', 'Not now');
+		await pressButton('Not now');
 
 		expect(await screen.findByText('2 songs added')).toBeOnTheScreen();
 	});
@@ -142,7 +142,7 @@ describe('Scan progress', () => {
 		pauseScan(app);
 		await saveMusicDirectory(app);
 
-		await pressByRole('button', 'Go to Library');
+		await pressButton('Go to Library');
 
 		expect(await screen.findByText('100 songs')).toBeOnTheScreen();
 		expect(screen.getByText('Scanning')).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('Scan progress', () => {
 		const resumeScan = pauseScan(app);
 		await saveMusicDirectory(app);
 
-		await pressByRole('button', 'Cancel');
+		await pressButton('Cancel');
 		await resumeScan();
 
 		expect(await screen.findByText('Scan cancelled')).toBeOnTheScreen();
@@ -164,7 +164,7 @@ describe('Scan progress', () => {
 		app.device.addFile(`${MUSIC_PATH}/partial.mp3`, '');
 		await saveMusicDirectory(app);
 
-		await pressByRole('button', /1 file couldn't be read/);
+		await pressButton(/1 file couldn't be read/);
 
 		expect(await screen.findByText('partial.mp3')).toBeOnTheScreen();
 	});

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
+import { openTab, pressButton } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 import type { TestApp } from '@/test/support/test-app';
 
@@ -19,7 +20,7 @@ const PLAYED_TRACKS = [
 
 async function openHome(app: TestApp) {
 	await renderApp(app);
-	await fireEventAsync.press(await screen.findByRole('tab', { name: 'Home' }));
+	await openTab('Home');
 }
 
 async function findHeadings() {
@@ -50,7 +51,7 @@ describe('Home', () => {
 	it('plays the featured album from its first track', async () => {
 		await openHome(await startSeededApp([VACANCY, AFTERGLOW]));
 
-		await fireEventAsync.press(await screen.findByLabelText('Play Low Sun'));
+		await pressButton('Play Low Sun');
 
 		expect(await screen.findByLabelText('Pause Afterglow')).toBeOnTheScreen();
 	});
@@ -64,7 +65,7 @@ describe('Home', () => {
 		await app.services.playback.pause();
 		await openHome(app);
 
-		await fireEventAsync.press(await screen.findByLabelText('Resume Vacancy'));
+		await pressButton('Resume Vacancy');
 
 		expect(await screen.findByLabelText('Pause Vacancy')).toBeOnTheScreen();
 	});
@@ -73,7 +74,7 @@ describe('Home', () => {
 		const app = await startSeededApp([AFTERGLOW, VACANCY, { title: 'Ebb' }]);
 		await openHome(app);
 
-		await fireEventAsync.press(await screen.findByText('Shuffle all'));
+		await pressButton(/^Shuffle all/);
 
 		await screen.findByText('Now playing');
 		expect(app.services.playback.store.getState()).toMatchObject({
@@ -86,7 +87,7 @@ describe('Home', () => {
 		const app = await startSeededApp(PLAYED_TRACKS);
 		await openHome(app);
 
-		await fireEventAsync.press(await screen.findByLabelText(/^Afterglow, Marlow Drive/));
+		await pressButton(/^Afterglow, Marlow Drive/);
 
 		await screen.findByLabelText('Pause Afterglow');
 		expect(app.services.playback.store.getState()).toMatchObject({
@@ -102,7 +103,7 @@ describe('Home', () => {
 		);
 		await openHome(app);
 
-		await fireEventAsync.press(await screen.findByText('Retry'));
+		await pressButton('Retry');
 
 		expect(await screen.findByText('Album of the day')).toBeOnTheScreen();
 	});

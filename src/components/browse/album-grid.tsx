@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
-import { CardPlaceholder } from '@/src/components/paged-list/cell-placeholders';
 import { PagedList, type PagedListProps } from '@/src/components/paged-list/paged-list';
-import { GridSkeleton } from '@/src/components/ui/skeleton';
+import { CardPlaceholder, Skeleton } from '@/src/components/ui/skeleton';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { useLayoutWidth } from '@/src/hooks/browse/use-layout-width';
 
@@ -12,6 +11,7 @@ import { AlbumCard } from './album-card';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 160;
+const SKELETON_ROW_COUNT = 3;
 const CELL_PADDING = SPACING.md / 2;
 const CONTENT_PADDING = SPACING.lg - CELL_PADDING;
 
@@ -25,6 +25,19 @@ function renderAlbum(album: CollectionSummary): ReactElement {
 		<View style={styles.cell}>
 			<AlbumCard album={album} />
 		</View>
+	);
+}
+
+function GridSkeleton({ columnCount }: { readonly columnCount: number }): ReactElement {
+	return (
+		<Skeleton style={[styles.content, styles.skeleton]}>
+			{Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
+				<CardPlaceholder
+					key={index}
+					style={[styles.cell, { width: `${100 / columnCount}%` }]}
+				/>
+			))}
+		</Skeleton>
 	);
 }
 
@@ -51,5 +64,6 @@ const styles = StyleSheet.create({
 	container: { flex: 1 },
 	content: { paddingHorizontal: CONTENT_PADDING },
 	header: { marginHorizontal: -CONTENT_PADDING },
+	skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
 	cell: { padding: CELL_PADDING },
 });

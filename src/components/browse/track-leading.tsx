@@ -7,40 +7,28 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+import { TrackArtwork } from '@/src/components/player/track-artwork';
 import { AppText } from '@/src/components/ui/app-text';
-import { Artwork } from '@/src/components/ui/artwork';
 import { Icon } from '@/src/components/ui/icon';
-import { UNKNOWN_ALBUM, type TrackSummary } from '@/src/domain/track';
+import type { TrackSummary } from '@/src/domain/track';
 
-const SCRIM_OPACITY = 0.8;
+const SCRIM_OPACITY = 0.55;
 
 interface TrackLeadingProps {
 	readonly track: TrackSummary;
-	readonly isCurrent?: boolean;
+	readonly isCurrent: boolean;
 }
 
-interface TrackThumbnailProps extends TrackLeadingProps {
-	readonly size?: number;
-}
-
-export function TrackThumbnail({
-	track,
-	isCurrent,
-	size = THUMBNAIL_SIZE,
-}: TrackThumbnailProps): ReactElement {
-	const { colors } = useAppTheme();
+export function TrackThumbnail({ track, isCurrent }: TrackLeadingProps): ReactElement {
+	const { dark, colors } = useAppTheme();
+	const backgroundColor = withAlpha(colors.scrim, SCRIM_OPACITY);
 
 	return (
 		<View>
-			<Artwork artPath={track.artPath} name={track.album ?? UNKNOWN_ALBUM} size={size} />
+			<TrackArtwork track={track} size={THUMBNAIL_SIZE} />
 			{isCurrent && (
-				<View
-					style={[
-						styles.scrim,
-						{ backgroundColor: withAlpha(colors.primaryContainer, SCRIM_OPACITY) },
-					]}
-				>
-					<Icon name="poll" color="onPrimaryContainer" />
+				<View style={[styles.scrim, { backgroundColor }]}>
+					<Icon name="poll" color={dark ? 'onSurface' : 'inverseOnSurface'} />
 				</View>
 			)}
 		</View>

@@ -1,14 +1,15 @@
 import { memo, useCallback, type ReactElement } from 'react';
 
-import { RowPlaceholder } from '@/src/components/paged-list/cell-placeholders';
 import { PagedList, type PagedListProps } from '@/src/components/paged-list/paged-list';
 import { SectionHeading } from '@/src/components/ui/section-heading';
+import { RowPlaceholder } from '@/src/components/ui/skeleton';
 import { formatAlbumTrackSubtitle } from '@/src/domain/browse/item-subtitle';
 import type { CollectionDetails } from '@/src/domain/catalog/collection-summary';
 import type { NamedCollection } from '@/src/domain/collection';
 import type { SortOrder } from '@/src/domain/settings';
 import type { TrackSummary } from '@/src/domain/track';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
+import { useRemoveEntryAtIndex } from '@/src/hooks/playlists/use-playlist-entries';
 
 import { TrackRow } from './track-row';
 
@@ -17,6 +18,7 @@ interface TrackCellProps {
 	readonly index: number;
 	readonly album?: CollectionDetails;
 	readonly onPlay: (startIndex: number, startTrackId: string) => void;
+	readonly onRemove?: (index: number, trackId: string) => void;
 }
 
 const TrackCell = memo(function TrackCell({
@@ -24,9 +26,11 @@ const TrackCell = memo(function TrackCell({
 	index,
 	album,
 	onPlay,
+	onRemove,
 }: TrackCellProps): ReactElement {
 	const handlePress = (): void => onPlay(index, track.id);
-	if (!album) return <TrackRow track={track} onPress={handlePress} />;
+	const handleRemove = onRemove && ((): void => onRemove(index, track.id));
+	if (!album) return <TrackRow track={track} onPress={handlePress} onRemove={handleRemove} />;
 	const disc = album.discs.find(({ startIndex }) => startIndex === index);
 
 	return (
@@ -59,6 +63,7 @@ export function TrackList({
 }: TrackListProps): ReactElement {
 	const { collection, name } = source;
 	const { playCollection } = usePlayActions();
+	const removeEntry = useRemoveEntryAtIndex(collection);
 
 	const handlePlay = useCallback(
 		(startIndex: number, startTrackId: string) =>
@@ -71,7 +76,13 @@ export function TrackList({
 			{...listProps}
 			placeholder={<RowPlaceholder isCompact={album !== undefined} />}
 			renderItem={(track, index) => (
-				<TrackCell track={track} index={index} album={album} onPlay={handlePlay} />
+				<TrackCell
+					track={track}
+					index={index}
+					album={album}
+					onPlay={handlePlay}
+					onRemove={removeEntry}
+				/>
 			)}
 		/>
 	);

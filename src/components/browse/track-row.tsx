@@ -16,6 +16,7 @@ interface TrackRowProps {
 	readonly track: TrackSummary;
 	/** Plays the track. It is also the Play action of the row's sheet. */
 	readonly onPress: () => void;
+	readonly onRemove?: () => void;
 	/** Defaults to the artist and album. */
 	readonly subtitle?: string | null;
 	/** Shows a compact row with the track number in place of the artwork. */
@@ -25,10 +26,11 @@ interface TrackRowProps {
 export function TrackRow({
 	track,
 	onPress,
+	onRemove,
 	subtitle = formatTrackSubtitle(track),
 	isNumbered,
 }: TrackRowProps): ReactElement {
-	const { hasLargeText } = useWindowClass();
+	const { hasLargeText, hasNarrowPanes } = useWindowClass();
 	const isCurrent = useIsCurrentTrack(track.id);
 	const selectableItem = useSelectableItem({
 		kind: 'tracks',
@@ -36,6 +38,7 @@ export function TrackRow({
 		target: toTrackCollection(track),
 		onPress,
 		onPlay: onPress,
+		onRemove,
 	});
 	const Leading = isNumbered ? TrackNumber : TrackThumbnail;
 	const isSelectionMode = selectableItem.isSelected !== undefined;
@@ -58,7 +61,7 @@ export function TrackRow({
 			subtitle={subtitle}
 			subtitleIcon={isCloud ? 'cloud-outline' : undefined}
 			leading={<Leading track={track} isCurrent={isCurrent} />}
-			trailing={!hasLargeText && duration}
+			trailing={!hasLargeText && !hasNarrowPanes && duration}
 			action={
 				!isSelectionMode && (
 					<OverflowButton itemName={track.title} onPress={selectableItem.onLongPress} />

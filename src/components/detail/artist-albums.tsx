@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/lib/theme/spacing';
 import { AlbumCard } from '@/src/components/browse/album-card';
-import { CardPlaceholder } from '@/src/components/paged-list/cell-placeholders';
 import { PagedFlashList } from '@/src/components/paged-list/paged-flash-list';
 import { SectionHeading } from '@/src/components/ui/section-heading';
+import { CardPlaceholder } from '@/src/components/ui/skeleton';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import { useCollectionAlbumList } from '@/src/hooks/browse/use-catalog-lists';
@@ -13,7 +13,7 @@ import { useCollectionAlbumList } from '@/src/hooks/browse/use-catalog-lists';
 const CELL_WIDTH = 148;
 
 function renderAlbum(album: CollectionSummary): ReactElement {
-	const subtitle = joinDetails([album.year?.toString(), formatCount(album.trackCount, 'song')]);
+	const subtitle = joinDetails([album.year, formatCount(album.trackCount, 'song')]);
 
 	return (
 		<View style={styles.cell}>

@@ -57,7 +57,7 @@ export function DetailContent({
 		</>
 	);
 	const emptyState = (
-		<View style={[styles.emptyState, { paddingTop: topBarHeight }]}>
+		<View style={[styles.emptyState, { paddingTop: layout.paddingTop }]}>
 			{details.trackCount === 0 && <EmptyPlaylistState collection={collection} name={name} />}
 		</View>
 	);

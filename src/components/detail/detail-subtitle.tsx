@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
-import { TYPOGRAPHY } from '@/lib/theme/typography';
+import { NO_BREAK_SPACE, TYPOGRAPHY } from '@/lib/theme/typography';
 import { AppText } from '@/src/components/ui/app-text';
 import { Touchable } from '@/src/components/ui/touchable';
 import { isArtistCollection } from '@/src/domain/browse/collection-identity';
@@ -36,16 +36,20 @@ function AlbumArtistLink({ album }: { readonly album: CollectionSummary }): Reac
 	);
 }
 
+function preventLineBreaks(text: string): string {
+	return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
 function formatStatistics(summary: CollectionSummary): string {
 	const { collection, year, albumCount, trackCount, durationMs } = summary;
 
 	return joinDetails([
 		collection.kind !== 'album' && COLLECTION_KIND_LABELS[collection.kind],
 		collection.kind === 'directory' && formatDirectoryLocation(collection.path),
-		year !== null && String(year),
-		isArtistCollection(collection) && formatCount(albumCount, 'album'),
-		formatCount(trackCount, 'song'),
-		trackCount > 0 && formatTotalDuration(durationMs),
+		year,
+		isArtistCollection(collection) && preventLineBreaks(formatCount(albumCount, 'album')),
+		preventLineBreaks(formatCount(trackCount, 'song')),
+		preventLineBreaks(formatTotalDuration(durationMs)),
 	]);
 }
 

@@ -56,7 +56,8 @@ export function DetailTopBar({
 
 	if (selection.isActive) {
 		return (
-			<View style={[barStyle, { backgroundColor }]}>
+			<View style={barStyle}>
+				<View style={[edgeToEdgeStyle, { backgroundColor }]} />
 				<SelectionBar selection={selection} />
 			</View>
 		);

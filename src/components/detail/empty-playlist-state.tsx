@@ -5,7 +5,9 @@ import { EmptyState } from '@/src/components/ui/empty-state';
 import { ALL_TRACKS } from '@/src/domain/browse/collection-identity';
 import { MIN_TOP_RATING, RECENTLY_ADDED_DAYS } from '@/src/domain/catalog/smart-playlists';
 import type { NamedCollection, SmartRule } from '@/src/domain/collection';
+import { formatCount } from '@/src/domain/format';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
+import { useEntryCounts } from '@/src/hooks/playlists/use-playlist-entries';
 import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 
 const SMART_PLAYLIST_MESSAGES: Readonly<Record<SmartRule, string>> = {
@@ -15,36 +17,49 @@ const SMART_PLAYLIST_MESSAGES: Readonly<Record<SmartRule, string>> = {
 	recentPlayed: 'Songs will appear here as you listen.',
 };
 
-/** Only playlists exist without tracks; a collection of any other kind is then missing. */
-export function EmptyPlaylistState({ collection, name }: NamedCollection): ReactElement {
-	const navigation = useAppNavigation();
-	const { playCollection } = usePlayActions();
-	const icon = COLLECTION_ICONS[collection.kind];
+interface EmptyUserPlaylistProps {
+	readonly playlistId: string;
+	readonly name: string;
+}
 
-	if (collection.kind === 'smartPlaylist') {
-		return (
-			<EmptyState
-				icon={icon}
-				title={name}
-				message={SMART_PLAYLIST_MESSAGES[collection.smartRule]}
-				action={{
-					label: 'Shuffle all songs',
-					icon: 'shuffle-variant',
-					onPress: () => playCollection(ALL_TRACKS, { isShuffled: true }),
-				}}
-			/>
-		);
-	}
+function EmptyUserPlaylist({ playlistId, name }: EmptyUserPlaylistProps): ReactElement {
+	const navigation = useAppNavigation();
+	const hiddenCount = useEntryCounts(playlistId).data?.hiddenCount;
+	const message = hiddenCount
+		? `This playlist still has ${formatCount(hiddenCount, 'song')}, hidden or unavailable for now.`
+		: 'No songs yet. Long-press a song or album, then choose Add to playlist.';
 
 	return (
 		<EmptyState
-			icon={icon}
+			icon={COLLECTION_ICONS.playlist}
 			title={name}
-			message="No songs yet. Long-press a song or album, then choose Add to playlist."
+			message={message}
 			action={{
 				label: 'Find songs',
 				icon: 'magnify',
 				onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
+			}}
+		/>
+	);
+}
+
+/** Only playlists exist without tracks; a collection of any other kind is then missing. */
+export function EmptyPlaylistState({ collection, name }: NamedCollection): ReactElement | null {
+	const { playCollection } = usePlayActions();
+	if (collection.kind === 'playlist') {
+		return <EmptyUserPlaylist playlistId={collection.playlistId} name={name} />;
+	}
+	if (collection.kind !== 'smartPlaylist') return null;
+
+	return (
+		<EmptyState
+			icon={COLLECTION_ICONS.smartPlaylist}
+			title={name}
+			message={SMART_PLAYLIST_MESSAGES[collection.smartRule]}
+			action={{
+				label: 'Shuffle all songs',
+				icon: 'shuffle-variant',
+				onPress: () => playCollection(ALL_TRACKS, { isShuffled: true }),
 			}}
 		/>
 	);

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { WriteAccessDialog } from '@/src/components/files/write-access-dialog';
 import { ErrorState } from '@/src/components/ui/error-state';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
-import { getFailureReason } from '@/src/domain/files/failure-reason';
 import type { DirectorySelection } from '@/src/domain/libraries/directory-selection';
 import { getTreeGrantPaths } from '@/src/domain/libraries/directory-tree';
 import type { Library } from '@/src/domain/libraries/library';
@@ -26,13 +25,7 @@ export function DirectoryPicker({ library }: DirectoryPickerProps): ReactElement
 	const { scanLibrary } = useScanActions();
 
 	if (error) {
-		return (
-			<ErrorState
-				title="Couldn't list your folders"
-				error={getFailureReason(error)}
-				onRetry={refetch}
-			/>
-		);
+		return <ErrorState title="Couldn't list your folders" error={error} onRetry={refetch} />;
 	}
 	if (!tree) return <ListSkeleton />;
 

@@ -2,7 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SHADOW } from '@/lib/theme/shapes';
+import { SHADOW } from '@/lib/theme/shapes';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { Scallop } from '@/src/components/ui/scallop';
 
@@ -13,6 +13,8 @@ const COVER_LAYOUTS = [
 	{ sourceIndex: 0, scale: 0.56, offsetX: 0, offsetY: -0.01, rotate: '0deg' },
 ];
 
+const RADIUS_RATIO = 0.055;
+
 interface CoverFanProps {
 	readonly size: number;
 	/** The first three are shown, with the first in front. */
@@ -21,11 +23,13 @@ interface CoverFanProps {
 
 export function CoverFan({ size, sources }: CoverFanProps): ReactElement {
 	const { colors } = useAppTheme();
+	const borderRadius = size * RADIUS_RATIO;
 	const covers = COVER_LAYOUTS.filter(({ sourceIndex }) => sourceIndex < sources.length).map(
 		({ sourceIndex, scale, offsetX, offsetY, rotate }) => ({
 			sourceIndex,
 			style: {
 				width: size * scale,
+				borderRadius,
 				transform: [
 					{ translateX: size * offsetX },
 					{ translateY: size * offsetY },
@@ -40,7 +44,10 @@ export function CoverFan({ size, sources }: CoverFanProps): ReactElement {
 			<Scallop size={size} color={colors.primaryContainer}>
 				{covers.map(({ sourceIndex, style }) => (
 					<View key={sourceIndex} style={[styles.cover, style]}>
-						<Image source={sources[sourceIndex]} style={styles.image} />
+						<Image
+							source={sources[sourceIndex]}
+							style={[styles.image, { borderRadius }]}
+						/>
 					</View>
 				))}
 			</Scallop>
@@ -49,11 +56,6 @@ export function CoverFan({ size, sources }: CoverFanProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	cover: {
-		position: 'absolute',
-		aspectRatio: 1,
-		borderRadius: RADIUS.card,
-		boxShadow: SHADOW.artwork,
-	},
-	image: { flex: 1, borderRadius: RADIUS.card },
+	cover: { position: 'absolute', aspectRatio: 1, boxShadow: SHADOW.artwork },
+	image: { flex: 1 },
 });

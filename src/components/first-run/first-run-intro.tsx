@@ -5,6 +5,7 @@ import { SPACING } from '@/lib/theme/spacing';
 import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { IconBadge } from '@/src/components/ui/icon-badge';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { CoverFan } from './cover-fan';
 import { IllustratedLayout } from './illustrated-layout';
@@ -37,13 +38,15 @@ interface FirstRunIntroProps {
 }
 
 export function FirstRunIntro({ onGrant, onRestore, onDecline }: FirstRunIntroProps): ReactElement {
+	const { hasLargeText } = useWindowClass();
+
 	return (
 		<IllustratedLayout
 			contentHeight={CONTENT_HEIGHT}
 			renderIllustration={(size) => <CoverFan size={size} sources={SAMPLE_COVERS} />}
 			actions={
 				<>
-					<Button label="Grant access" onPress={onGrant} />
+					<Button label="Grant access" onPress={onGrant} style={styles.primaryAction} />
 					<View style={styles.secondaryActions}>
 						<Button label="Restore a backup" variant="text" onPress={onRestore} />
 						<Button label="Not now" variant="text" onPress={onDecline} />
@@ -56,7 +59,7 @@ export function FirstRunIntro({ onGrant, onRestore, onDecline }: FirstRunIntroPr
 			</AppText>
 			{EXPLANATIONS.map(({ icon, title, detail }) => (
 				<View key={icon} accessible style={styles.explanation}>
-					<IconBadge icon={icon} size={44} />
+					{!hasLargeText && <IconBadge icon={icon} size={44} />}
 					<View style={styles.text}>
 						<AppText variant="titleMedium">{title}</AppText>
 						<AppText color="onSurfaceVariant">{detail}</AppText>
@@ -70,5 +73,6 @@ export function FirstRunIntro({ onGrant, onRestore, onDecline }: FirstRunIntroPr
 const styles = StyleSheet.create({
 	explanation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 	text: { flex: 1 },
+	primaryAction: { flexGrow: 1 },
 	secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/spacing';
+import { BottomFade } from '@/src/components/ui/bottom-fade';
 import { Screen } from '@/src/components/ui/screen';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
@@ -47,12 +48,16 @@ export function IllustratedLayout({
 			<View style={styles.row}>
 				{isLandscape && <View style={styles.sidePane}>{illustration}</View>}
 				<View style={[styles.column, isLandscape && styles.landscapeColumn]}>
-					<ScrollView
-						contentContainerStyle={[styles.content, isDense && styles.denseContent]}
-					>
-						{!isLandscape && !hasLargeText && illustration}
-						{children}
-					</ScrollView>
+					<View style={styles.scrollArea}>
+						<ScrollView
+							persistentScrollbar
+							contentContainerStyle={[styles.content, isDense && styles.denseContent]}
+						>
+							{!isLandscape && !hasLargeText && illustration}
+							{children}
+						</ScrollView>
+						<BottomFade height={SPACING.lg} />
+					</View>
 					<View style={[styles.actions, isCompactHeight && styles.actionRow]}>
 						{actions}
 					</View>
@@ -67,13 +72,10 @@ const styles = StyleSheet.create({
 	sidePane: { width: '42%' },
 	column: { flex: 1, height: '100%', maxWidth: MAX_COLUMN_WIDTH },
 	landscapeColumn: { maxHeight: MAX_LANDSCAPE_COLUMN_HEIGHT },
+	scrollArea: { flex: 1 },
 	illustration: { alignItems: 'center' },
 	content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: SPACING.xl },
-	denseContent: { gap: SPACING.md, paddingVertical: SPACING.sm },
-	actions: {
-		gap: SPACING.xs,
-		paddingHorizontal: SPACING.xl,
-		paddingVertical: SPACING.md,
-	},
+	denseContent: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+	actions: { gap: SPACING.xs, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
 	actionRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
+import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
 import { AppText } from '@/src/components/ui/app-text';
-import { Artwork } from '@/src/components/ui/artwork';
 import { Touchable } from '@/src/components/ui/touchable';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { useItemActions } from '@/src/hooks/browse/use-item-actions';
@@ -32,12 +32,7 @@ export function ArtistCarousel({ artists }: ArtistCarouselProps): ReactElement {
 					onLongPress={() => openItemActions(artist)}
 					style={styles.card}
 				>
-					<Artwork
-						artPath={artist.artPaths[0] ?? null}
-						name={artist.name}
-						size={ARTIST_CARD_WIDTH}
-						shape="circle"
-					/>
+					<CollectionArtwork summary={artist} size={ARTIST_CARD_WIDTH} />
 					<AppText
 						variant="titleSmall"
 						isCentered

@@ -5,6 +5,8 @@ import { SPACING } from '@/lib/theme/spacing';
 import type { ButtonAction } from '@/src/components/ui/button';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 
+export const ALBUM_CARD_WIDTH = 148;
+
 interface CarouselProps {
 	readonly title: string;
 	readonly action?: ButtonAction;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { ArtworkThemeProvider } from '@/src/components/shell/artwork-theme-provider';
 import { AppText } from '@/src/components/ui/app-text';
@@ -16,8 +17,9 @@ import { Touchable } from '@/src/components/ui/touchable';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const COVER_SIZE = 156;
-const DISC_SIZE = 146;
-const DISC_OVERLAP = 62;
+const SMALL_COVER_SIZE = 112;
+const DISC_SIZE_RATIO = 0.94;
+const DISC_OVERLAP_RATIO = 0.4;
 const PLAY_BUTTON_SIZE = 64;
 const CARD_PADDING = 20;
 
@@ -50,7 +52,8 @@ function HeroCardContent({
 	onLongPress,
 }: HeroCardProps): ReactElement {
 	const { dark, colors } = useAppTheme();
-	const { isTwoPane } = useWindowClass();
+	const { isTwoPane, isTall, hasNarrowPanes } = useWindowClass();
+	const coverSize = isTall && !hasNarrowPanes ? COVER_SIZE : SMALL_COVER_SIZE;
 	const discColors = dark
 		? { color: colors.surfaceContainerLowest, labelColor: colors.primary }
 		: { color: colors.onSurface, labelColor: colors.inversePrimary };
@@ -69,21 +72,26 @@ function HeroCardContent({
 				style={[styles.content, isTwoPane && styles.wideContent]}
 			>
 				<View style={styles.artwork}>
-					<RecordDisc size={DISC_SIZE} {...discColors} />
+					<RecordDisc size={coverSize * DISC_SIZE_RATIO} {...discColors} />
 					<Artwork
 						artPath={artPath}
 						name={albumName}
-						size={COVER_SIZE}
-						style={styles.cover}
+						size={coverSize}
+						style={[styles.cover, { marginRight: -coverSize * DISC_OVERLAP_RATIO }]}
 					/>
 				</View>
 				<View style={[styles.text, isTwoPane && styles.wideText]}>
-					<AppText variant="labelLarge" color="primary">
+					<AppText
+						variant="labelLarge"
+						color="primary"
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+					>
 						{caption}
 					</AppText>
 					<AppText
-						variant={isTwoPane ? 'displayMedium' : 'headlineLarge'}
+						variant={isTwoPane && !hasNarrowPanes ? 'displayMedium' : 'headlineLarge'}
 						numberOfLines={2}
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 					>
 						{title}
 					</AppText>
@@ -126,7 +134,7 @@ const styles = StyleSheet.create({
 		padding: SPACING.xl,
 	},
 	artwork: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'center' },
-	cover: { marginRight: -DISC_OVERLAP, boxShadow: SHADOW.artwork },
+	cover: { boxShadow: SHADOW.artwork },
 	text: { paddingRight: PLAY_BUTTON_SIZE + SPACING.sm },
 	wideText: { flex: 1 },
 	playButton: {

@@ -8,14 +8,13 @@ import type { CollectionSummary } from '@/src/domain/catalog/collection-summary'
 import { useHomeSections } from '@/src/hooks/home/use-home-sections';
 
 import { ArtistCarousel } from './artist-carousel';
-import { Carousel } from './carousel';
+import { ALBUM_CARD_WIDTH, Carousel } from './carousel';
 import { GenreGrid } from './genre-grid';
 import { MostPlayedSection, RecentlyPlayedSection } from './history-sections';
 import { HomeHero } from './home-hero';
 import { HomeSkeleton } from './home-skeleton';
 import { ShuffleAllCard } from './shuffle-all-card';
 
-const ALBUM_CARD_WIDTH = 148;
 const GENRE_TILE_COUNT = 4;
 
 function renderAlbumCard(album: CollectionSummary): ReactElement {

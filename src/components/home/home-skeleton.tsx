@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
-import { Skeleton, SkeletonBlock } from '@/src/components/ui/skeleton';
+import { CardPlaceholder, Skeleton, SkeletonBlock } from '@/src/components/ui/skeleton';
+
+import { ALBUM_CARD_WIDTH } from './carousel';
 
 const HERO_HEIGHT = 296;
+const CARD_COUNT = 8;
 
 export function HomeSkeleton(): ReactElement {
 	return (
@@ -14,7 +17,11 @@ export function HomeSkeleton(): ReactElement {
 			<SkeletonBlock height={HERO_HEIGHT} radius={RADIUS.sheet} />
 			<SkeletonBlock height={ROW_HEIGHT} radius={RADIUS.group} />
 			<SkeletonBlock width={140} height={20} style={styles.heading} />
-			<SkeletonBlock height={148} radius={RADIUS.card} />
+			<View style={styles.cards}>
+				{Array.from({ length: CARD_COUNT }, (_, index) => (
+					<CardPlaceholder key={index} style={styles.card} />
+				))}
+			</View>
 		</Skeleton>
 	);
 }
@@ -22,4 +29,6 @@ export function HomeSkeleton(): ReactElement {
 const styles = StyleSheet.create({
 	skeleton: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 	heading: { marginTop: SPACING.md },
+	cards: { flexDirection: 'row', gap: SPACING.md },
+	card: { width: ALBUM_CARD_WIDTH },
 });

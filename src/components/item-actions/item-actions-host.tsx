@@ -33,6 +33,8 @@ export function ItemActionsHost({ request, onClose }: ItemActionsHostProps): Rea
 				return addToQueue(target);
 			case 'select':
 				return request.onSelect?.();
+			case 'remove':
+				return request.onRemove?.();
 			case 'open':
 				return request.openCollection(command.destination.collection);
 			case 'editTags':

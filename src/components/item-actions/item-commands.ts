@@ -3,7 +3,7 @@ import type { NamedCollection } from '@/src/domain/collection';
 import type { ItemFlowName } from './item-flows';
 
 export type ImmediateCommand =
-	| { readonly type: 'play' | 'playNext' | 'addToQueue' | 'select' | 'editTags' }
+	| { readonly type: 'play' | 'playNext' | 'addToQueue' | 'select' | 'remove' | 'editTags' }
 	| { readonly type: 'editPlaylist'; readonly playlistId: string }
 	| { readonly type: 'open'; readonly destination: NamedCollection };
 

@@ -21,6 +21,12 @@ const SELECT_ENTRY: ItemMenuEntry = {
 	command: { type: 'select' },
 };
 
+const REMOVE_ENTRY: ItemMenuEntry = {
+	icon: 'minus-circle-outline',
+	label: 'Remove from playlist',
+	command: { type: 'remove' },
+};
+
 function toFlowCommand(flowName: ItemFlowName): ItemCommand {
 	return { type: 'startFlow', flowName };
 }
@@ -66,6 +72,7 @@ export function getTrackEntries(
 			label: 'Add to playlist',
 			command: toFlowCommand('addToPlaylist'),
 		},
+		...(request.onRemove ? [REMOVE_ENTRY] : []),
 		...(related ? getNavigationEntries(related, request.currentCollection) : []),
 		...(request.onSelect ? [SELECT_ENTRY] : []),
 		{ icon: 'tag-edit-outline', label: 'Edit tags', command: { type: 'editTags' } },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
-import { TrackThumbnail } from '@/src/components/browse/track-leading';
+import { TrackArtwork } from '@/src/components/player/track-artwork';
 import { SheetHeader } from '@/src/components/ui/sheet-header';
 import { formatCollectionSubtitle, formatTrackSubtitle } from '@/src/domain/browse/item-subtitle';
 import type { NamedCollection } from '@/src/domain/collection';
@@ -24,7 +24,7 @@ export function ItemSheetHeader({ target, overview }: ItemSheetHeaderProps): Rea
 			<SheetHeader
 				title={track.title}
 				subtitle={formatTrackSubtitle(track)}
-				leading={<TrackThumbnail track={track} size={ARTWORK_SIZE} />}
+				leading={<TrackArtwork track={track} size={ARTWORK_SIZE} />}
 			/>
 		);
 	}

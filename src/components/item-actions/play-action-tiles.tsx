@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { AppText } from '@/src/components/ui/app-text';
 import { Icon } from '@/src/components/ui/icon';
@@ -36,7 +37,12 @@ export function PlayActionTiles({ onCommand }: PlayActionTilesProps): ReactEleme
 					style={[styles.tile, { backgroundColor: colors[roles.container] }]}
 				>
 					<Icon name={icon} color={roles.content} />
-					<AppText variant="labelLarge" color={roles.content} isCentered>
+					<AppText
+						variant="labelLarge"
+						color={roles.content}
+						isCentered
+						maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+					>
 						{label}
 					</AppText>
 				</Touchable>
@@ -55,7 +61,6 @@ const styles = StyleSheet.create({
 	tile: {
 		flex: 1,
 		alignItems: 'center',
-		justifyContent: 'center',
 		gap: SPACING.xs,
 		paddingHorizontal: SPACING.xs,
 		paddingTop: SPACING.lg,

@@ -1,24 +1,33 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DETAIL_PANE_MARGIN } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { getDetailLayout } from '@/src/components/detail/detail-layout';
 import { DetailSkeleton } from '@/src/components/detail/detail-skeleton';
 import { DetailView } from '@/src/components/detail/detail-view';
+import { FloatingMiniPlayer } from '@/src/components/shell/floating-mini-player';
 import { serializeCollection } from '@/src/domain/browse/collection-identity';
 import type { DetailPaneState } from '@/src/hooks/browse/use-detail-pane';
 import { useLayoutWidth } from '@/src/hooks/browse/use-layout-width';
 import { OpenInPaneContext } from '@/src/hooks/browse/use-open-collection';
 import { useBackHandler } from '@/src/hooks/use-back-handler';
+import { useToastOffset } from '@/src/hooks/use-toast';
 import { useWindowClass } from '@/src/hooks/use-window-class';
+
+const DETAIL_PANE_MARGIN = SPACING.md;
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 function PaneSurface({ children }: PropsWithChildren): ReactElement {
 	const backgroundColor = useAppTheme().colors.surfaceContainer;
-	return <View style={[styles.surface, { backgroundColor }]}>{children}</View>;
+	return (
+		<View style={[styles.surface, { backgroundColor }]}>
+			{children}
+			<FloatingMiniPlayer surface="surfaceContainer" />
+		</View>
+	);
 }
 
 export function LibraryDetailPane({ pane }: { readonly pane: DetailPaneState }): ReactElement {
@@ -28,25 +37,28 @@ export function LibraryDetailPane({ pane }: { readonly pane: DetailPaneState }):
 	const marginBottom = useSafeAreaInsets().bottom + DETAIL_PANE_MARGIN;
 	const handleBack = (): void => replaceCollection(null);
 	useBackHandler(hasPreviousCollection, handleBack);
+	useToastOffset(DETAIL_PANE_MARGIN);
 
 	return (
 		<View testID="detail-pane" onLayout={handleLayout} style={[styles.pane, { marginBottom }]}>
-			<OpenInPaneContext value={pushCollection}>
-				{collection ? (
-					<DetailView
-						key={serializeCollection(collection)}
-						collection={collection}
-						width={width}
-						renderContainer={(content) => <PaneSurface>{content}</PaneSurface>}
-						onBack={hasPreviousCollection ? handleBack : undefined}
-						onMissing={replaceCollection}
-					/>
-				) : (
-					<PaneSurface>
-						<DetailSkeleton layout={getDetailLayout({ width, height })} />
-					</PaneSurface>
-				)}
-			</OpenInPaneContext>
+			<SafeAreaInsetsContext value={NO_INSETS}>
+				<OpenInPaneContext value={pushCollection}>
+					{collection ? (
+						<DetailView
+							key={serializeCollection(collection)}
+							collection={collection}
+							width={width}
+							renderContainer={(content) => <PaneSurface>{content}</PaneSurface>}
+							onBack={hasPreviousCollection ? handleBack : undefined}
+							onMissing={replaceCollection}
+						/>
+					) : (
+						<PaneSurface>
+							<DetailSkeleton layout={getDetailLayout({ width, height })} />
+						</PaneSurface>
+					)}
+				</OpenInPaneContext>
+			</SafeAreaInsetsContext>
 		</View>
 	);
 }

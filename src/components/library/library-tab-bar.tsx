@@ -51,7 +51,7 @@ export function LibraryTabBar(props: TabBarProps<LibraryTab>): ReactElement {
 
 const styles = StyleSheet.create({
 	bar: { backgroundColor: TRANSPARENT, borderBottomWidth: 1, elevation: 0, boxShadow: 'none' },
-	tab: { width: 'auto', paddingHorizontal: SPACING.lg },
+	tab: { width: 'auto', paddingHorizontal: SPACING.md },
 	label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 	indicator: { height: INDICATOR_HEIGHT },
 });

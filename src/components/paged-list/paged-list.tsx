@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import {
@@ -12,10 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIST_BOTTOM_PADDING } from '@/lib/theme/layout';
 import { ErrorState } from '@/src/components/ui/error-state';
-import { ListSkeleton } from '@/src/components/ui/skeleton';
+import { ListSkeleton, RowPlaceholder } from '@/src/components/ui/skeleton';
 import type { SectionSource } from '@/src/hooks/browse/use-section-label';
 
-import { RowPlaceholder } from './cell-placeholders';
 import { FastScroller } from './fast-scroller';
 import { PagedFlashList, type PagedCellProps } from './paged-flash-list';
 
@@ -55,6 +55,7 @@ export function PagedList<Item>({
 	const listRef = useRef<FlashListRef<number>>(null);
 	const scrollProgress = useSharedValue(0);
 	const paddingBottom = LIST_BOTTOM_PADDING + useSafeAreaInsets().bottom;
+	useScrollToTop(listRef);
 
 	useEffect(() => {
 		listRef.current?.scrollToTop({ animated: false });

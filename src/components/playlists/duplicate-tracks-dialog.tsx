@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/lib/theme/spacing';
 import { Button } from '@/src/components/ui/button';
 import { Dialog } from '@/src/components/ui/dialog';
 import { formatNumber } from '@/src/domain/format';
@@ -25,13 +27,13 @@ export function DuplicateTracksDialog({
 }: DuplicateTracksDialogProps): ReactElement {
 	const { playlist, trackIds, newTrackIds } = addition;
 	const actions = (
-		<>
-			<Button variant="text" label="Cancel" onPress={onDismiss} />
-			<Button variant="text" label="Add anyway" onPress={() => onAdd(trackIds)} />
+		<View style={styles.actions}>
 			{newTrackIds.length > 0 && (
 				<Button label="Skip duplicates" onPress={() => onAdd(newTrackIds)} />
 			)}
-		</>
+			<Button variant="outlined" label="Add anyway" onPress={() => onAdd(trackIds)} />
+			<Button variant="text" label="Cancel" onPress={onDismiss} />
+		</View>
 	);
 
 	return (
@@ -44,3 +46,7 @@ export function DuplicateTracksDialog({
 		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	actions: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -49,6 +49,6 @@ export function PlaylistEditorHeader({
 }
 
 const styles = StyleSheet.create({
-	header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+	header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 	card: { borderRadius: RADIUS.group, overflow: 'hidden' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyPlaylistState } from '@/src/components/detail/empty-playlist-state';
-import { EmptyState } from '@/src/components/ui/empty-state';
+import { MissingCollectionState } from '@/src/components/detail/missing-collection-state';
 import { ErrorState } from '@/src/components/ui/error-state';
 import { ListSkeleton } from '@/src/components/ui/skeleton';
 import { toPlaylistCollection } from '@/src/domain/playlists/playlist';
@@ -15,21 +15,14 @@ import { PlaylistEntryList } from './playlist-entry-list';
 export function PlaylistEditor({ playlistId }: { readonly playlistId: string }): ReactElement {
 	const playlists = usePlaylists();
 	const counts = useEntryCounts(playlistId);
-	if (playlists.error) return <ErrorState error={playlists.error} onRetry={playlists.refetch} />;
-	if (counts.error) return <ErrorState error={counts.error} onRetry={counts.refetch} />;
+	const { error, refetch } = playlists.error ? playlists : counts;
+	if (error)
+		return <ErrorState title="Couldn't load the playlist" error={error} onRetry={refetch} />;
 	if (!playlists.data || !counts.data) return <ListSkeleton />;
 
 	const { playableCount, hiddenCount } = counts.data;
 	const playlist = playlists.data.find(({ id }) => id === playlistId);
-	if (!playlist) {
-		return (
-			<EmptyState
-				icon="playlist-remove"
-				title="Playlist deleted"
-				message="Its songs are still in your library."
-			/>
-		);
-	}
+	if (!playlist) return <MissingCollectionState kind="playlist" />;
 
 	return (
 		<>

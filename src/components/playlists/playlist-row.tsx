@@ -1,15 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { THUMBNAIL_SIZE } from '@/lib/theme/layout';
+import { NO_BREAK_SPACE } from '@/lib/theme/typography';
 import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
 import { ListRow } from '@/src/components/ui/list-row';
 import { SkeletonBlock } from '@/src/components/ui/skeleton';
 import { formatCollectionSubtitle } from '@/src/domain/browse/item-subtitle';
 import { toPlaylistCollection, type Playlist } from '@/src/domain/playlists/playlist';
 import { useCollectionDetails } from '@/src/hooks/browse/use-collection-details';
-
-/** Reserves the subtitle's line, so that the title does not move when the summary loads. */
-export const BLANK_SUBTITLE = '\u00A0';
 
 interface PlaylistRowProps extends Omit<ComponentProps<typeof ListRow>, 'title'> {
 	readonly playlist: Playlist;
@@ -34,7 +32,7 @@ export function PlaylistRow({
 			{...rowProps}
 			testID="playlist-row"
 			title={playlist.name}
-			subtitle={summary ? formatCollectionSubtitle(summary) : BLANK_SUBTITLE}
+			subtitle={summary ? formatCollectionSubtitle(summary) : NO_BREAK_SPACE}
 			leading={artwork}
 		/>
 	);

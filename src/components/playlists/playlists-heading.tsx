@@ -22,8 +22,9 @@ export function PlaylistsHeading({
 	onCreate,
 	onImport,
 }: PlaylistsHeadingProps): ReactElement {
-	// On a phone in landscape the list pane is too narrow for the icon of New.
-	const { isCompactHeight } = useWindowClass();
+	const { isCompactHeight, hasNarrowPanes } = useWindowClass();
+	// On a phone in landscape, the rail takes width from the list pane.
+	const isNarrow = hasNarrowPanes || isCompactHeight;
 
 	return (
 		<View style={styles.heading}>
@@ -55,7 +56,7 @@ export function PlaylistsHeading({
 					/>
 					<Button
 						variant="text"
-						icon={isCompactHeight ? undefined : 'plus'}
+						icon={isNarrow ? undefined : 'plus'}
 						label="New"
 						accessibilityLabel="New playlist"
 						onPress={onCreate}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '@/lib/theme/colors';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { NO_BREAK_SPACE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { OpenCollectionOutline } from '@/src/components/browse/open-collection-outline';
 import { AppText } from '@/src/components/ui/app-text';
@@ -16,11 +17,6 @@ import { useItemActions } from '@/src/hooks/browse/use-item-actions';
 import { useOpenCollection } from '@/src/hooks/browse/use-open-collection';
 import { useSmartPlaylistTrackCount } from '@/src/hooks/playlists/use-playlists';
 import { useWindowClass } from '@/src/hooks/use-window-class';
-
-import { BLANK_SUBTITLE } from './playlist-row';
-
-/** In a shorter window, tall cards would push the user playlists out of view. */
-const TALL_CARD_MIN_WINDOW_HEIGHT = 700;
 
 interface CardAppearance {
 	readonly icon: IconName;
@@ -49,15 +45,15 @@ const CARD_APPEARANCES: Readonly<Record<SmartRule, CardAppearance>> = {
 
 function SmartPlaylistCard({ smartRule }: { readonly smartRule: SmartRule }): ReactElement {
 	const { colors } = useAppTheme();
-	const { height, hasLargeText } = useWindowClass();
+	const { isTall, hasLargeText, hasNarrowPanes } = useWindowClass();
 	const openCollection = useOpenCollection();
 	const { openItemActions } = useItemActions();
 	const trackCount = useSmartPlaylistTrackCount(smartRule);
 	const { icon, containerRole, contentRole } = CARD_APPEARANCES[smartRule];
 	const collection: CollectionRef = { kind: 'smartPlaylist', smartRule };
 	const name = SMART_PLAYLIST_NAMES[smartRule];
-	const subtitle = trackCount === undefined ? BLANK_SUBTITLE : formatCount(trackCount, 'song');
-	const isCompact = hasLargeText || height < TALL_CARD_MIN_WINDOW_HEIGHT;
+	const subtitle = trackCount === undefined ? NO_BREAK_SPACE : formatCount(trackCount, 'song');
+	const isCompact = hasLargeText || hasNarrowPanes || !isTall;
 
 	return (
 		<View style={styles.cell}>

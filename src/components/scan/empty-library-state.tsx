@@ -24,12 +24,12 @@ export function EmptyLibraryState(): ReactElement {
 	if (readStatus !== 'granted') return <NoAccessState onGrant={startScan} />;
 	if (hasDirectories && isScanning) return <ListSkeleton />;
 	if (hasDirectories && (outcome === 'failed' || outcome === 'diskFull')) {
-		const cause = INCOMPLETE_SCAN_MESSAGES[outcome];
-		return <ErrorState title="Couldn't finish the scan" error={cause} onRetry={startScan} />;
+		const advice = INCOMPLETE_SCAN_MESSAGES[outcome];
+		return <ErrorState title="Couldn't finish the scan" advice={advice} onRetry={startScan} />;
 	}
 
 	const message = hasDirectories
-		? "There are no songs to show in this library's folders. If they are on an SD card, check that it is inserted."
+		? "This library's folders have no songs to show. Songs on a removed SD card or on the blacklist are left out."
 		: 'Choose the folders where you keep your music.';
 	const restoreAction = {
 		label: 'Restore a backup',

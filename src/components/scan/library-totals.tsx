@@ -3,10 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { AppText } from '@/src/components/ui/app-text';
 import { formatNumber } from '@/src/domain/format';
 import type { LibraryOverview } from '@/src/hooks/scan/use-library-overview';
+
+const SINGLE_LINE_PROPS = {
+	numberOfLines: 1,
+	adjustsFontSizeToFit: true,
+	maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+};
 
 interface LibraryTotalsProps {
 	readonly overview: LibraryOverview;
@@ -28,10 +35,12 @@ export function LibraryTotals({ overview }: LibraryTotalsProps): ReactElement {
 					accessible
 					style={[styles.tile, { backgroundColor: colors.surfaceContainer }]}
 				>
-					<AppText variant="headlineMedium" color="primary">
+					<AppText variant="headlineMedium" color="primary" {...SINGLE_LINE_PROPS}>
 						{formatNumber(count)}
 					</AppText>
-					<AppText color="onSurfaceVariant">{count === 1 ? noun : `${noun}s`}</AppText>
+					<AppText color="onSurfaceVariant" {...SINGLE_LINE_PROPS}>
+						{count === 1 ? noun : `${noun}s`}
+					</AppText>
 				</View>
 			))}
 		</View>
@@ -39,12 +48,6 @@ export function LibraryTotals({ overview }: LibraryTotalsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-	tile: {
-		flexGrow: 1,
-		minWidth: '30%',
-		alignItems: 'center',
-		padding: SPACING.sm,
-		borderRadius: RADIUS.card,
-	},
+	row: { flexDirection: 'row', gap: SPACING.sm },
+	tile: { flex: 1, alignItems: 'center', padding: SPACING.sm, borderRadius: RADIUS.card },
 });

@@ -24,7 +24,7 @@ export function ScanStatusBanner(): ReactElement | null {
 	if (!progress) {
 		const hasFailed = outcome === 'failed' || outcome === 'diskFull';
 		return hasFailed ? (
-			<BannerButton title="The last scan didn't finish" detail="See why" />
+			<BannerButton title="The last scan didn't finish" detail="See why" isError />
 		) : null;
 	}
 	if (progress.totalFileCount < MIN_FILE_COUNT) return null;
@@ -38,21 +38,26 @@ export function ScanStatusBanner(): ReactElement | null {
 interface BannerButtonProps {
 	readonly title: string;
 	readonly detail: string;
+	readonly isError?: boolean;
 	readonly children?: ReactNode;
 }
 
-function BannerButton({ title, detail, children }: BannerButtonProps): ReactElement {
+function BannerButton({ title, detail, isError, children }: BannerButtonProps): ReactElement {
 	const navigation = useAppNavigation();
 	const { colors } = useAppTheme();
+	const backgroundColor = colors[isError ? 'errorContainer' : 'surfaceContainer'];
+	const textColor = isError ? 'onErrorContainer' : 'onSurface';
 
 	return (
 		<Touchable
 			onPress={() => navigation.navigate('ScanProgress')}
-			style={[styles.banner, { backgroundColor: colors.surfaceContainer }]}
+			style={[styles.banner, { backgroundColor }]}
 		>
 			<View style={styles.labels}>
-				<AppText variant="labelLarge">{title}</AppText>
-				<AppText color="onSurfaceVariant" isTabular>
+				<AppText variant="labelLarge" color={textColor}>
+					{title}
+				</AppText>
+				<AppText color={textColor} isTabular>
 					{detail}
 				</AppText>
 			</View>

@@ -9,10 +9,10 @@ import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
-import { useWindowClass } from '@/src/hooks/use-window-class';
 import { AppText } from '@/src/components/ui/app-text';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 const RAIL_WIDTH = 88;
 

@@ -43,7 +43,7 @@ export function ArtworkMosaic({ artPaths, ...artworkProps }: ArtworkMosaicProps)
 }
 
 const styles = StyleSheet.create({
-	tile: { position: 'absolute', top: 0, left: 0, width: '50%' },
+	tile: { position: 'absolute', top: 0, left: 0, width: '50%', borderWidth: 0 },
 	rightTile: { left: '50%' },
 	bottomTile: { top: '50%' },
 });

@@ -34,13 +34,25 @@ export function ArtworkFrame({
 	style,
 	children,
 }: ArtworkFrameProps & { readonly children: ReactNode }): ReactElement {
-	const backgroundColor = useAppTheme().colors.surfaceContainerHighest;
+	const { dark, colors } = useAppTheme();
+	const backgroundColor = colors.surfaceContainerHighest;
+	// Separates a black cover from the dark background.
+	const borderStyle = dark && {
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: backgroundColor,
+	};
 	const sizeStyle = size === undefined ? styles.fullWidth : { width: size, height: size };
 
 	return (
 		<View
 			aria-hidden
-			style={[styles.frame, sizeStyle, { borderRadius: radius, backgroundColor }, style]}
+			style={[
+				styles.frame,
+				sizeStyle,
+				borderStyle,
+				{ borderRadius: radius, backgroundColor },
+				style,
+			]}
 		>
 			{children}
 		</View>

@@ -32,6 +32,13 @@ const DESTRUCTIVE_COLORS: Record<ButtonVariant, ButtonColors> = {
 	text: { content: 'error' },
 };
 
+const DISABLED_COLORS: Record<ButtonVariant, ButtonColors> = {
+	filled: { container: 'outlineVariant', content: 'onSurface' },
+	tonal: { container: 'outlineVariant', content: 'onSurface' },
+	outlined: { content: 'onSurface' },
+	text: { content: 'onSurface' },
+};
+
 const ICON_SIZE = 20;
 
 export interface ButtonAction {
@@ -61,7 +68,8 @@ export function Button({
 	style,
 }: ButtonProps): ReactElement {
 	const { colors } = useAppTheme();
-	const { container, content } = (isDestructive ? DESTRUCTIVE_COLORS : DEFAULT_COLORS)[variant];
+	const enabledColors = isDestructive ? DESTRUCTIVE_COLORS : DEFAULT_COLORS;
+	const { container, content } = (isDisabled ? DISABLED_COLORS : enabledColors)[variant];
 	const buttonStyle = [
 		styles.button,
 		container && { backgroundColor: colors[container] },
@@ -97,10 +105,10 @@ const styles = StyleSheet.create({
 		justifyContent: 'center',
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.xl,
-		paddingVertical: SPACING.xs,
+		paddingVertical: SPACING.sm,
 		borderRadius: RADIUS.full,
 	},
-	textButton: { paddingHorizontal: SPACING.md },
+	textButton: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 	disabled: { opacity: DISABLED_OPACITY },
 	label: { flexShrink: 1, fontSize: 15 },
 });

@@ -4,6 +4,7 @@ import {
 	View,
 	type AccessibilityProps,
 	type StyleProp,
+	type TextProps,
 	type ViewStyle,
 } from 'react-native';
 
@@ -20,6 +21,7 @@ import { Touchable } from './touchable';
 
 interface ListRowProps extends AccessibilityProps {
 	readonly title: string;
+	readonly titleEllipsizeMode?: TextProps['ellipsizeMode'];
 	readonly subtitle?: string | null;
 	readonly subtitleIcon?: IconName;
 	readonly leading?: ReactNode;
@@ -38,6 +40,7 @@ interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
 	title,
+	titleEllipsizeMode,
 	subtitle,
 	subtitleIcon,
 	leading,
@@ -70,6 +73,7 @@ export function ListRow({
 						variant="titleMedium"
 						color={isActive ? 'primary' : 'onSurface'}
 						numberOfLines={1}
+						ellipsizeMode={titleEllipsizeMode}
 					>
 						{title}
 					</AppText>

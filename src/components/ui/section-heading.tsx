@@ -26,7 +26,7 @@ export function SectionHeading({
 				accessibilityRole="header"
 				variant={isLabel ? 'labelLarge' : 'headlineSmall'}
 				color={isLabel ? 'primary' : 'onSurface'}
-				style={styles.title}
+				style={[styles.title, !isLabel && styles.displayTitle]}
 			>
 				{title}
 			</AppText>
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
 	},
 	displayHeading: { minHeight: TOUCH_TARGET_SIZE },
 	title: { flex: 1 },
+	displayTitle: { paddingVertical: SPACING.sm },
 });

@@ -24,6 +24,7 @@ export function SelectionHeader({
 				accessibilityLiveRegion="polite"
 				variant="titleLarge"
 				numberOfLines={1}
+				adjustsFontSizeToFit
 				maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
 			>{`${formatNumber(selectedCount)} selected`}</AppText>
 		</ScreenHeader>

@@ -13,10 +13,13 @@ import Animated, {
 	withTiming,
 } from 'react-native-reanimated';
 
-import { ROW_HEIGHT, THUMBNAIL_SIZE } from '@/lib/theme/layout';
+import { COMPACT_ROW_HEIGHT, ROW_HEIGHT, THUMBNAIL_SIZE } from '@/lib/theme/layout';
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { NO_BREAK_SPACE, type TextVariant } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
+
+import { AppText } from './app-text';
 
 const PULSE_DURATION_MS = 900;
 const PULSE_MIN_OPACITY = 0.45;
@@ -69,54 +72,56 @@ export function SkeletonBlock({
 	return <View style={[sizeStyle, { backgroundColor, borderRadius: radius }, style]} />;
 }
 
-function TextSkeleton({ index }: { readonly index: number }): ReactElement {
+interface LinePlaceholderProps {
+	readonly variant: TextVariant;
+	readonly width: DimensionValue | undefined;
+}
+
+/** The blank text gives the line the height of real text at any font scale. */
+function LinePlaceholder({ variant, width }: LinePlaceholderProps): ReactElement {
 	return (
-		<>
-			<SkeletonBlock width={TITLE_WIDTHS[index % TITLE_WIDTHS.length]} height={14} />
-			<SkeletonBlock width="36%" height={12} />
-		</>
+		<View style={styles.line}>
+			<AppText variant={variant}>{NO_BREAK_SPACE}</AppText>
+			<SkeletonBlock width={width} height="60%" style={styles.lineBlock} />
+		</View>
 	);
 }
 
-interface ListSkeletonProps {
-	readonly rowCount?: number;
-	readonly shape?: 'square' | 'circle';
+interface RowPlaceholderProps {
+	/** Varies the width of the title. */
+	readonly index?: number;
+	readonly isCompact?: boolean;
 }
 
-export function ListSkeleton({ rowCount = 10, shape = 'square' }: ListSkeletonProps): ReactElement {
-	const radius = shape === 'circle' ? RADIUS.full : RADIUS.thumbnail;
+export function RowPlaceholder({ index = 0, isCompact }: RowPlaceholderProps): ReactElement {
+	const titleWidth = TITLE_WIDTHS[index % TITLE_WIDTHS.length];
 
+	return (
+		<View aria-hidden style={[styles.row, isCompact && styles.compactRow]}>
+			<SkeletonBlock width={isCompact ? SPACING.xl : THUMBNAIL_SIZE} />
+			<View style={styles.rowText}>
+				<LinePlaceholder variant="titleMedium" width={titleWidth} />
+				{!isCompact && <LinePlaceholder variant="bodyMedium" width="36%" />}
+			</View>
+		</View>
+	);
+}
+
+export function CardPlaceholder({ style }: { readonly style: StyleProp<ViewStyle> }): ReactElement {
+	return (
+		<View aria-hidden style={style}>
+			<SkeletonBlock radius={RADIUS.card} style={styles.cardArtwork} />
+			<LinePlaceholder variant="titleMedium" width="70%" />
+			<LinePlaceholder variant="bodyMedium" width="45%" />
+		</View>
+	);
+}
+
+export function ListSkeleton({ rowCount = 10 }: { readonly rowCount?: number }): ReactElement {
 	return (
 		<Skeleton>
 			{Array.from({ length: rowCount }, (_, index) => (
-				<View key={index} style={styles.row}>
-					<SkeletonBlock width={THUMBNAIL_SIZE} radius={radius} />
-					<View style={styles.rowText}>
-						<TextSkeleton index={index} />
-					</View>
-				</View>
-			))}
-		</Skeleton>
-	);
-}
-
-interface GridSkeletonProps {
-	readonly columnCount?: number;
-	readonly rowCount?: number;
-}
-
-export function GridSkeleton({ columnCount = 2, rowCount = 3 }: GridSkeletonProps): ReactElement {
-	return (
-		<Skeleton>
-			{Array.from({ length: rowCount }, (_, rowIndex) => (
-				<View key={rowIndex} style={styles.gridRow}>
-					{Array.from({ length: columnCount }, (_, columnIndex) => (
-						<View key={columnIndex} style={styles.gridCell}>
-							<SkeletonBlock radius={RADIUS.card} />
-							<TextSkeleton index={rowIndex + columnIndex} />
-						</View>
-					))}
-				</View>
+				<RowPlaceholder key={index} index={index} />
 			))}
 		</Skeleton>
 	);
@@ -124,19 +129,15 @@ export function GridSkeleton({ columnCount = 2, rowCount = 3 }: GridSkeletonProp
 
 const styles = StyleSheet.create({
 	skeleton: { flexShrink: 1, overflow: 'hidden' },
+	line: { justifyContent: 'center' },
+	lineBlock: { position: 'absolute' },
 	row: {
-		height: ROW_HEIGHT,
+		minHeight: ROW_HEIGHT,
 		flexDirection: 'row',
 		alignItems: 'center',
-		gap: SPACING.lg,
 		paddingHorizontal: SPACING.lg,
 	},
-	rowText: { flex: 1, gap: SPACING.sm },
-	gridRow: {
-		flexDirection: 'row',
-		gap: SPACING.md,
-		paddingHorizontal: SPACING.lg,
-		paddingBottom: SPACING.lg,
-	},
-	gridCell: { flex: 1, gap: SPACING.sm },
+	compactRow: { minHeight: COMPACT_ROW_HEIGHT },
+	rowText: { flex: 1, marginLeft: SPACING.lg, paddingVertical: SPACING.xs },
+	cardArtwork: { marginBottom: SPACING.sm },
 });

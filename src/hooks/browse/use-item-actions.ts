@@ -13,6 +13,8 @@ export interface ItemActionsOptions {
 	readonly onPlay?: () => void;
 	/** Adds the Select action. */
 	readonly onSelect?: () => void;
+	/** Adds the Remove from playlist action. */
+	readonly onRemove?: () => void;
 	/** Called when an action runs, but not when the sheet or the action's dialog is dismissed. */
 	readonly onActionRun?: () => void;
 }

@@ -2,15 +2,14 @@ import { useContext } from 'react';
 
 import type { NamedCollection } from '@/src/domain/collection';
 
-import { useItemActions } from './use-item-actions';
+import { useItemActions, type ItemActionsOptions } from './use-item-actions';
 import { SelectionContext, type SelectionKind } from './use-selection';
 
-interface SelectableItemOptions {
+interface SelectableItemOptions extends Pick<ItemActionsOptions, 'onPlay' | 'onRemove'> {
 	readonly kind: SelectionKind;
 	readonly key: string;
 	readonly target: NamedCollection;
 	readonly onPress: () => void;
-	readonly onPlay?: () => void;
 }
 
 interface SelectableItem {
@@ -26,7 +25,7 @@ export function useSelectableItem({
 	key,
 	target,
 	onPress,
-	onPlay,
+	...sheetOptions
 }: SelectableItemOptions): SelectableItem {
 	const selection = useContext(SelectionContext);
 	const { openItemActions } = useItemActions();
@@ -42,6 +41,6 @@ export function useSelectableItem({
 	return {
 		isSelected: undefined,
 		onPress,
-		onLongPress: () => openItemActions(target, { onPlay, onSelect }),
+		onLongPress: () => openItemActions(target, { ...sheetOptions, onSelect }),
 	};
 }

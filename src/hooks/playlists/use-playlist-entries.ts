@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 
 import type { ChangeTopic } from '@/src/application/change-notifier';
+import type { CollectionRef } from '@/src/domain/collection';
 import type { EntryCounts, PlaylistEntry } from '@/src/domain/playlists/playlist';
 import { useListWindow, type ListWindow } from '@/src/hooks/reorder/use-list-window';
 import { useActionToasts } from '@/src/hooks/use-action-toasts';
@@ -18,9 +20,51 @@ export function useEntryCounts(playlistId: string): UseQueryResult<EntryCounts> 
 	});
 }
 
-export function useEntryWindow(playlistId: string, entryCount: number): ListWindow<PlaylistEntry> {
+function useRemoveEntry(): (entry: PlaylistEntry) => Promise<void> {
 	const { playlists } = useServices();
 	const { showUndoToast } = useActionToasts();
+
+	return useCallback(
+		async ({ id, track }) =>
+			showUndoToast(`Removed “${track.title}”`, await playlists.removeEntry(id)),
+		[playlists, showUndoToast]
+	);
+}
+
+/** Returns undefined unless `collection` is a user playlist. */
+export function useRemoveEntryAtIndex(
+	collection: CollectionRef
+): ((index: number, trackId: string) => void) | undefined {
+	const { playlists } = useServices();
+	const { reportFailure } = useActionToasts();
+	const removeEntry = useRemoveEntry();
+
+	return useMemo(() => {
+		if (collection.kind !== 'playlist') return undefined;
+		const { playlistId } = collection;
+
+		async function removeAtIndex(index: number, trackId: string): Promise<void> {
+			const [entry] = await playlists.getPlayableEntries(playlistId, {
+				offset: index,
+				limit: 1,
+			});
+			// A scan can shift the entries while the sheet is open.
+			if (entry?.track.id !== trackId) {
+				throw new Error(
+					`trackId ${trackId} is not at index ${index} of playlistId ${playlistId}`
+				);
+			}
+			await removeEntry(entry);
+		}
+
+		return (index, trackId) =>
+			void reportFailure(removeAtIndex(index, trackId), "Couldn't remove the song");
+	}, [collection, playlists, removeEntry, reportFailure]);
+}
+
+export function useEntryWindow(playlistId: string, entryCount: number): ListWindow<PlaylistEntry> {
+	const { playlists } = useServices();
+	const removeEntry = useRemoveEntry();
 
 	return useListWindow({
 		queryKey: ['playlistEntries', playlistId],
@@ -28,9 +72,6 @@ export function useEntryWindow(playlistId: string, entryCount: number): ListWind
 		itemCount: entryCount,
 		getItems: (range) => playlists.getPlayableEntries(playlistId, range),
 		moveItem: (entry, toIndex) => playlists.moveEntry(entry.id, toIndex),
-		async removeItem(entry) {
-			const undoRemoval = await playlists.removeEntry(entry.id);
-			showUndoToast(`Removed “${entry.track.title}”`, undoRemoval);
-		},
+		removeItem: removeEntry,
 	});
 }

@@ -1,7 +1,7 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getAlbumKey } from '@/src/domain/text-keys';
-import { openTab, pressButton } from '@/test/support/screen-actions';
+import { openTab, pressButton, pressByRole } from '@/test/support/screen-actions';
 import { seedTracks } from '@/test/support/seed-tracks';
 
 import {
@@ -55,7 +55,7 @@ describe('Detail screen', () => {
 	it('links from an album to its artist', async () => {
 		await renderDetail('Albums', 'Low Sun');
 
-		await fireEventAsync.press(await screen.findByRole('link', { name: 'Marlow Drive' }));
+		await pressByRole('link', 'Marlow Drive');
 
 		expect(await screen.findByRole('header', { name: 'Marlow Drive' })).toBeOnTheScreen();
 	});

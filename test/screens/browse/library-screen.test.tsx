@@ -1,7 +1,7 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
-import { openTab, pressButton } from '@/test/support/screen-actions';
+import { openTab, pressButton, pressByRole } from '@/test/support/screen-actions';
 import { seedTracks } from '@/test/support/seed-tracks';
 import { startSeededApp } from '@/test/support/seeded-app';
 import { startTestApp } from '@/test/support/test-app';
@@ -16,7 +16,7 @@ import {
 
 async function chooseSortOption(name: string) {
 	await pressButton('Sort');
-	await fireEventAsync.press(await screen.findByRole('radio', { name }));
+	await pressByRole('radio', name);
 }
 
 describe('Library', () => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
 import { openTab, pressButton } from '@/test/support/screen-actions';
@@ -27,6 +27,29 @@ describe('Playlist detail screen', () => {
 		expect(getTrackTitles()).toEqual(['Cherry Soda', 'Vacancy', 'Cherry Soda']);
 	});
 
+	it('removes only the pressed entry of a duplicated track', async () => {
+		await renderPlaylist([3, 0, 3]);
+		await fireEventAsync.press(screen.getAllByLabelText('More options for Cherry Soda')[1]!);
+
+		await pressButton('Remove from playlist');
+
+		await waitFor(() => expect(getTrackTitles()).toEqual(['Cherry Soda', 'Vacancy']));
+	});
+
+	it('removes nothing when the entries shift while the sheet is open', async () => {
+		const { services, trackIds } = await renderPlaylist([0, 1, 2]);
+		await pressButton('More options for Afterglow');
+		await act(() =>
+			services.blacklist.hideCollection({ kind: 'tracks', trackIds: [trackIds[0]!] })
+		);
+		jest.spyOn(console, 'warn').mockReturnValue();
+
+		await pressButton('Remove from playlist');
+
+		await screen.findByText("Couldn't remove the song");
+		await waitFor(() => expect(getTrackTitles()).toEqual(['Afterglow', 'Mile Marker']));
+	});
+
 	it('describes Delete playlist and Delete file differently', async () => {
 		await renderPlaylist([0]);
 
@@ -53,6 +76,18 @@ describe('Playlist detail screen', () => {
 			'Export playlist',
 			'Delete playlist',
 		]);
+	});
+
+	it('counts the hidden entries of a playlist that shows none', async () => {
+		const { services, trackIds } = await renderPlaylist([0, 1]);
+
+		await act(() => services.blacklist.hideCollection({ kind: 'tracks', trackIds }));
+
+		expect(
+			await screen.findByText(
+				'This playlist still has 2 songs, hidden or unavailable for now.'
+			)
+		).toBeOnTheScreen();
 	});
 
 	it('reports that the playlist was deleted', async () => {

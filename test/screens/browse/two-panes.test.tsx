@@ -1,7 +1,7 @@
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { renderApp, TABLET_SIZE } from '@/test/support/render-app';
-import { openTab, pressButton, pressSystemBack } from '@/test/support/screen-actions';
+import { openTab, pressButton, pressByRole, pressSystemBack } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
 import { getTrackTitles, renderLibrary, TRACK_SEEDS } from './browse-fixture';
@@ -44,7 +44,7 @@ describe('Library on a tablet', () => {
 
 	it('returns from a link in the pane on system Back', async () => {
 		await renderTabletTab('Albums');
-		await fireEventAsync.press(await screen.findByRole('link', { name: 'Juno Bloom' }));
+		await pressByRole('link', 'Juno Bloom');
 		await findPaneTitle('Juno Bloom');
 
 		await pressSystemBack();
