@@ -22,9 +22,9 @@ test('Library tabs', async ({ page, preview }) => {
 	await captureScreen(page, 'library-sort', ['light', 'large-text', 'landscape']);
 	await page.keyboard.press('Escape');
 
-	for (const tabName of ['Artists', 'Genres', 'Folders']) {
+	for (const tabName of ['Artists', 'Album artists', 'Genres', 'Folders']) {
 		await openTab(page, tabName);
-		await captureScreen(page, `library-${tabName.toLowerCase()}`);
+		await captureScreen(page, `library-${tabName.toLowerCase().replace(' ', '-')}`);
 	}
 
 	for (const [tabName, itemName] of [
@@ -52,6 +52,11 @@ test('Detail screens', async ({ page, preview }) => {
 	await captureScreen(page, 'detail-artist', ALL_VARIANTS);
 	await pressButtons(page, 'Back', 'Back');
 
+	await openTab(page, 'Folders');
+	await pressButtons(page, /^Late Shift/);
+	await captureScreen(page, 'detail-folder', ['light', 'dark', 'small']);
+	await pressButtons(page, 'Back');
+
 	await openTab(page, 'Genres');
 	await pressButtons(page, /^Electronic/);
 	await captureScreen(page, 'detail-genre');
@@ -63,7 +68,7 @@ test('Detail screens', async ({ page, preview }) => {
 
 	await pressButtons(page, 'More options', 'Blacklist');
 	await getButton(page, 'Go back').waitFor();
-	await captureScreen(page, 'detail-missing', ['light']);
+	await captureScreen(page, 'detail-missing');
 });
 
 test('Long-press sheet and selection', async ({ page, preview }) => {

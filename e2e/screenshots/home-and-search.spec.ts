@@ -2,6 +2,7 @@ import { ALL_VARIANTS, captureScreen } from '../support/capture-screen';
 import { completeFirstRun } from '../support/complete-first-run';
 import { captureLoadingAndError } from '../support/database-state';
 import { openTab } from '../support/library-actions';
+import { pressButtons } from '../support/player-actions';
 import { expect, test } from '../support/preview-test';
 
 test('Home', async ({ page, preview }) => {
@@ -18,10 +19,10 @@ test('Home', async ({ page, preview }) => {
 
 	await openTab(page, 'Search');
 	await page.getByLabel('Search your music').fill('transmission');
-	await page.getByRole('button', { name: /^Transmission, Part 1/ }).click();
+	await pressButtons(page, /^Transmission, Part 1/);
 	await openTab(page, 'Home');
 	await expect(page.getByRole('heading', { name: 'Recently played' })).toBeVisible();
-	await page.getByRole('button', { name: /^Pause Transmission/ }).click();
+	await pressButtons(page, /^Pause Transmission/);
 	await captureScreen(page, 'home-resume', ALL_VARIANTS);
 });
 
@@ -37,8 +38,10 @@ test('Search', async ({ page, preview }) => {
 	await expect(page.getByRole('heading', { name: 'Songs' })).toBeVisible();
 	await captureScreen(page, 'search-results', ALL_VARIANTS);
 
-	await page.getByRole('button', { name: 'See all: Songs' }).click();
+	await pressButtons(page, 'See all: Songs');
 	await captureScreen(page, 'search-category');
+	await pressButtons(page, 'More options for Afterglow', 'Select');
+	await captureScreen(page, 'search-selection');
 
 	await page.getByLabel('Search your music').fill('zeppelin');
 	await expect(page.getByText('No results')).toBeVisible();

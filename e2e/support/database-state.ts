@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from './capture-screen';
-import type { VariantName } from './device-variants';
+import { waitForContent } from './screen-readiness';
 
 export async function setDatabaseState(page: Page, state: 'stalled' | 'failing' | 'working') {
 	await page.evaluate((hash) => (window.location.hash = hash), `database=${state}`);
@@ -11,17 +11,18 @@ export async function setDatabaseState(page: Page, state: 'stalled' | 'failing' 
 export async function captureLoadingAndError(
 	page: Page,
 	name: string,
-	openScreen: () => Promise<unknown>,
-	variantNames: VariantName[] = ['light']
+	openScreen: () => Promise<unknown>
 ) {
+	// A rescan that is still running would fail too, and leave its banner in later captures.
+	await waitForContent(page);
 	await setDatabaseState(page, 'stalled');
 	await openScreen();
-	await captureScreen(page, `${name}-loading`, variantNames, { isLoading: true });
+	await captureScreen(page, `${name}-loading`, ['light', 'dark'], { isLoading: true });
 
 	await setDatabaseState(page, 'failing');
 	const retryButton = page.getByRole('button', { name: 'Retry', exact: true });
 	await retryButton.waitFor();
-	await captureScreen(page, `${name}-error`, variantNames);
+	await captureScreen(page, `${name}-error`);
 
 	await setDatabaseState(page, 'working');
 	await retryButton.click();

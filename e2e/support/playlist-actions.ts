@@ -39,9 +39,3 @@ export async function saveTextFile(page: Page, buttonName: string | RegExp) {
 export function importPlaylist(page: Page, name: string, locations: string[]) {
 	return pickTextFile(page, 'Import playlist', `${name}.m3u`, locations.join('\n'));
 }
-
-/** Waits for the exit animation: Playwright retries a covered click by scrolling the tab pager. */
-export async function closeDialog(page: Page, buttonName: string) {
-	await pressButtons(page, buttonName);
-	await page.getByLabel('Dismiss').waitFor({ state: 'detached' });
-}
