@@ -43,7 +43,7 @@ export async function readBatch(
 	return (await Promise.all(pendingResults)).filter((result) => result !== null);
 }
 
-/** A directory's first file usually has a new cover, so the batch would otherwise end waiting for one. */
+/** A directory's first file usually has a new cover, whose thumbnail should start early. */
 function getReadPriority(file: MediaFile, previousFile: MediaFile | undefined): number {
 	return previousFile && getParentPath(previousFile.path) === getParentPath(file.path) ? 0 : 1;
 }

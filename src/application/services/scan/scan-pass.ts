@@ -2,7 +2,7 @@ import type { DirectoryCache } from './directory-cache';
 import type { PassDependencies } from './scan-dependencies';
 import type { ScanReporter } from './scan-reporter';
 
-/** An incremental pass omits the steps whose cost grows with the library even when no file has changed. */
+/** An incremental pass omits the membership check, directory images and thumbnail cleanup. */
 export type PassKind = 'initial' | 'incremental' | 'manual';
 
 /** The context that the steps of one pass over the libraries' directories share. */
