@@ -9,15 +9,17 @@ export interface NodeDatabase extends Database {
 export function createNodeDatabase(filePath: string): NodeDatabase {
 	let connection: BetterSqlite3.Database | undefined;
 	const getConnection = (): BetterSqlite3.Database => (connection ??= openConnection(filePath));
+	const statements = new Map<string, BetterSqlite3.Statement>();
 
 	return {
 		async executeScript(sql) {
 			getConnection().exec(sql);
 		},
 		async runStatement(sql, parameters = []) {
-			return getConnection()
-				.prepare(sql)
-				.run(...parameters).changes;
+			// The phone's adapter reuses these statements too.
+			const statement = statements.get(sql) ?? getConnection().prepare(sql);
+			statements.set(sql, statement);
+			return statement.run(...parameters).changes;
 		},
 		async getRows<Row>(sql: string, parameters: readonly unknown[] = []) {
 			return getConnection()

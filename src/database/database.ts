@@ -4,7 +4,10 @@ export type SqlValue = string | number | null;
 export interface Database {
 	/** Runs one or more statements that take no parameters. */
 	executeScript(sql: string): Promise<void>;
-	/** Resolves with the number of changed rows. */
+	/**
+	 * Runs a statement that returns no rows, and resolves with the number of changed rows. Each
+	 * distinct `sql` stays compiled, so values belong in `parameters`.
+	 */
 	runStatement(sql: string, parameters?: readonly SqlValue[]): Promise<number>;
 	getRows<Row>(sql: string, parameters?: readonly SqlValue[]): Promise<Row[]>;
 }

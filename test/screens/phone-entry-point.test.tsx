@@ -9,8 +9,10 @@ jest.mock('expo-sqlite', () => ({
 		return {
 			execAsync: database.executeScript,
 			getAllAsync: database.getRows,
-			runAsync: async (sql, parameters) => ({
-				changes: await database.runStatement(sql, parameters),
+			prepareAsync: async (sql) => ({
+				executeAsync: async (parameters) => ({
+					changes: await database.runStatement(sql, parameters),
+				}),
 			}),
 		};
 	},

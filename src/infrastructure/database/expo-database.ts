@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Database } from '@/src/database/database';
 
@@ -16,6 +16,8 @@ const RETURNING_CLAUSE = /\bRETURNING\b/;
  */
 export function createExpoDatabase(): Database {
 	const semaphore = new Semaphore(WRITE_WEIGHT);
+	// Compiling a write includes its triggers, which often costs more than running it.
+	const statements = new Map<string, SQLiteStatement>();
 	let connection: Promise<SQLiteDatabase> | undefined;
 
 	/** A failed open is not cached, so Retry on the startup error screen opens the file again. */
@@ -38,7 +40,9 @@ export function createExpoDatabase(): Database {
 		executeScript: (sql) => runOperation(WRITE_WEIGHT, (database) => database.execAsync(sql)),
 		runStatement: (sql, parameters = []) =>
 			runOperation(WRITE_WEIGHT, async (database) => {
-				const { changes } = await database.runAsync(sql, [...parameters]);
+				const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+				statements.set(sql, statement);
+				const { changes } = await statement.executeAsync([...parameters]);
 				return changes;
 			}),
 		getRows: (sql, parameters = []) =>

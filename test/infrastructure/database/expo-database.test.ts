@@ -6,9 +6,10 @@ import { createExpoDatabase } from '@/src/infrastructure/database/expo-database'
 
 vi.mock('expo-sqlite', () => ({ openDatabaseAsync: vi.fn() }));
 
+const statement = { executeAsync: vi.fn(async () => ({ changes: 3 })) };
 const connection = {
 	execAsync: vi.fn(),
-	runAsync: vi.fn(async () => ({ changes: 3, lastInsertRowId: 9 })),
+	prepareAsync: vi.fn(async () => statement),
 	getAllAsync: vi.fn(async () => [{ title: 'Rain' }]),
 };
 
@@ -22,7 +23,7 @@ function recordConcurrency() {
 		return result;
 	}
 	connection.execAsync.mockImplementation(() => runCall(undefined));
-	connection.runAsync.mockImplementation(() => runCall({ changes: 0, lastInsertRowId: 0 }));
+	statement.executeAsync.mockImplementation(() => runCall({ changes: 0 }));
 	connection.getAllAsync.mockImplementation(() => runCall([]));
 	return concurrency;
 }
@@ -79,6 +80,16 @@ describe('createExpoDatabase', () => {
 		]);
 
 		expect(concurrency.maxCount).toBe(1);
+	});
+
+	it('compiles a repeated statement once', async () => {
+		const database = createExpoDatabase();
+
+		await database.runStatement('DELETE FROM tracks WHERE id = ?', ['first']);
+		await database.runStatement('DELETE FROM tracks WHERE id = ?', ['second']);
+
+		expect(connection.prepareAsync).toHaveBeenCalledOnce();
+		expect(statement.executeAsync.mock.calls).toEqual([[['first']], [['second']]]);
 	});
 
 	it('returns the number of changed rows', async () => {
