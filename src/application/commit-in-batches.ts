@@ -9,17 +9,12 @@ interface CommitDependencies {
 	readonly reporter: Pick<ThrottledPublisher, 'reportChange'>;
 }
 
-/** Reports `topics` after a rejection too, since earlier batches stay committed. */
-export async function commitInBatches<Item>(
+/** Reports `topics` after each commit. */
+export function commitInBatches<Item>(
 	{ sql, reporter }: CommitDependencies,
 	items: readonly Item[],
 	topics: readonly ChangeTopic[],
 	writeBatch: BatchWriter<Item>
 ): Promise<void> {
-	if (items.length === 0) return;
-	try {
-		await runBatchedTransactions(sql, items, writeBatch);
-	} finally {
-		await reporter.reportChange(...topics);
-	}
+	return runBatchedTransactions(sql, items, writeBatch, () => reporter.reportChange(...topics));
 }

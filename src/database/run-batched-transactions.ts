@@ -2,7 +2,7 @@ import { splitIntoBatches } from '@/src/domain/split-into-batches';
 
 import type { SqlClient, SqlTransaction } from './sql-client';
 
-export const TRACKS_PER_BATCH = 500;
+const TRACKS_PER_BATCH = 500;
 /** Each commit rewrites most index pages, so the total cost is linear only with a bounded count. */
 const MAX_TRANSACTION_COUNT = 12;
 
@@ -18,14 +18,19 @@ export type BatchWriter<Item> = (
 export async function runBatchedTransactions<Item>(
 	sql: SqlClient,
 	items: readonly Item[],
-	writeBatch: BatchWriter<Item>
+	writeBatch: BatchWriter<Item>,
+	onCommit?: () => Promise<void>
 ): Promise<void> {
+	if (items.length === 0) return;
 	const batches = splitIntoBatches(items, TRACKS_PER_BATCH);
 	const batchesPerTransaction = Math.max(1, Math.ceil(batches.length / MAX_TRANSACTION_COUNT));
 
-	for (const transactionBatches of splitIntoBatches(batches, batchesPerTransaction)) {
-		await sql.runTransaction(async (transaction) => {
-			for (const batch of transactionBatches) await writeBatch(transaction, batch);
-		});
-	}
+	await sql.runBulkWrite(async () => {
+		for (const transactionBatches of splitIntoBatches(batches, batchesPerTransaction)) {
+			await sql.runTransaction(async (transaction) => {
+				for (const batch of transactionBatches) await writeBatch(transaction, batch);
+			});
+			await onCommit?.();
+		}
+	});
 }

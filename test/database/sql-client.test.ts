@@ -22,6 +22,24 @@ describe('createSqlClient', () => {
 		expect(await sql.getRow('SELECT name FROM items')).toBeNull();
 	});
 
+	it('returns the values of a column in the order of the query', async () => {
+		const { sql, insertItem } = await createClient();
+		for (const name of ['007', '"Été"', '[1]']) await insertItem(name);
+
+		const names = await sql.getValues('SELECT name FROM items ORDER BY name DESC');
+
+		expect(names).toEqual(['[1]', '007', '"Été"']);
+	});
+
+	it('restores the checkpoint interval after a failed bulk write', async () => {
+		const { sql, insertItem } = await createClient();
+
+		const bulkWrite = sql.runBulkWrite(() => insertItem('first', new Error('write failed')));
+
+		await expect(bulkWrite).rejects.toThrow('write failed');
+		expect(await sql.getRow('PRAGMA wal_autocheckpoint')).toEqual({ wal_autocheckpoint: 1000 });
+	});
+
 	it('rejects with the error that the transaction threw', async () => {
 		const { insertItem } = await createClient();
 

@@ -48,8 +48,8 @@ async function seedBatch(transaction: SqlTransaction, batch: TrackSeed[], addedA
 		[seedsJson]
 	);
 	await transaction.runStatement(
-		`INSERT INTO library_tracks (track_id, library_id)
-		SELECT tracks.id, (SELECT id FROM active_library) FROM ${seededTracks} AND source = 'local'
+		`INSERT INTO library_tracks (track_id, library_row_id)
+		SELECT tracks.id, (SELECT row_id FROM active_library) FROM ${seededTracks} AND source = 'local'
 		ON CONFLICT DO NOTHING`,
 		[seedsJson]
 	);

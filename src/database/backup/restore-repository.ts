@@ -4,16 +4,15 @@ import type { TrackChange } from '@/src/domain/backup/merge-tracks';
 import { createId } from '@/src/domain/id';
 
 /** Keeps the order and duplicates of `uris`. */
-export async function getTrackIdsByUri(
+export function getTrackIdsByUri(
 	transaction: SqlTransaction,
 	uris: readonly string[]
 ): Promise<string[]> {
-	const rows = await transaction.getRows<{ id: string }>(
+	return transaction.getValues(
 		`SELECT tracks.id FROM json_each(?) AS element CROSS JOIN tracks
 		WHERE uri = element.value ORDER BY element.key`,
 		[JSON.stringify(uris)]
 	);
-	return rows.map(({ id }) => id);
 }
 
 export async function updateTrackStatistics(

@@ -34,7 +34,7 @@ export async function recomputeStaleGroups(
 async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Promise<void> {
 	const { tables, keyColumn, trackOrder, nameColumn, sortKeyColumn } = GROUP_DEFINITIONS[kind];
 	const groupTracks = `${tables}
-		WHERE ${keyColumn} = totals.key AND item.library_id = totals.library_id`;
+		WHERE ${keyColumn} = totals.key AND item.library_row_id = totals.library_row_id`;
 	const isAlbum = kind === 'album';
 	const albumColumns = isAlbum
 		? `track.album_artist, iif(track.album_artist IS NULL, NULL, track.album_artist_sort_key),
@@ -43,18 +43,18 @@ async function insertSummaries(transaction: SqlTransaction, kind: GroupKind): Pr
 
 	await transaction.runStatement(
 		`WITH totals AS (
-			SELECT item.library_id, ${keyColumn} AS key, max(item.year) AS year,
+			SELECT item.library_row_id, ${keyColumn} AS key, max(item.year) AS year,
 				max(item.added_at) AS added_at, coalesce(avg(nullif(item.rating, 0)), 0) AS rating,
 				count(*) AS track_count, count(DISTINCT item.album_key) AS album_count,
 				sum(item.duration_ms) AS duration_ms
 			FROM ${tables} WHERE ${keyColumn} IN (${STALE_KEYS})
-			GROUP BY ${keyColumn}, item.library_id
+			GROUP BY ${keyColumn}, item.library_row_id
 		)
 		INSERT INTO group_summaries (
-			library_id, kind, key, name, sort_key, artist, artist_sort_key, year, rating, source,
+			library_row_id, kind, key, name, sort_key, artist, artist_sort_key, year, rating, source,
 			added_at, track_count, album_count, duration_ms, art_paths
 		)
-		SELECT totals.library_id, ?, totals.key, ${nameColumn},
+		SELECT totals.library_row_id, ?, totals.key, ${nameColumn},
 			iif(${nameColumn} IS NULL, NULL, ${sortKeyColumn}), ${albumColumns}, totals.added_at,
 			totals.track_count, totals.album_count, totals.duration_ms,
 			(SELECT json_group_array(art_path) FROM (

@@ -15,7 +15,7 @@ export interface RowSelection {
 /** SQLite reads a negative LIMIT as no limit. */
 export const UNLIMITED_RANGE: PageRange = { offset: 0, limit: -1 };
 
-export const IN_ACTIVE_LIBRARY = 'item.library_id = (SELECT id FROM active_library)';
+export const IN_ACTIVE_LIBRARY = 'item.library_row_id = (SELECT row_id FROM active_library)';
 
 /** Returns an ORDER BY term that puts absent values last in both directions. */
 export function getOrderTerm(column: string, isDescending: boolean): string {
@@ -39,21 +39,6 @@ export function buildPageQuery(
 		`SELECT ${columns} FROM ${source} ORDER BY ${orderBy} LIMIT ? OFFSET ?`,
 		[...parameters, ...orderParameters, limit, offset],
 	];
-}
-
-/** Reads one text column as a single JSON value, since each row costs a native call on the phone. */
-export async function getTextColumn(
-	sql: SqlReader,
-	column: string,
-	selection: RowSelection,
-	range: PageRange
-): Promise<string[]> {
-	const [query, parameters] = buildPageQuery(`${column} AS value`, selection, range);
-	const row = await sql.getRow<{ json: string }>(
-		`SELECT json_group_array(value) AS json FROM (${query})`,
-		parameters
-	);
-	return row ? (JSON.parse(row.json) as string[]) : [];
 }
 
 /** Resolves with null when `index` is out of range. */

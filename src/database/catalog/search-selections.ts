@@ -1,3 +1,4 @@
+import { getSearchMask } from '@/src/domain/catalog/search-mask';
 import type { SearchCategory } from '@/src/domain/catalog/search-results';
 import { getSortKey } from '@/src/domain/text-keys';
 
@@ -8,6 +9,8 @@ interface SearchScope {
 	readonly source: string;
 	readonly sortKeyColumn: string;
 	readonly idColumn: string;
+	/** The rows' `getSearchMask`, which rejects most of them before their text is read. */
+	readonly mask?: string;
 }
 
 const GROUP_COLUMNS = { sortKeyColumn: 'item.sort_key', idColumn: 'item.key' };
@@ -17,6 +20,7 @@ const SEARCH_SCOPES: Readonly<Record<SearchCategory, SearchScope>> = {
 		source: `catalog_tracks AS item INDEXED BY catalog_tracks_by_title WHERE ${IN_ACTIVE_LIBRARY}`,
 		sortKeyColumn: 'item.title_sort_key',
 		idColumn: 'item.id',
+		mask: 'item.search_mask',
 	},
 	albums: { ...GROUP_COLUMNS, source: `${LIBRARY_GROUPS} AND item.kind = 'album'` },
 	artists: {
@@ -25,7 +29,7 @@ const SEARCH_SCOPES: Readonly<Record<SearchCategory, SearchScope>> = {
 		source: `${LIBRARY_GROUPS} AND item.kind IN ('artist', 'albumArtist')
 			AND (item.kind = 'artist' OR NOT EXISTS (
 				SELECT 1 FROM group_summaries
-				WHERE key = item.key AND kind = 'artist' AND library_id = item.library_id
+				WHERE key = item.key AND kind = 'artist' AND library_row_id = item.library_row_id
 			))`,
 	},
 	genres: { ...GROUP_COLUMNS, source: `${LIBRARY_GROUPS} AND item.kind = 'genre'` },
@@ -39,6 +43,7 @@ const SEARCH_SCOPES: Readonly<Record<SearchCategory, SearchScope>> = {
 // `instr` has no wildcards, so `%` and `_` need no escaping.
 const CONTAINS_TEXT = 'instr(item.search_text, ?)';
 const STARTS_WORD = `instr(' ' || item.search_text, ' ' || ?)`;
+const FULL_MASK = '-1';
 const MAX_CODE_POINT = '\u{10FFFF}';
 
 /**
@@ -47,10 +52,10 @@ const MAX_CODE_POINT = '\u{10FFFF}';
  * word; each of `words` starts a word; the rest.
  */
 export function selectMatches(category: SearchCategory, words: readonly string[]): RowSelection {
-	const { source, sortKeyColumn, idColumn } = SEARCH_SCOPES[category];
+	const { source, sortKeyColumn, idColumn, mask = FULL_MASK } = SEARCH_SCOPES[category];
 	return {
-		source: `${source} AND ${repeatCondition(CONTAINS_TEXT, words)}`,
-		parameters: words,
+		source: `${source} AND NOT (? & ~${mask}) AND ${repeatCondition(CONTAINS_TEXT, words)}`,
+		parameters: [getSearchMask(words.join(' ')), ...words],
 		orderBy: `CASE
 			WHEN ${sortKeyColumn} BETWEEN ? AND ? THEN 0
 			WHEN ${STARTS_WORD} THEN 1

@@ -7,7 +7,7 @@ import {
 import type { PageRange } from '@/src/domain/catalog/library-list';
 import type { Track, TrackSummary } from '@/src/domain/track';
 
-import { getTextColumn, UNLIMITED_RANGE, type RowSelection } from './query-helpers';
+import { buildPageQuery, UNLIMITED_RANGE, type RowSelection } from './query-helpers';
 
 /** Selects a `TrackSummary` from `tracks` or from a view over it. */
 export const TRACK_SUMMARY_COLUMNS = `
@@ -48,7 +48,7 @@ export function getTrackIds(
 	tracks: RowSelection,
 	range: PageRange = UNLIMITED_RANGE
 ): Promise<string[]> {
-	return getTextColumn(sql, 'item.id', tracks, range);
+	return sql.getValues(...buildPageQuery('item.id', tracks, range));
 }
 
 /** Reads the ids first, so that the rows which OFFSET skips are never fetched from the table. */
@@ -80,12 +80,11 @@ export function buildDistinctArtQuery(source: string, orderBy: string, limit: nu
 	) LIMIT ${limit}`;
 }
 
-export async function getMosaicArtPaths(sql: SqlReader, tracks: RowSelection): Promise<string[]> {
-	const rows = await sql.getRows<{ art_path: string }>(
+export function getMosaicArtPaths(sql: SqlReader, tracks: RowSelection): Promise<string[]> {
+	return sql.getValues(
 		buildDistinctArtQuery(tracks.source, tracks.orderBy, MOSAIC_ART_COUNT),
 		tracks.parameters
 	);
-	return rows.map((row) => row.art_path);
 }
 
 export function getDiscBoundaries(

@@ -24,11 +24,11 @@ export function listPlayableFilesById(
 }
 
 /** Lists the track at `path` and those below it, hidden tracks included. */
-export async function listTrackPathsWithin(sql: SqlReader, path: string): Promise<string[]> {
+export function listTrackPathsWithin(sql: SqlReader, path: string): Promise<string[]> {
 	// "0" follows "/" in ASCII, so the range is a prefix match that uses the index on `uri`.
-	const rows = await sql.getRows<{ uri: string }>(
-		'SELECT uri FROM tracks WHERE uri = ? OR (uri > ? AND uri < ?)',
-		[path, `${path}/`, `${path}0`]
-	);
-	return rows.map(({ uri }) => uri);
+	return sql.getValues('SELECT uri FROM tracks WHERE uri = ? OR (uri > ? AND uri < ?)', [
+		path,
+		`${path}/`,
+		`${path}0`,
+	]);
 }

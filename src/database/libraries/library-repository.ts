@@ -15,7 +15,7 @@ export async function getLibraries(sql: SqlReader): Promise<Library[]> {
 	const rows = await sql.getRows<LibraryRow>(
 		`SELECT id, name, directories, excluded_directories AS excludedDirectories,
 			is_active AS isActive, created_at AS createdAt, last_scanned_at AS lastScannedAt
-		FROM libraries ORDER BY created_at, rowid`
+		FROM libraries ORDER BY created_at, row_id`
 	);
 	return rows.map((row) => ({
 		...row,

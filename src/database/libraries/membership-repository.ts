@@ -9,6 +9,7 @@ interface TrackScope {
 	readonly parameters: readonly string[];
 }
 
+const LIBRARY_ROW_ID = '(SELECT row_id FROM libraries WHERE id = ?)';
 const ALL_LOCAL_TRACKS: TrackScope = { condition: 'directory_path IS NOT NULL', parameters: [] };
 
 /**
@@ -40,9 +41,9 @@ export async function syncLibraryMembership(
 /** Resolves with the number of playable local tracks by library id. */
 export async function countTracksByLibrary(sql: SqlReader): Promise<Record<string, number>> {
 	const rows = await sql.getRows<{ libraryId: string; trackCount: number }>(
-		`SELECT library_id AS libraryId, count(*) AS trackCount
-		FROM library_tracks JOIN playable_tracks ON playable_tracks.id = library_tracks.track_id
-		GROUP BY library_id`
+		`SELECT id AS libraryId, count(*) AS trackCount
+		FROM libraries CROSS JOIN library_tracks ON library_row_id = row_id
+		WHERE track_id NOT IN (SELECT id FROM hidden_tracks) GROUP BY row_id`
 	);
 	return Object.fromEntries(rows.map((row) => [row.libraryId, row.trackCount]));
 }
@@ -54,12 +55,11 @@ function createPathScope(paths: readonly string[]): TrackScope {
 	};
 }
 
-async function getDirectoryPaths(sql: SqlReader, scope: TrackScope): Promise<string[]> {
-	const rows = await sql.getRows<{ path: string }>(
+function getDirectoryPaths(sql: SqlReader, scope: TrackScope): Promise<string[]> {
+	return sql.getValues(
 		`SELECT DISTINCT directory_path AS path FROM tracks WHERE ${scope.condition}`,
 		scope.parameters
 	);
-	return rows.map((row) => row.path);
 }
 
 // The unary "+" keeps the planner off the directory index, which would read a whole directory for
@@ -72,15 +72,15 @@ async function replaceMembers(
 ): Promise<number> {
 	const parameters = [libraryId, ...scope.parameters, JSON.stringify(directoryPaths)];
 	const deletedRowCount = await transaction.runStatement(
-		`DELETE FROM library_tracks WHERE library_id = ? AND track_id IN (
+		`DELETE FROM library_tracks WHERE library_row_id = ${LIBRARY_ROW_ID} AND track_id IN (
 			SELECT id FROM tracks
 			WHERE ${scope.condition} AND +directory_path NOT IN (SELECT value FROM json_each(?))
 		)`,
 		parameters
 	);
 	const insertedRowCount = await transaction.runStatement(
-		`INSERT INTO library_tracks (library_id, track_id)
-		SELECT ?, id FROM tracks
+		`INSERT INTO library_tracks (library_row_id, track_id)
+		SELECT ${LIBRARY_ROW_ID}, id FROM tracks
 		WHERE ${scope.condition} AND +directory_path IN (SELECT value FROM json_each(?))
 		ON CONFLICT DO NOTHING`,
 		parameters

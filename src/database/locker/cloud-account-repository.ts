@@ -17,17 +17,3 @@ export async function updateCloudAccount(
 		[status, lastSyncAt, trackCount]
 	);
 }
-
-/**
- * Unlike an update, this does not fire `on_cloud_status_update`, which hides every cloud track in
- * one statement and takes seconds. The caller hides the tracks in batches.
- */
-export async function replaceCloudAccount(
-	transaction: SqlTransaction,
-	{ status, lastSyncAt, trackCount }: CloudAccount
-): Promise<void> {
-	await transaction.runStatement(
-		'REPLACE INTO cloud_account (id, status, last_sync_at, track_count) VALUES (1, ?, ?, ?)',
-		[status, lastSyncAt, trackCount]
-	);
-}

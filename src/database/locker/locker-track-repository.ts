@@ -37,32 +37,25 @@ export async function stageLockerTracks(
 	);
 }
 
-export async function countPendingTracks(sql: SqlReader): Promise<number> {
-	const row = await sql.getRow<{ trackCount: number }>(
-		'SELECT count(*) AS trackCount FROM locker_tracks WHERE is_index_pending = 1'
-	);
-	return row?.trackCount ?? 0;
+export function getPendingUris(sql: SqlReader): Promise<string[]> {
+	return getUris(sql, 'is_index_pending = 1');
 }
 
-/** Copies up to `limit` pending tracks into `tracks`. */
-export async function indexPendingTracks(
+/** Copies the staged tracks at `uris` into `tracks`. */
+export async function indexStagedTracks(
 	transaction: SqlTransaction,
-	limit: number,
+	uris: readonly string[],
 	addedAt: number
 ): Promise<void> {
 	const rows = await transaction.getRows<{ uri: string; trackJson: string }>(
-		'SELECT uri, track_json AS trackJson FROM locker_tracks WHERE is_index_pending = 1 LIMIT ?',
-		[limit]
+		`SELECT uri, track_json AS trackJson FROM json_each(?) CROSS JOIN locker_tracks ON uri = value`,
+		[JSON.stringify(uris)]
 	);
 	const records = rows.map(({ uri, trackJson }) =>
 		createCloudTrackRecord(uri, JSON.parse(trackJson))
 	);
 	await upsertTracks(transaction, records, addedAt);
-	await setIndexPending(
-		transaction,
-		rows.map(({ uri }) => uri),
-		false
-	);
+	await setIndexPending(transaction, uris, false);
 }
 
 export function getUnlistedUris(sql: SqlReader, listedUris: readonly string[]): Promise<string[]> {
@@ -128,16 +121,8 @@ export async function resolvePendingCover(
 	);
 }
 
-async function getUris(
-	sql: SqlReader,
-	condition: string,
-	...parameters: string[]
-): Promise<string[]> {
-	const rows = await sql.getRows<{ uri: string }>(
-		`SELECT uri FROM locker_tracks WHERE ${condition}`,
-		parameters
-	);
-	return rows.map(({ uri }) => uri);
+function getUris(sql: SqlReader, condition: string, ...parameters: string[]): Promise<string[]> {
+	return sql.getValues(`SELECT uri FROM locker_tracks WHERE ${condition}`, parameters);
 }
 
 async function setIndexPending(

@@ -1,4 +1,5 @@
 import type { Database } from '@/src/database/database';
+import { CONNECTION_PRAGMAS } from '@/src/database/pragmas';
 import { createSqlClient } from '@/src/database/sql-client';
 
 import { ARTWORK_SCHEMA } from './version-1/artwork';
@@ -14,24 +15,15 @@ import { VISIBILITY_SCHEMA } from './version-1/visibility';
 const MIGRATIONS: readonly (readonly string[])[] = [
 	[
 		TRACKS_SCHEMA,
+		VISIBILITY_SCHEMA,
 		ARTWORK_SCHEMA,
 		PLAYLISTS_SCHEMA,
 		PLAYBACK_SCHEMA,
 		FILE_JOURNAL_SCHEMA,
 		NETWORK_SCHEMA,
-		VISIBILITY_SCHEMA,
 		CATALOG_SCHEMA,
 	],
 ];
-
-// The file journal must survive a power loss, which WAL guarantees only with `synchronous = FULL`.
-// The 16 MB cache holds the index that a search scans at 50,000 tracks.
-const CONNECTION_PRAGMAS = `
-	PRAGMA journal_mode = WAL;
-	PRAGMA synchronous = FULL;
-	PRAGMA foreign_keys = ON;
-	PRAGMA cache_size = -16000;
-`;
 
 /** Configures the connection and applies each pending migration in its own transaction. */
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -7,12 +7,12 @@ interface ReachableSources {
 }
 
 /** Resolves with the indexes into `trackIds` of the tracks that can play now, in ascending order. */
-export async function getPlayableIndexes(
+export function getPlayableIndexes(
 	sql: SqlReader,
 	trackIds: readonly string[],
 	{ isOnline, mountedRootPaths }: ReachableSources
 ): Promise<number[]> {
-	const rows = await sql.getRows<{ key: number }>(
+	return sql.getValues(
 		`SELECT queued.key FROM json_each(?) AS queued
 		CROSS JOIN playable_tracks ON playable_tracks.id = queued.value
 		WHERE (source = 'cloud' AND ?)
@@ -20,36 +20,28 @@ export async function getPlayableIndexes(
 		ORDER BY queued.key`,
 		[JSON.stringify(trackIds), Number(isOnline), JSON.stringify(mountedRootPaths)]
 	);
-	return rows.map((row) => row.key);
 }
 
-/** Resolves with the indexes into `trackIds` of the tracks that are deleted or blacklisted. */
-export async function getExcludedIndexes(
-	sql: SqlReader,
-	trackIds: readonly string[]
-): Promise<number[]> {
-	const rows = await sql.getRows<{ key: number }>(
-		`SELECT key FROM json_each(?)
-		WHERE value NOT IN (SELECT id FROM tracks) OR value IN (
-			SELECT track_id FROM blacklist_entries JOIN track_blacklist_keys USING (type, key)
-		)`,
-		[JSON.stringify(trackIds)]
+/** Resolves with the tracks that are blacklisted, or were deleted since `clearDeletedTracks`. */
+export function getExcludedTrackIds(sql: SqlReader): Promise<string[]> {
+	return sql.getValues(
+		`SELECT id FROM deleted_tracks
+		UNION ALL SELECT track_id FROM blacklist_entries JOIN track_blacklist_keys USING (type, key)`
 	);
-	return rows.map((row) => row.key);
+}
+
+export async function clearDeletedTracks(transaction: SqlTransaction): Promise<void> {
+	// Without WHERE, SQLite writes and syncs a page even when the table is empty.
+	await transaction.runStatement('DELETE FROM deleted_tracks WHERE true');
 }
 
 /** Resolves with one duration for each of `trackIds`; that of a deleted track is 0. */
-export async function getTrackDurations(
-	sql: SqlReader,
-	trackIds: readonly string[]
-): Promise<number[]> {
-	const row = await sql.getRow<{ durations: string }>(
-		`SELECT json_group_array(coalesce(duration_ms, 0)) AS durations
-		FROM json_each(?) AS queued
+export function getTrackDurations(sql: SqlReader, trackIds: readonly string[]): Promise<number[]> {
+	return sql.getValues(
+		`SELECT coalesce(duration_ms, 0) FROM json_each(?) AS queued
 		LEFT JOIN tracks INDEXED BY track_durations ON tracks.id = queued.value`,
 		[JSON.stringify(trackIds)]
 	);
-	return row ? JSON.parse(row.durations) : [];
 }
 
 export async function recordPlay(

@@ -31,7 +31,7 @@ export async function getStoredQueue(sql: SqlReader): Promise<Queue> {
 		batches: batchRows.map((row) => ({
 			...row,
 			context: row.context === null ? null : JSON.parse(row.context),
-			trackIds: JSON.parse(row.trackIds),
+			trackIds: row.trackIds.split(','),
 		})),
 		itemIds: playOrder ? JSON.parse(playOrder.itemIds) : [],
 		unshuffledItemIds: unshuffledOrder ? JSON.parse(unshuffledOrder.itemIds) : null,
@@ -78,7 +78,7 @@ async function updateBatches(
 	for (const { firstItemId, addedBy, context, trackIds } of batches.slice(keptBatches.length)) {
 		await transaction.runStatement(
 			'INSERT INTO queue_batches (first_item_id, added_by, context, track_ids) VALUES (?, ?, ?, ?)',
-			[firstItemId, addedBy, context && JSON.stringify(context), JSON.stringify(trackIds)]
+			[firstItemId, addedBy, context && JSON.stringify(context), trackIds.join(',')]
 		);
 	}
 }

@@ -7,8 +7,7 @@ import { splitIntoBatches } from '@/src/domain/split-into-batches';
 import type { TrackSummary } from '@/src/domain/track';
 import { ITEMS_PER_YIELD, type YieldControl } from '@/src/domain/yielding-loops';
 
-const IS_PLAYABLE = 'track_id NOT IN (SELECT id FROM hidden_tracks)';
-const PLAYABLE_ENTRIES = `playlist_entries WHERE playlist_id = ? AND ${IS_PLAYABLE}`;
+const PLAYABLE_ENTRIES = 'playlist_entries WHERE playlist_id = ? AND NOT is_hidden';
 const ENTRY_COLUMNS = 'id, playlist_id AS playlistId, track_id AS trackId, position';
 
 interface EntryRow {
@@ -20,8 +19,8 @@ interface EntryRow {
 
 export async function countEntries(sql: SqlReader, playlistId: string): Promise<EntryCounts> {
 	const counts = await sql.getRow<EntryCounts>(
-		`SELECT total(is_playable) AS playableCount, total(NOT is_playable) AS hiddenCount
-		FROM (SELECT ${IS_PLAYABLE} AS is_playable FROM playlist_entries WHERE playlist_id = ?)`,
+		`SELECT total(NOT is_hidden) AS playableCount, total(is_hidden) AS hiddenCount
+		FROM playlist_entries WHERE playlist_id = ?`,
 		[playlistId]
 	);
 	return counts ?? { playableCount: 0, hiddenCount: 0 };
@@ -45,12 +44,11 @@ export async function getPlayableEntries(
 }
 
 /** Includes hidden and unavailable tracks. */
-export async function getEntryTrackIds(sql: SqlReader, playlistId: string): Promise<string[]> {
-	const rows = await sql.getRows<{ trackId: string }>(
+export function getEntryTrackIds(sql: SqlReader, playlistId: string): Promise<string[]> {
+	return sql.getValues(
 		'SELECT track_id AS trackId FROM playlist_entries WHERE playlist_id = ? ORDER BY position',
 		[playlistId]
 	);
-	return rows.map(({ trackId }) => trackId);
 }
 
 /** Skips tracks that no longer exist, and resolves with the ids of the new entries. */

@@ -107,12 +107,11 @@ export function listBlacklistedTrackIds(
 	);
 }
 
-async function listTexts(
+function listTexts(
 	sql: SqlReader,
 	query: string,
 	keys: readonly string[],
 	...parameters: number[]
 ): Promise<string[]> {
-	const rows = await sql.getRows<{ text: string }>(query, [JSON.stringify(keys), ...parameters]);
-	return rows.map(({ text }) => text);
+	return sql.getValues(query, [JSON.stringify(keys), ...parameters]);
 }

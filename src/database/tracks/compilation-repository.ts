@@ -2,7 +2,7 @@ import type { SqlReader, SqlTransaction } from '@/src/database/sql-client';
 import { MIN_COMPILATION_ARTIST_COUNT, VARIOUS_ARTISTS } from '@/src/domain/scan/artist-credit';
 import {
 	getAlbumArtistFields,
-	getTrackSearchText,
+	getSearchFields,
 	type SearchedFields,
 	type TrackRecord,
 } from '@/src/domain/scan/track-record';
@@ -56,10 +56,17 @@ export async function updateInferredAlbumArtists(
 	]);
 	await updateTrackFields(
 		transaction,
-		['albumArtist', 'albumArtistKey', 'albumArtistSortKey', 'albumKey', 'searchText'],
+		[
+			'albumArtist',
+			'albumArtistKey',
+			'albumArtistSortKey',
+			'albumKey',
+			'searchText',
+			'searchMask',
+		],
 		outdatedTracks.map((track) => ({
 			id: track.id,
-			searchText: getTrackSearchText(track),
+			...getSearchFields(track),
 			...getAlbumArtistFields(track.albumArtist, track.album),
 		}))
 	);

@@ -72,13 +72,12 @@ export function getFingerprints(
 }
 
 /** Resolves with the paths of the older tracks that have the size of a move candidate. */
-export async function getPossibleMoveSources(sql: SqlReader): Promise<string[]> {
-	const rows = await sql.getRows<{ uri: string }>(
+export function getPossibleMoveSources(sql: SqlReader): Promise<string[]> {
+	return sql.getValues(
 		`SELECT uri FROM tracks
 		WHERE size_bytes IN (SELECT size_bytes FROM tracks WHERE ${IS_CANDIDATE})
 			AND source = 'local' AND NOT ${IS_CANDIDATE}`
 	);
-	return rows.map((row) => row.uri);
 }
 
 /**

@@ -21,8 +21,8 @@ export async function getIndexedFilePage(
 		`SELECT json_group_array(json_object(
 			'rowId', row_id, 'path', uri, 'modifiedAt', file_modified_at, 'isAvailable', is_available
 		)) AS json FROM (
-			SELECT rowid AS row_id, uri, file_modified_at, is_available FROM tracks
-			WHERE rowid > ? AND source = 'local' ORDER BY rowid LIMIT ?
+			SELECT row_id, uri, file_modified_at, is_available FROM tracks
+			WHERE row_id > ? AND source = 'local' ORDER BY row_id LIMIT ?
 		)`,
 		[afterRowId, limit]
 	);
@@ -34,26 +34,22 @@ export async function getIndexedPaths(
 	sql: SqlReader,
 	paths: readonly string[]
 ): Promise<Set<string>> {
-	const rows = await sql.getRows<{ uri: string }>(
+	const indexedPaths = await sql.getValues<string>(
 		'SELECT uri FROM tracks WHERE uri IN (SELECT value FROM json_each(?))',
 		[JSON.stringify(paths)]
 	);
-	return new Set(rows.map((row) => row.uri));
+	return new Set(indexedPaths);
 }
 
-export async function getAvailableLocalPaths(sql: SqlReader): Promise<string[]> {
-	const rows = await sql.getRows<{ uri: string }>(
-		`SELECT uri FROM tracks WHERE source = 'local' AND is_available = 1`
-	);
-	return rows.map((row) => row.uri);
+export function getAvailableLocalPaths(sql: SqlReader): Promise<string[]> {
+	return sql.getValues(`SELECT uri FROM tracks WHERE source = 'local' AND is_available = 1`);
 }
 
-export async function getDirectoriesWithoutArt(sql: SqlReader): Promise<string[]> {
-	const rows = await sql.getRows<{ path: string }>(
+export function getDirectoriesWithoutArt(sql: SqlReader): Promise<string[]> {
+	return sql.getValues(
 		`SELECT DISTINCT directory_path AS path FROM tracks
 		WHERE source = 'local' AND is_available = 1 AND art_source IN ('none', 'fetched')`
 	);
-	return rows.map((row) => row.path);
 }
 
 export function getDirectoryArt(

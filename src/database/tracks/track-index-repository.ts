@@ -1,10 +1,9 @@
 import { syncLibraryMembership } from '@/src/database/libraries/membership-repository';
 import type { SqlTransaction } from '@/src/database/sql-client';
-import { createId } from '@/src/domain/id';
 import type { TrackMove } from '@/src/domain/scan/moved-tracks';
 import {
 	getLocationFields,
-	getTrackSearchText,
+	getSearchFields,
 	type SearchedFields,
 	type TrackRecord,
 } from '@/src/domain/scan/track-record';
@@ -25,6 +24,7 @@ const LOCATION_FIELDS = [
 	'titleSortKey',
 	'isTitleInferred',
 	'searchText',
+	'searchMask',
 ] as const satisfies readonly TrackField[];
 
 const OVERWRITTEN_FIELDS: readonly TrackField[] = [
@@ -74,8 +74,8 @@ const IS_FETCHED_ART_KEPT = `art_source = 'fetched' AND excluded.art_source = 'n
 
 // "WHERE true" is SQLite's documented way to separate a SELECT from ON CONFLICT.
 const UPSERT_TRACKS = `${WITH_RECORDS}
-	INSERT INTO tracks (id, added_at, ${INSERTED_FIELDS.map(getColumnName).join(', ')})
-	SELECT value ->> 0, ?, ${INSERTED_FIELDS.map((_, index) => `value ->> ${index + 1}`).join(', ')}
+	INSERT INTO tracks (added_at, ${INSERTED_FIELDS.map(getColumnName).join(', ')})
+	SELECT ?, ${INSERTED_FIELDS.map((_, index) => `value ->> ${index}`).join(', ')}
 	FROM records WHERE true
 	ON CONFLICT (uri) DO UPDATE SET
 		${OVERWRITTEN_FIELDS.map(getOverwriteAssignment).join(', ')},
@@ -102,10 +102,7 @@ export async function upsertTracks(
 	const distinctRecords = [...new Map(records.map((record) => [record.uri, record])).values()];
 	const uris = distinctRecords.map((record) => record.uri);
 	const previousGroups = await getAlbumGroups(transaction, uris);
-	const rows = distinctRecords.map((record) => [
-		createId(),
-		...INSERTED_FIELDS.map((field) => record[field]),
-	]);
+	const rows = distinctRecords.map((record) => INSERTED_FIELDS.map((field) => record[field]));
 
 	await transaction.runStatement(UPSERT_TRACKS, [JSON.stringify(rows), addedAt]);
 	await replaceArtistsAndLyrics(transaction, distinctRecords);
@@ -136,7 +133,7 @@ export async function relocateTracks(
 			{ uri: track.newPath, source: 'local' },
 			track.taggedTitle
 		);
-		return { ...track, ...location, searchText: getTrackSearchText({ ...track, ...location }) };
+		return { ...track, ...location, ...getSearchFields({ ...track, ...location }) };
 	});
 	await deleteTracks(transaction, newPaths);
 	await updateTrackFields(transaction, ['uri', ...LOCATION_FIELDS], relocatedTracks);

@@ -20,8 +20,8 @@ export async function getTrackLocations(
 	let rows: LocationRow[] = [];
 	do {
 		rows = await sql.getRows<LocationRow>(
-			`SELECT rowid AS rowId, id, uri, duration_ms AS durationMs, is_available AS isAvailable
-			FROM tracks WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+			`SELECT row_id AS rowId, id, uri, duration_ms AS durationMs, is_available AS isAvailable
+			FROM tracks WHERE row_id > ? ORDER BY row_id LIMIT ?`,
 			[rows.at(-1)?.rowId ?? 0, PAGE_SIZE]
 		);
 		for (const { id, uri, durationMs, isAvailable } of rows)

@@ -66,11 +66,6 @@ export function getUnusedItemId(queue: Queue): number {
 	return lastBatch ? lastBatch.firstItemId + lastBatch.trackIds.length : getFirstItemId(queue);
 }
 
-/** Returns the track of every item, removed ones included, at `itemId - getFirstItemId(queue)`. */
-export function getBatchTrackIds(queue: Queue): string[] {
-	return new Array<string>().concat(...queue.batches.map((batch) => batch.trackIds));
-}
-
 export function getOrderedTrackIds(queue: Queue): string[] {
 	return queue.itemIds.map((_itemId, index) => getItem(queue, index).trackId);
 }

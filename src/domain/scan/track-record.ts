@@ -1,3 +1,4 @@
+import { getSearchMask } from '@/src/domain/catalog/search-mask';
 import { getFileName, getFileStem, getParentPath } from '@/src/domain/path';
 import type { FileTags } from '@/src/domain/tags/file-tags';
 import { getAlbumKey, getGroupingKey, getSearchText, getSortKey } from '@/src/domain/text-keys';
@@ -75,6 +76,7 @@ export interface TrackRecord extends Omit<Track, UserDataField>, LocationFields,
 	readonly albumSortKey: string;
 	readonly genreSortKey: string;
 	readonly searchText: string;
+	readonly searchMask: number;
 }
 
 export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRecord {
@@ -88,7 +90,7 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 	const locationFields = getLocationFields(origin, trimToNull(tags.title));
 
 	return {
-		searchText: getTrackSearchText({ title: locationFields.title, artist, album, albumArtist }),
+		...getSearchFields({ title: locationFields.title, artist, album, albumArtist }),
 		isAlbumArtistInferred: taggedAlbumArtist === null,
 		artist,
 		artistSortKey: getSortKey(firstArtist),
@@ -144,8 +146,12 @@ export function getAlbumArtistFields(
 	};
 }
 
-export function getTrackSearchText(track: SearchedFields): string {
-	return getSearchText(track.title, track.artist, track.album, track.albumArtist);
+export function getSearchFields(
+	track: SearchedFields
+): Pick<TrackRecord, 'searchText' | 'searchMask'> {
+	const albumArtist = track.albumArtist === track.artist ? null : track.albumArtist;
+	const searchText = getSearchText(track.title, track.artist, track.album, albumArtist);
+	return { searchText, searchMask: getSearchMask(searchText) };
 }
 
 function createTrackArtist(name: string | null): TrackArtist {

@@ -32,7 +32,6 @@ export async function computePlayableTracks(sql: SqlReader): Promise<CreditedTra
 	const entries = await sql.getRows<{ type: string; key: string }>(
 		'SELECT * FROM blacklist_entries'
 	);
-	const account = await sql.getRow<{ status: string }>('SELECT status FROM cloud_account');
 	const isListed = (type: string, key: string) =>
 		entries.some((entry) => entry.type === type && entry.key === key);
 	const getArtistKeys = (trackId: string) =>
@@ -41,7 +40,6 @@ export async function computePlayableTracks(sql: SqlReader): Promise<CreditedTra
 	return tracks
 		.map((track) => ({ ...track, artistKeys: getArtistKeys(track.id) }))
 		.filter((track) => track.is_available === 1)
-		.filter((track) => track.source === 'local' || account?.status === 'connected')
 		.filter((track) => !isListed('track', track.id) && !isListed('album', track.album_key))
 		.filter((track) => !isListed('artist', track.album_artist_key))
 		.filter((track) => !track.artistKeys.some((key) => isListed('artist', key)));
@@ -49,7 +47,7 @@ export async function computePlayableTracks(sql: SqlReader): Promise<CreditedTra
 
 export async function computeVisibleTracks(sql: SqlReader): Promise<CreditedTrack[]> {
 	const members = await sql.getRows<{ track_id: string }>(
-		'SELECT track_id FROM library_tracks JOIN libraries ON id = library_id WHERE is_active'
+		'SELECT track_id FROM library_tracks JOIN libraries ON row_id = library_row_id WHERE is_active'
 	);
 	const tracks = await computePlayableTracks(sql);
 	return tracks.filter(

@@ -121,7 +121,9 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 		},
 		async restoreBackup(backup, signal) {
 			const yieldControl = createYieldControl(sql, signal);
-			const plan = await storageMutex.runExclusive(() => mergeBackup(backup, yieldControl));
+			const plan = await storageMutex.runExclusive(() =>
+				sql.runBulkWrite(() => mergeBackup(backup, yieldControl))
+			);
 			applySettings(plan.changedSettings);
 			await changes.publish(
 				'libraries',

@@ -1,6 +1,5 @@
 import {
 	getCloudAccount,
-	replaceCloudAccount,
 	updateCloudAccount,
 } from '@/src/database/locker/cloud-account-repository';
 import {
@@ -27,13 +26,9 @@ export async function saveAccount(
 	const { sql, store, changes } = context;
 	const previousAccount = store.getState();
 	const account = { ...previousAccount, ...update };
-	if (account.status === 'connected') {
-		await sql.runTransaction((transaction) => updateCloudAccount(transaction, account));
-	} else {
-		// The status is committed first, so that `restoreAccount` resumes after a process exit.
-		await sql.runTransaction((transaction) => replaceCloudAccount(transaction, account));
-		await hideCloudTracks(context);
-	}
+	// The status is committed first, so that `restoreAccount` resumes hiding after a process exit.
+	await sql.runTransaction((transaction) => updateCloudAccount(transaction, account));
+	if (account.status !== 'connected') await hideCloudTracks(context);
 	store.setState(update);
 	if (account.status !== previousAccount.status) await changes.publish('trackVisibility');
 }

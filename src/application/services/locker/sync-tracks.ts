@@ -2,13 +2,12 @@ import { commitInBatches } from '@/src/application/commit-in-batches';
 import { refreshAllGroups } from '@/src/application/services/catalog/refresh-groups';
 import { createThrottledPublisher } from '@/src/application/throttled-publisher';
 import {
-	countPendingTracks,
+	getPendingUris,
 	getUnlistedUris,
-	indexPendingTracks,
+	indexStagedTracks,
 	stageLockerTracks,
 	unlistTracks,
 } from '@/src/database/locker/locker-track-repository';
-import { TRACKS_PER_BATCH } from '@/src/database/run-batched-transactions';
 import { getLockerFailure } from '@/src/domain/locker/locker-state';
 import { getLockerUri, type LockerTrack } from '@/src/domain/locker/locker-track';
 import { logError } from '@/src/domain/log-error';
@@ -71,25 +70,32 @@ async function applyListing(context: SyncContext, listedUris: readonly string[])
 	// Before indexing, so that the tracks of a failed account return in batches.
 	if (context.store.getState().status !== 'connected')
 		await saveAccount(context, { status: 'connected' });
-	await indexStagedTracks(context);
+	await indexPendingTracks(context);
 	await saveAccount(context, {
 		lastSyncAt: Date.now(),
 		trackCount: listedUris.length,
 	});
 }
 
-async function indexStagedTracks({ sql, store, publisher, signal }: SyncContext): Promise<void> {
-	const totalCount = await countPendingTracks(sql);
+async function indexPendingTracks({ sql, store, publisher, signal }: SyncContext): Promise<void> {
+	const uris = await getPendingUris(sql);
 	const addedAt = Date.now();
-	for (let completedCount = 0; completedCount < totalCount; completedCount += TRACKS_PER_BATCH) {
-		throwIfCancelled(signal);
-		store.setState({ syncProgress: { phase: 'indexing', completedCount, totalCount } });
-		await sql.runTransaction((transaction) =>
-			indexPendingTracks(transaction, TRACKS_PER_BATCH, addedAt)
-		);
-		// Indexing also makes a hidden track available again.
-		await publisher.reportChange('tracks', 'trackVisibility');
-	}
+	let completedCount = 0;
+	// Indexing also makes a hidden track available again.
+	const topics = ['tracks', 'trackVisibility'] as const;
+	await commitInBatches(
+		{ sql, reporter: publisher },
+		uris,
+		topics,
+		async (transaction, batch) => {
+			throwIfCancelled(signal);
+			store.setState({
+				syncProgress: { phase: 'indexing', completedCount, totalCount: uris.length },
+			});
+			await indexStagedTracks(transaction, batch, addedAt);
+			completedCount += batch.length;
+		}
+	);
 	await publisher.publishPendingTopics();
 }
 

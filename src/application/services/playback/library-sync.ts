@@ -1,4 +1,8 @@
-import { isTrackAvailable } from '@/src/database/playback/playback-track-repository';
+import {
+	clearDeletedTracks,
+	isTrackAvailable,
+} from '@/src/database/playback/playback-track-repository';
+import { logError } from '@/src/domain/log-error';
 import { selectItem, type Queue } from '@/src/domain/queue/queue';
 import { getSkipSearch } from '@/src/domain/queue/queue-search';
 
@@ -14,6 +18,11 @@ export async function restoreSession(session: PlaybackSession, storedQueue: Queu
 	session.store.setState({ repeatMode });
 	const queue = await applyExclusions(session, selectItem(storedQueue, resumePoint?.itemId));
 	await selectWithoutLoading(session, queue, resumePoint);
+	// Only at startup can no Undo return an item, and only if none was removed is that state saved.
+	if (queue.itemIds !== storedQueue.itemIds) return;
+	await session.sql
+		.runTransaction(clearDeletedTracks)
+		.catch((error: unknown) => logError('Clearing deleted_tracks failed', error));
 }
 
 export async function handleVisibilityChange(session: PlaybackSession): Promise<void> {

@@ -1,10 +1,5 @@
-import { getExcludedIndexes } from '@/src/database/playback/playback-track-repository';
-import {
-	getBatchTrackIds,
-	getCurrentItem,
-	getFirstItemId,
-	type Queue,
-} from '@/src/domain/queue/queue';
+import { getExcludedTrackIds } from '@/src/database/playback/playback-track-repository';
+import { getCurrentItem, type Queue } from '@/src/domain/queue/queue';
 import { removeItems } from '@/src/domain/queue/queue-edits';
 import { canRestoreItems, restoreItems, type QueueRemoval } from '@/src/domain/queue/queue-restore';
 import type { QueueSearch } from '@/src/domain/queue/queue-search';
@@ -41,9 +36,21 @@ export async function applyQueueEdit(session: PlaybackSession, queue: Queue): Pr
  */
 export async function applyExclusions(session: PlaybackSession, queue: Queue): Promise<Queue> {
 	if (queue.batches.length === 0) return queue;
-	const indexes = await getExcludedIndexes(session.sql, getBatchTrackIds(queue));
-	session.excludedItemIds = new Set(indexes.map((index) => getFirstItemId(queue) + index));
+	const excludedTrackIds = new Set(await getExcludedTrackIds(session.sql));
+	session.excludedItemIds = findItemIds(queue, excludedTrackIds);
 	return removeExcludedItems(session, restoreReturnedItems(session, queue));
+}
+
+/** Returns the items of `trackIds`, removed ones included. */
+function findItemIds({ batches }: Queue, trackIds: ReadonlySet<string>): Set<number> {
+	const itemIds = new Set<number>();
+	if (trackIds.size === 0) return itemIds;
+	for (const batch of batches) {
+		batch.trackIds.forEach((trackId, offset) => {
+			if (trackIds.has(trackId)) itemIds.add(batch.firstItemId + offset);
+		});
+	}
+	return itemIds;
 }
 
 /** Removes the items that the last call of `applyExclusions` found excluded. */

@@ -24,7 +24,9 @@ export async function runScanPass(options: PassOptions): Promise<'completed' | '
 	const isFullPass = pass.kind !== 'incremental';
 	if (isFullPass) await syncAllMemberships(pass);
 
-	const unreadNewFileCount = await indexChangedFiles(pass, plan.changedFiles);
+	const unreadNewFileCount = await pass.sql.runBulkWrite(() =>
+		indexChangedFiles(pass, plan.changedFiles)
+	);
 	if (pass.isCancelled()) return 'cancelled';
 
 	// A new file that was not read may be a missing track that moved, so the next scan decides.

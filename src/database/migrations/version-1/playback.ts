@@ -1,7 +1,9 @@
 /**
- * The queue's lists are JSON arrays: with a row per item, shuffling 50,000 items would write 50,000
- * rows. `queue_orders.current_index` dates from the last edit; the persisted player state holds the
- * current item, so a track change writes to neither table.
+ * Each list of the queue is one value, because with a row per item a shuffle would write 50,000
+ * rows: `track_ids` is comma-separated, and `item_ids` is a JSON array. `queue_orders.current_index`
+ * dates from the last edit; the persisted player state holds the current item, so a track change
+ * writes to neither table. `deleted_tracks` lets the queue find its deleted tracks without a lookup
+ * for each item.
  */
 export const PLAYBACK_SCHEMA = `
 	CREATE TABLE queue_batches (
@@ -16,6 +18,11 @@ export const PLAYBACK_SCHEMA = `
 		current_index INTEGER,
 		item_ids TEXT NOT NULL
 	);
+
+	CREATE TABLE deleted_tracks (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+	CREATE TRIGGER queue_on_track_delete AFTER DELETE ON tracks BEGIN
+		INSERT INTO deleted_tracks VALUES (OLD.id);
+	END;
 
 	CREATE TABLE eq_profiles (
 		id TEXT PRIMARY KEY NOT NULL,

@@ -3,10 +3,14 @@
  * grouping key of an absent tag is the empty string. Lyrics have their own table to keep the rows
  * that lists scan small. `move_candidates` holds the tracks added since the last complete scan, any
  * of which may turn out to be a missing track at a new path.
+ *
+ * Most indexes repeat a track and a library in each entry, so both have short keys. AUTOINCREMENT
+ * keeps the id of a deleted track, which the queue may still hold, from being reused.
  */
 export const TRACKS_SCHEMA = `
 	CREATE TABLE libraries (
-		id TEXT PRIMARY KEY NOT NULL,
+		row_id INTEGER PRIMARY KEY,
+		id TEXT NOT NULL UNIQUE,
 		name TEXT NOT NULL,
 		directories TEXT NOT NULL DEFAULT '[]',
 		excluded_directories TEXT NOT NULL DEFAULT '[]',
@@ -15,9 +19,11 @@ export const TRACKS_SCHEMA = `
 		last_scanned_at INTEGER
 	);
 	CREATE UNIQUE INDEX libraries_single_active ON libraries (is_active) WHERE is_active = 1;
+	CREATE VIEW active_library AS SELECT row_id FROM libraries WHERE is_active = 1;
 
 	CREATE TABLE tracks (
-		id TEXT PRIMARY KEY NOT NULL,
+		row_id INTEGER PRIMARY KEY AUTOINCREMENT,
+		id TEXT NOT NULL UNIQUE GENERATED ALWAYS AS (printf('%06d', row_id)) STORED,
 		uri TEXT NOT NULL UNIQUE,
 		source TEXT NOT NULL CHECK (source IN ('local', 'cloud')),
 		directory_path TEXT,
@@ -58,10 +64,11 @@ export const TRACKS_SCHEMA = `
 		genre_sort_key TEXT NOT NULL,
 		directory_sort_key TEXT NOT NULL,
 		file_sort_key TEXT NOT NULL,
+		search_mask INTEGER NOT NULL,
 		search_text TEXT NOT NULL
 	);
 	CREATE INDEX track_durations ON tracks (id, duration_ms);
-	CREATE INDEX tracks_by_album ON tracks (album_key);
+	CREATE INDEX tracks_by_album ON tracks (album_key, id);
 	CREATE INDEX tracks_by_directory ON tracks (directory_path, album_title_key);
 
 	CREATE TABLE track_lyrics (
@@ -81,8 +88,8 @@ export const TRACKS_SCHEMA = `
 
 	CREATE TABLE library_tracks (
 		track_id TEXT NOT NULL REFERENCES tracks (id) ON DELETE CASCADE,
-		library_id TEXT NOT NULL REFERENCES libraries (id) ON DELETE CASCADE,
-		PRIMARY KEY (track_id, library_id)
+		library_row_id INTEGER NOT NULL REFERENCES libraries (row_id) ON DELETE CASCADE,
+		PRIMARY KEY (track_id, library_row_id)
 	) WITHOUT ROWID;
 
 	CREATE TABLE move_candidates (

@@ -121,4 +121,25 @@ describe('faults', () => {
 
 		expect(describePlayer()).toBe(expected);
 	});
+
+	it('does not return a track that the launch found deleted', async () => {
+		const fixture = await createPlayingFixture(['A', 'B']);
+		await fixture.sql.runTransaction((transaction) =>
+			transaction.runStatement("DELETE FROM tracks WHERE title = 'B'")
+		);
+		const { changes, getQueueTitles } = await startPlaybackProcess(fixture);
+
+		await changes.publish('trackVisibility');
+
+		expect(getQueueTitles()).toEqual(['A']);
+	});
+
+	it('clears the record of a deleted track that the stored queue no longer holds', async () => {
+		const fixture = await createPlayingFixture(['A', 'B']);
+		await fixture.deleteTrack('B');
+
+		await startPlaybackProcess(fixture);
+
+		expect(await fixture.sql.getValues('SELECT id FROM deleted_tracks')).toEqual([]);
+	});
 });
