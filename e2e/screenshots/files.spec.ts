@@ -55,9 +55,13 @@ test('Files', async ({ page, preview }) => {
 	await page.getByRole('textbox', { name: 'Name' }).fill('Demos');
 	await pressButtons(page, 'Create', /^Demos/);
 	await captureScreen(page, 'files-empty');
+
+	await preview.launchApp({ sdCard: 'ejected' });
+	await openTab(page, 'Files');
+	await captureScreen(page, 'files-ejected');
 });
 
-test('Files without a tree grant or a volume', async ({ page, preview }) => {
+test('Files without a tree grant', async ({ page, preview }) => {
 	await completeFirstRun(page, preview, { writeAccess: 'absent' });
 	await openTab(page, 'Files');
 	await pressButtons(page, /^Internal storage/, /^Music/);
@@ -65,10 +69,6 @@ test('Files without a tree grant or a volume', async ({ page, preview }) => {
 
 	await pressButtons(page, /^Allow access/);
 	await captureScreen(page, 'files-access-prompt');
-
-	await preview.launchApp({ sdCard: 'ejected' });
-	await openTab(page, 'Files');
-	await captureScreen(page, 'files-ejected');
 });
 
 test('Delete file and long names', async ({ page, preview }) => {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { FileEntry } from '@/src/domain/files/file-entry';
 import { isWithinDirectory } from '@/src/domain/path';
+import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { EntryRow } from './entry-row';
 
@@ -28,6 +29,7 @@ export function EntryList({
 	onPress,
 	onLongPress,
 }: EntryListProps): ReactElement {
+	const { isTwoPane } = useWindowClass();
 	const [initialScrollIndex] = useState(() => {
 		const index = entries.findIndex(
 			({ path }) => previousPath && isWithinDirectory(previousPath, path)
@@ -39,6 +41,7 @@ export function EntryList({
 		<FlashList
 			data={entries}
 			keyExtractor={({ path }) => path}
+			numColumns={isTwoPane ? 2 : 1}
 			initialScrollIndex={initialScrollIndex}
 			maintainVisibleContentPosition={{ disabled: true }}
 			contentContainerStyle={{ paddingBottom: bottomPadding }}

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
+import { NO_BREAK_SPACE } from '@/lib/theme/typography';
 import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { AppText } from '@/src/components/ui/app-text';
-import { Icon } from '@/src/components/ui/icon';
+import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Scallop } from '@/src/components/ui/scallop';
 import { Touchable } from '@/src/components/ui/touchable';
 import { getLocationName, type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
@@ -16,13 +17,17 @@ import { useWindowClass } from '@/src/hooks/use-window-class';
 
 import { getVolumeIcon } from './volume-icon';
 
+function getRootIcon({ path, volume }: FileRoot): IconName {
+	if (!volume) return 'folder-off-outline';
+	return path === volume.rootPath ? getVolumeIcon(volume) : 'folder-music';
+}
+
 function describeRoot({ path, volume }: FileRoot, entryCount: number | undefined): string {
 	if (!volume) return 'Insert its SD card or drive to open it';
+	const parentName = volume.name + getParentPath(path).slice(volume.rootPath.length);
 	return joinDetails([
-		path === volume.rootPath
-			? 'All folders'
-			: volume.name + getParentPath(path).slice(volume.rootPath.length),
-		entryCount !== undefined && formatCount(entryCount, 'item'),
+		path === volume.rootPath ? 'All folders' : parentName,
+		entryCount !== undefined && formatCount(entryCount, 'item').replace(' ', NO_BREAK_SPACE),
 	]);
 }
 
@@ -45,11 +50,7 @@ export function RootCard({ root, onNavigate }: RootCardProps): ReactElement {
 		>
 			{!hasLargeText && (
 				<Scallop size={64} color={volume ? colors.primary : colors.outline}>
-					<Icon
-						name={volume ? getVolumeIcon(volume) : 'folder-off-outline'}
-						size={28}
-						color="onPrimary"
-					/>
+					<Icon name={getRootIcon(root)} size={28} color="onPrimary" />
 				</Scallop>
 			)}
 			<View style={styles.text}>

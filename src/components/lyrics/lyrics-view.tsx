@@ -64,7 +64,7 @@ export function LyricsView({ track }: LyricsViewProps): ReactElement {
 const styles = StyleSheet.create({
 	columns: { flex: 1, flexDirection: 'row' },
 	playerColumn: { width: '40%' },
-	cover: { flex: 1, paddingHorizontal: SPACING.xxl, paddingTop: SPACING.sm },
+	cover: { flex: 1, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
 	content: { flex: 1, paddingTop: SPACING.sm },
 	controls: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.md },
 	transport: {
