@@ -85,11 +85,12 @@ function describeFiles({ trackIds, samplePath, durationMs, sizeBytes }: TagSelec
 
 function formatNotice(selection: TagSelection, cover: CoverEdit['cover']): string {
 	const uneditableCount = selection.trackIds.length - selection.fileCount;
-	return joinDetails([
+	const lines = [
 		uneditableCount > 0 && `${formatCount(uneditableCount, 'song')} can't be modified`,
 		cover === undefined && selection.isCoverMixed && 'Mixed covers',
 		cover === null && 'Cover will be removed',
-	]);
+	];
+	return lines.filter(Boolean).join('\n');
 }
 
 const styles = StyleSheet.create({
