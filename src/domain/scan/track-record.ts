@@ -90,7 +90,6 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 	const locationFields = getLocationFields(origin, trimToNull(tags.title));
 
 	return {
-		...getSearchFields({ title: locationFields.title, artist, album, albumArtist }),
 		isAlbumArtistInferred: taggedAlbumArtist === null,
 		artist,
 		artistSortKey: getSortKey(firstArtist),
@@ -113,6 +112,7 @@ export function createTrackRecord(tags: FileTags, origin: TrackOrigin): TrackRec
 		...origin,
 		...locationFields,
 		...getAlbumArtistFields(albumArtist, album),
+		...getSearchFields({ title: locationFields.title, artist, album, albumArtist }),
 	};
 }
 
