@@ -6,21 +6,26 @@ import { getSearchText } from '@/src/domain/text-keys';
 import { GROUP_DEFINITIONS } from './group-definitions';
 import { buildDistinctArtQuery } from './track-queries';
 
-const GROUPS_PER_TRANSACTION = 250;
+/** Other reads run between batches. */
+const GROUPS_PER_BATCH = 250;
 
 const STALE_KEYS = `SELECT key FROM stale_groups WHERE kind = ?
-	ORDER BY key LIMIT ${GROUPS_PER_TRANSACTION}`;
+	ORDER BY key LIMIT ${GROUPS_PER_BATCH}`;
 const STALE_SUMMARIES = `group_summaries WHERE kind = ? AND key IN (${STALE_KEYS})`;
 
 export async function hasStaleGroups(sql: SqlReader, kind: GroupKind): Promise<boolean> {
 	return (await sql.getRow('SELECT 1 FROM stale_groups WHERE kind = ? LIMIT 1', [kind])) !== null;
 }
 
-/** Recomputes, in every library, one batch of the summaries of `kind` that are marked as stale. */
+/** Recomputes, in every library, the summaries of `kind` that are marked as stale. */
 export async function recomputeStaleGroups(
 	transaction: SqlTransaction,
 	kind: GroupKind
 ): Promise<void> {
+	while (await hasStaleGroups(transaction, kind)) await recomputeBatch(transaction, kind);
+}
+
+async function recomputeBatch(transaction: SqlTransaction, kind: GroupKind): Promise<void> {
 	await transaction.runStatement(`DELETE FROM ${STALE_SUMMARIES}`, [kind, kind]);
 	await insertSummaries(transaction, kind);
 	await updateSearchText(transaction, kind);

@@ -10,7 +10,8 @@ import { logError } from '@/src/domain/log-error';
 export async function refreshGroups(sql: SqlClient, ...kinds: GroupKind[]): Promise<void> {
 	for (const kind of kinds) {
 		try {
-			while (await hasStaleGroups(sql, kind)) {
+			// One transaction, or a bulk write could mark groups faster than they are recomputed.
+			if (await hasStaleGroups(sql, kind)) {
 				await sql.runTransaction((transaction) => recomputeStaleGroups(transaction, kind));
 			}
 		} catch (error) {

@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
+import { countGroups } from '@/src/application/services/catalog/library-lists';
 import { createCatalogFixture, FIRST_PAGE } from '@/test/support/catalog-fixture';
 import { SEED_DIRECTORY, seedTracks } from '@/test/support/seed-tracks';
 
@@ -89,6 +90,20 @@ it('marks an album of cloud tracks', async () => {
 	const albums = await catalog.getGroupPage('albums', FIRST_PAGE);
 
 	expect(albums).toMatchObject([{ isCloud: false }, { isCloud: true }]);
+});
+
+it('counts albums between the transactions of a bulk write', async () => {
+	const createAlbums = (prefix: string) =>
+		Array.from({ length: 300 }, (_, index) => ({ album: `${prefix} ${index}` }));
+	const { app } = await createCatalogFixture(createAlbums('First'));
+	const bulkWrite = seedTracks(app.sql, createAlbums('Second')).then(() =>
+		seedTracks(app.sql, createAlbums('Third'))
+	);
+
+	const albumCount = await countGroups(app.sql, 'albums');
+
+	await bulkWrite;
+	expect(albumCount).toBe(600);
 });
 
 it('serves the previous summaries while the database cannot be written', async () => {

@@ -165,6 +165,17 @@ describe('start', () => {
 		});
 	});
 
+	it('hides the cloud tracks that an interrupted disconnect left visible', async () => {
+		const { app } = await createConnectedFixture();
+		await app.device.adapters.database.runStatement(
+			"UPDATE cloud_account SET status = 'disconnected'"
+		);
+
+		const { services } = await startTestApp(app.device);
+
+		expect(await services.catalog.countTracks({ kind: 'library' })).toBe(1);
+	});
+
 	it('sets status failed when the credential is gone', async () => {
 		const { app, credentialStore } = await createConnectedFixture();
 		await credentialStore.deleteSession();
