@@ -6,9 +6,10 @@
 
 /*
  * This is react-native-web's class for `overflow: hidden`. A browser scrolls such a view to reveal a
- * descendant, which would leave the tab pager between two pages. A phone only clips.
+ * descendant, which would leave the tab pager between two pages. A phone only clips. Text, which has
+ * a `dir` attribute, needs `hidden` to shrink in a row.
  */
-.r-overflow-1udh08x {
+.r-overflow-1udh08x:not([dir]) {
 	overflow: clip;
 }
 
