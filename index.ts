@@ -6,7 +6,10 @@ import { createElement } from 'react';
 import { App } from '@/app/app';
 import { createServices } from '@/src/application/create-services';
 import { createExpoImageProcessor } from '@/src/infrastructure/artwork/expo-image-processor';
-import { createDeviceAudio } from '@/src/infrastructure/audio/device-audio';
+import {
+	createDeviceAudio,
+	registerPlaybackService,
+} from '@/src/infrastructure/audio/device-audio';
 import { createExpoDatabase } from '@/src/infrastructure/database/expo-database';
 import { createDeviceLinkSource } from '@/src/infrastructure/links/device-link-source';
 import { createDashClockPublisher } from '@/src/infrastructure/lock-screen/dashclock-publisher';
@@ -35,5 +38,6 @@ const services = createServices({
 	...createDeviceNetwork(),
 });
 
+registerPlaybackService();
 registerWidgetTask(services);
 registerRootComponent(() => createElement(App, { services }));

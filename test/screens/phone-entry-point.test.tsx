@@ -69,9 +69,9 @@ describe('index.ts', () => {
 		expect(logWarning).not.toHaveBeenCalled();
 	});
 
-	it('registers the widget task', () => {
+	it('registers the playback service and the widget task', () => {
 		const taskNames = registerHeadlessTask.mock.calls.map(([taskName]) => taskName);
 
-		expect(taskNames).toEqual(['RNWidgetBackgroundTask']);
+		expect(taskNames).toEqual(['TrackPlayer', 'RNWidgetBackgroundTask']);
 	});
 });

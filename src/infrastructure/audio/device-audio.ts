@@ -1,3 +1,5 @@
+import TrackPlayer from 'react-native-track-player';
+
 import type { Adapters } from '@/src/application/adapters';
 
 import { createDeviceAudioEffects } from './device-audio-effects';
@@ -13,4 +15,12 @@ export function createDeviceAudio(
 		audioEngine: createTrackPlayerEngine(connection),
 		audioEffects: createDeviceAudioEffects(connection),
 	};
+}
+
+/**
+ * Registers the headless task that the native service starts. It never completes, because React
+ * Native suspends timers in the background unless a task is active.
+ */
+export function registerPlaybackService(): void {
+	TrackPlayer.registerPlaybackService(() => () => new Promise<void>(() => undefined));
 }
