@@ -37,6 +37,7 @@ test('Library tabs', async ({ page, preview }) => {
 		await pressButtons(page, new RegExp(`^${itemName}`));
 		await expect(page.getByRole('heading', { name: itemName })).toBeVisible();
 		await captureScreen(page, `two-panes-${tabName.toLowerCase()}`, ['tablet', 'landscape']);
+		await pressButtons(page, 'Back');
 	}
 });
 

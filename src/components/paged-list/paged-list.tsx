@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import {
 	StyleSheet,
 	View,
@@ -60,7 +60,15 @@ export function PagedList<Item>({
 	useEffect(() => {
 		listRef.current?.scrollToTop({ animated: false });
 		scrollProgress.set(0);
-	}, [list.sourceKey, columnCount, scrollProgress]);
+	}, [list.sourceKey, scrollProgress]);
+
+	// After a change of columnCount, the same offset would show other items.
+	const restoreScrollPosition = useEffectEvent(() => {
+		const index = Math.round(scrollProgress.get() * ((list.itemCount ?? 0) - 1));
+		if (index > 0)
+			void listRef.current?.scrollToIndex({ index, viewPosition: scrollProgress.get() });
+	});
+	useEffect(() => restoreScrollPosition(), [columnCount]);
 
 	const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
 		const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
@@ -97,7 +105,6 @@ export function PagedList<Item>({
 	return (
 		<View style={styles.container}>
 			<PagedFlashList
-				key={columnCount}
 				ref={listRef}
 				testID={testID}
 				list={list}

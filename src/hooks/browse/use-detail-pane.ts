@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import type { CollectionRef } from '@/src/domain/collection';
 
 import { useDefaultPaneCollection, type LibraryTabKey } from './use-default-pane-collection';
-import type { OpenCollection } from './use-open-collection';
+import { useOpenCollection, type OpenCollection } from './use-open-collection';
 
 type PaneStack = readonly CollectionRef[];
 
@@ -23,6 +23,17 @@ export interface DetailPaneState {
 export function useDetailPane(tabKey: LibraryTabKey, isEnabled: boolean): DetailPaneState {
 	const [stacks, setStacks] = useState<Partial<Record<LibraryTabKey, PaneStack>>>({});
 	const defaultCollection = useDefaultPaneCollection(tabKey, isEnabled);
+
+	const pushDetailScreen = useOpenCollection();
+
+	// A rotation that removes the pane keeps the collection that the user opened on screen.
+	const handlePaneRemoved = useEffectEvent(() => {
+		const openedCollection = stacks[tabKey]?.at(-1);
+		if (openedCollection) pushDetailScreen(openedCollection);
+	});
+	useEffect(() => {
+		if (!isEnabled) handlePaneRemoved();
+	}, [isEnabled]);
 
 	return useMemo(() => {
 		const stack = stacks[tabKey] ?? [];

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { renderApp, TABLET_SIZE } from '@/test/support/render-app';
+import { PHONE_SIZE, renderApp, TABLET_SIZE } from '@/test/support/render-app';
 import { openTab, pressButton, pressByRole, pressSystemBack } from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 
@@ -50,6 +51,18 @@ describe('Library on a tablet', () => {
 		await pressSystemBack();
 
 		expect(await findPaneTitle('Confetti')).toBeOnTheScreen();
+	});
+
+	it('keeps the open item on screen when the window loses the pane', async () => {
+		await renderTabletTab('Genres');
+		await pressButton(/^Synthwave/);
+
+		await act(async () =>
+			Dimensions.set({ window: { ...Dimensions.get('window'), ...PHONE_SIZE } })
+		);
+
+		expect(await screen.findByRole('header', { name: 'Synthwave' })).toBeOnTheScreen();
+		expect(screen.queryByTestId('detail-pane')).not.toBeOnTheScreen();
 	});
 
 	it('falls back to the first item when the open one is blacklisted', async () => {
