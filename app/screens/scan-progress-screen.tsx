@@ -71,8 +71,8 @@ export function ScanProgressScreen({ navigation }: RootScreenProps<'ScanProgress
 			/>
 			<View style={styles.cards}>
 				{hasTracks && <LibraryTotals overview={overview} />}
-				{result && <ScanProblems problems={result.problems} />}
 				<ArtFetchPrompt />
+				{result && <ScanProblems problems={result.problems} />}
 			</View>
 		</IllustratedLayout>
 	);

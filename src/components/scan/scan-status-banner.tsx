@@ -45,19 +45,17 @@ interface BannerButtonProps {
 function BannerButton({ title, detail, isError, children }: BannerButtonProps): ReactElement {
 	const navigation = useAppNavigation();
 	const { colors } = useAppTheme();
-	const backgroundColor = colors[isError ? 'errorContainer' : 'surfaceContainer'];
-	const textColor = isError ? 'onErrorContainer' : 'onSurface';
 
 	return (
 		<Touchable
 			onPress={() => navigation.navigate('ScanProgress')}
-			style={[styles.banner, { backgroundColor }]}
+			style={[styles.banner, { backgroundColor: colors.surfaceContainer }]}
 		>
 			<View style={styles.labels}>
-				<AppText variant="labelLarge" color={textColor}>
+				<AppText variant="labelLarge" color={isError ? 'error' : 'onSurface'}>
 					{title}
 				</AppText>
-				<AppText color={textColor} isTabular>
+				<AppText color={isError ? 'primary' : 'onSurfaceVariant'} isTabular>
 					{detail}
 				</AppText>
 			</View>
