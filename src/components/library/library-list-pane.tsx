@@ -20,13 +20,17 @@ import { LIBRARY_TAB_OPTIONS, LibraryTabBar } from './library-tab-bar';
 import { LIBRARY_TABS } from './library-tabs';
 import { TracksTab } from './tracks-tab';
 
+interface LibrarySceneProps {
+	readonly tabKey: LibraryTabKey;
+	readonly isSelected: boolean;
+}
+
 const LibraryScene = memo(function LibraryScene({
 	tabKey,
-}: {
-	readonly tabKey: LibraryTabKey;
-}): ReactElement {
+	isSelected,
+}: LibrarySceneProps): ReactElement {
 	if (tabKey === 'tracks') return <TracksTab />;
-	if (tabKey === 'playlists') return <PlaylistsTab />;
+	if (tabKey === 'playlists') return <PlaylistsTab isSelected={isSelected} />;
 	return <GroupsTab list={tabKey} />;
 });
 
@@ -60,7 +64,9 @@ export function LibraryListPane({ tabKey, onTabChange }: LibraryListPaneProps): 
 				commonOptions={LIBRARY_TAB_OPTIONS}
 				swipeEnabled={!selection.isActive}
 				onIndexChange={handleIndexChange}
-				renderScene={({ route }) => <LibraryScene tabKey={route.key} />}
+				renderScene={({ route }) => (
+					<LibraryScene tabKey={route.key} isSelected={route.key === tabKey} />
+				)}
 				renderTabBar={(tabBarProps) => (
 					<>
 						<LibraryTabBar {...tabBarProps} />

@@ -17,13 +17,13 @@ import { BrowsePlaylistRow, ReorderPlaylistRow } from './playlist-tab-rows';
 import { PlaylistsHeading } from './playlists-heading';
 import { SmartPlaylistGrid } from './smart-playlist-grid';
 
-export function PlaylistsTab(): ReactElement {
+export function PlaylistsTab({ isSelected }: { readonly isSelected: boolean }): ReactElement {
 	const { data: playlists = [], isPending, error, refetch } = usePlaylists();
 	const movePlaylist = useMovePlaylist();
 	const insets = useSafeAreaInsets();
 	const [activeFlow, setActiveFlow] = useState<'create' | 'import' | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
-	useBackHandler(isReordering, () => setIsReordering(false));
+	useBackHandler(isSelected && isReordering, () => setIsReordering(false));
 	if (error)
 		return <ErrorState title="Couldn't load your playlists" error={error} onRetry={refetch} />;
 
