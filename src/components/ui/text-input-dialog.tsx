@@ -38,7 +38,7 @@ function TextInputForm({
 	// A second Enter can arrive before `formState.isSubmitting` has rendered.
 	const isSubmittedRef = useRef(false);
 
-	const handleConfirm = handleSubmit(async ({ text }) => {
+	const submitText = async ({ text }: { text: string }): Promise<void> => {
 		if (isSubmittedRef.current) return;
 		isSubmittedRef.current = true;
 		try {
@@ -48,7 +48,8 @@ function TextInputForm({
 			isSubmittedRef.current = false;
 			setError('text', { message: getErrorMessage(error) });
 		}
-	});
+	};
+	const handleConfirm = (): Promise<void> => handleSubmit(submitText)();
 
 	return (
 		<>
@@ -61,7 +62,7 @@ function TextInputForm({
 				returnKeyType="done"
 				surface="surfaceContainerHigh"
 				onChangeText={field.onChange}
-				onSubmitEditing={() => handleConfirm()}
+				onSubmitEditing={handleConfirm}
 			/>
 			<DialogActions>
 				<Button variant="text" label="Cancel" onPress={onDismiss} />
