@@ -101,7 +101,7 @@ export function getPlaylistEntries(playlistId: string): ItemMenuEntry[] {
 			command: toFlowCommand('renamePlaylist'),
 		},
 		{
-			icon: 'export-variant',
+			icon: 'tray-arrow-up',
 			label: 'Export playlist',
 			command: toFlowCommand('exportPlaylist'),
 		},
