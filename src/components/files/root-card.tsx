@@ -12,6 +12,7 @@ import { Touchable } from '@/src/components/ui/touchable';
 import { getLocationName, type FileLocation, type FileRoot } from '@/src/domain/files/file-entry';
 import { formatCount, joinDetails } from '@/src/domain/format';
 import { getFileName, getParentPath } from '@/src/domain/path';
+import { removeVolumeRoot } from '@/src/domain/volume-path';
 import { useEntryCount } from '@/src/hooks/files/use-file-queries';
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
@@ -23,7 +24,7 @@ function getRootIcon({ path, volume }: FileRoot): IconName {
 }
 
 function describeRoot({ path, volume }: FileRoot, entryCount: number | undefined): string {
-	if (!volume) return 'Insert its SD card or drive to open it';
+	if (!volume) return 'Insert the card or drive to open it';
 	const parentName = volume.name + getParentPath(path).slice(volume.rootPath.length);
 	return joinDetails([
 		path === volume.rootPath ? 'All folders' : parentName,
@@ -42,6 +43,7 @@ export function RootCard({ root, onNavigate }: RootCardProps): ReactElement {
 	const { path, volume } = root;
 	const entryCount = useEntryCount(path, volume !== null).data;
 	const location = volume && { volume, rootPath: path, path };
+	const unmountedName = getFileName(removeVolumeRoot(path)) || 'SD card';
 
 	return (
 		<Touchable
@@ -50,12 +52,16 @@ export function RootCard({ root, onNavigate }: RootCardProps): ReactElement {
 		>
 			{!hasLargeText && (
 				<Scallop size={64} color={volume ? colors.primary : colors.outline}>
-					<Icon name={getRootIcon(root)} size={28} color="onPrimary" />
+					<Icon
+						name={getRootIcon(root)}
+						size={28}
+						color={volume ? 'onPrimary' : 'surface'}
+					/>
 				</Scallop>
 			)}
 			<View style={styles.text}>
 				<AppText variant="headlineSmall" numberOfLines={1}>
-					{location ? getLocationName(location) : getFileName(path)}
+					{location ? getLocationName(location) : unmountedName}
 				</AppText>
 				<AppText color="onSurfaceVariant">{describeRoot(root, entryCount)}</AppText>
 			</View>
