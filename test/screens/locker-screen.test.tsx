@@ -15,14 +15,14 @@ async function renderLibrary({ isConnected = false } = {}) {
 	lockerClient.server.tracks = [createLockerTrack('Rain')];
 	if (isConnected) await connectLocker(app);
 	await renderApp(app);
-	return { server: lockerClient.server, networkMonitor, credentialStore };
+	return { ...app, server: lockerClient.server, networkMonitor, credentialStore };
 }
 
 async function renderLocker(...options: Parameters<typeof renderLibrary>) {
-	const adapters = await renderLibrary(...options);
+	const fixture = await renderLibrary(...options);
 	await pressButton('Settings');
 	await pressButton(/^Online locker/);
-	return adapters;
+	return fixture;
 }
 
 async function submitSignIn(overrides: Partial<LockerCredential> = {}) {
@@ -100,6 +100,16 @@ describe('a connected locker', () => {
 		await renderLibrary({ isConnected: true });
 
 		expect(await screen.findByRole('button', { name: /^Rain.*cloud song/ })).toBeOnTheScreen();
+	});
+
+	it('shows in Now playing that a stream is buffering', async () => {
+		const { services } = await renderLibrary({ isConnected: true });
+		await pressButton(/^Rain.*cloud song/);
+		await pressButton(/^Now playing/);
+
+		await act(async () => services.playback.store.setState({ status: 'loading' }));
+
+		expect(screen.getByText('Loading…')).toBeOnTheScreen();
 	});
 
 	it('recovers from a timeout through Retry', async () => {
