@@ -4,9 +4,9 @@ export function createBrowserFilePicker(): FilePicker {
 	return {
 		pickFile: () => openFileDialog(''),
 		pickImage: () => openFileDialog('image/jpeg,image/png'),
-		async saveTextFile(fileName, mimeType, text) {
+		async saveTextFile(fileName, text) {
 			const link = document.createElement('a');
-			link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+			link.href = URL.createObjectURL(new Blob([text], { type: 'application/octet-stream' }));
 			link.download = fileName;
 			link.click();
 			return fileName;

@@ -25,7 +25,7 @@ export function createFakeFilePicker(): FakeFilePicker {
 		},
 		pickFile: async () => pickedFile,
 		pickImage: async () => pickedFile,
-		async saveTextFile(fileName, _mimeType, text) {
+		async saveTextFile(fileName, text) {
 			savedFiles.push({ fileName, text });
 			return fileName;
 		},

@@ -15,5 +15,5 @@ export interface FilePicker {
 	/** Resolves with a JPEG or PNG image. */
 	pickImage(): Promise<PickedFile | null>;
 	/** Writes `text` as UTF-8 to a new file where the user chooses, and returns the file's name. */
-	saveTextFile(fileName: string, mimeType: string, text: string): Promise<string | null>;
+	saveTextFile(fileName: string, text: string): Promise<string | null>;
 }

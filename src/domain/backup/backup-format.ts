@@ -17,7 +17,6 @@ import { MAX_RATING } from '@/src/domain/track';
 
 export const BACKUP_FORMAT = 'spindle-backup';
 export const BACKUP_VERSION = 1;
-export const BACKUP_MIME_TYPE = 'application/json';
 export const MAX_BACKUP_SIZE_MB = 50;
 
 const timestampSchema = z.int().min(0).max(maxTime);

@@ -10,7 +10,6 @@ import type { Track } from '@/src/domain/track';
 import { toSingleLine } from './playlist';
 
 export const MAX_M3U_SIZE_MB = 10;
-export const M3U_MIME_TYPE = 'audio/x-mpegurl';
 
 const HEADER_DIRECTIVE = '#EXTM3U';
 const NAME_DIRECTIVE = '#PLAYLIST:';

@@ -15,11 +15,7 @@ const IMAGE_QUALITY = 0.92;
 const PNG_FIRST_BYTE = 0x89;
 
 export function createDeviceFilePicker(): FilePicker {
-	return {
-		pickFile,
-		pickImage,
-		saveTextFile: (fileName, _mimeType, text) => saveTextFile(fileName, text),
-	};
+	return { pickFile, pickImage, saveTextFile };
 }
 
 async function pickFile(): Promise<PickedFile | null> {

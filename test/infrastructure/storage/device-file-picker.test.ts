@@ -47,9 +47,7 @@ describe('saveTextFile', () => {
 		androidState.entries.set(PLAYLIST_PATH, new Uint8Array(3));
 		androidState.pickedUri = MUSIC_TREE_URI;
 
-		expect(await picker.saveTextFile('Mix.m3u8', 'audio/x-mpegurl', '#EXTM3U')).toBe(
-			'Mix (1).m3u8'
-		);
+		expect(await picker.saveTextFile('Mix.m3u8', '#EXTM3U')).toBe('Mix (1).m3u8');
 	});
 
 	it('deletes the partial file after a failure', async () => {
@@ -58,9 +56,9 @@ describe('saveTextFile', () => {
 			new Error('ENOSPC')
 		);
 
-		await expect(
-			picker.saveTextFile('Mix.m3u8', 'audio/x-mpegurl', '#EXTM3U')
-		).rejects.toMatchObject({ code: 'diskFull' });
+		await expect(picker.saveTextFile('Mix.m3u8', '#EXTM3U')).rejects.toMatchObject({
+			code: 'diskFull',
+		});
 
 		expect(androidState.entries.has(PLAYLIST_PATH)).toBe(false);
 	});

@@ -9,7 +9,6 @@ import type { SqlTransaction } from '@/src/database/sql-client';
 import { getTrackLocations } from '@/src/database/tracks/track-locations';
 import {
 	BACKUP_FORMAT,
-	BACKUP_MIME_TYPE,
 	BACKUP_VERSION,
 	backupSettingsSchema,
 	MAX_BACKUP_SIZE_MB,
@@ -101,7 +100,7 @@ export function createBackupService(dependencies: BackupDependencies): BackupSer
 			const text = JSON.stringify(backup);
 			assertFileSize(new TextEncoder().encode(text).length, MAX_BACKUP_SIZE_MB);
 			const fileName = `spindle-backup-${format(backup.createdAt, 'yyyy-MM-dd')}.json`;
-			return filePicker.saveTextFile(fileName, BACKUP_MIME_TYPE, text);
+			return filePicker.saveTextFile(fileName, text);
 		},
 		async pickBackup() {
 			const file = await filePicker.pickFile();

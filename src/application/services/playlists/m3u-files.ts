@@ -4,13 +4,7 @@ import { getPlaylistRow } from '@/src/database/catalog/playlist-queries';
 import { getM3uTracks } from '@/src/database/playlists/m3u-queries';
 import { getTrackLocations } from '@/src/database/tracks/track-locations';
 import { getFileStem } from '@/src/domain/path';
-import {
-	formatM3u,
-	getM3uFileName,
-	M3U_MIME_TYPE,
-	MAX_M3U_SIZE_MB,
-	parseM3u,
-} from '@/src/domain/playlists/m3u';
+import { formatM3u, getM3uFileName, MAX_M3U_SIZE_MB, parseM3u } from '@/src/domain/playlists/m3u';
 import { truncatePlaylistName } from '@/src/domain/playlists/playlist';
 import { resolveLocations, type ResolvedLocations } from '@/src/domain/playlists/resolve-locations';
 import type { YieldControl } from '@/src/domain/yielding-loops';
@@ -49,5 +43,5 @@ export async function saveM3uFile(
 	if (!playlist) throw new Error(`No playlist exists for playlistId ${playlistId}`);
 
 	const text = formatM3u(playlist.name, await getM3uTracks(sql, playlistId));
-	return filePicker.saveTextFile(getM3uFileName(playlist.name), M3U_MIME_TYPE, text);
+	return filePicker.saveTextFile(getM3uFileName(playlist.name), text);
 }
