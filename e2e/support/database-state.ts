@@ -14,7 +14,7 @@ export async function captureLoadingAndError(
 	openScreen: () => Promise<unknown>
 ) {
 	// A rescan that is still running would fail too, and leave its banner in later captures.
-	await waitForContent(page);
+	await waitForContent(page, /call\//);
 	await setDatabaseState(page, 'stalled');
 	await openScreen();
 	await captureScreen(page, `${name}-loading`, ['light', 'dark'], { isLoading: true });

@@ -8,7 +8,7 @@ import { PREVIEW_PORT } from '@/dev/preview-port';
 import { createSampleLibrary } from '@/dev/sample-library/create-sample-library';
 import { startStorageServer } from '@/dev/storage-server/storage-server';
 
-import { trackSeedColorRequests } from './screen-readiness';
+import { trackStorageRequests } from './screen-readiness';
 
 export { expect };
 
@@ -37,7 +37,7 @@ export const test = baseTest.extend<{ preview: Preview }>({
 		});
 		const problems = collectProblems(page);
 		const allowedTexts: string[] = [];
-		trackSeedColorRequests(page);
+		trackStorageRequests(page);
 		// Without Metro's sockets, saving a source file does not reload the page under test.
 		await page.routeWebSocket(/\/(hot|message)/, () => {});
 

@@ -3,14 +3,14 @@ import { expect, type Page, type Request } from '@playwright/test';
 const STABLE_FRAME_COUNT = 8;
 const MAX_FRAME_COUNT = 40;
 
-const pendingSeedColorRequests = new WeakMap<Page, Set<Request>>();
+const pendingStorageRequests = new WeakMap<Page, Set<Request>>();
 
-/** Lets `waitForContent` wait until the screen is tinted from its artwork. */
-export function trackSeedColorRequests(page: Page) {
+/** Lets `waitForContent` wait for calls to the storage server. */
+export function trackStorageRequests(page: Page) {
 	const requests = new Set<Request>();
-	pendingSeedColorRequests.set(page, requests);
+	pendingStorageRequests.set(page, requests);
 	page.on('request', (request) => {
-		if (request.url().includes('/call/extractSeedColor')) requests.add(request);
+		if (request.url().includes('/call/')) requests.add(request);
 	});
 	page.on('requestfinished', (request) => requests.delete(request));
 	page.on('requestfailed', (request) => requests.delete(request));
@@ -34,13 +34,18 @@ export async function waitForStableLayout(page: Page) {
 	);
 }
 
-/** Waits until no skeleton is in the viewport and every query, image and tint has loaded. */
-export async function waitForContent(page: Page) {
+/**
+ * Waits until no skeleton is in the viewport, and every query, image and storage call that matches
+ * `urlPattern` has completed. The default is the call that tints a screen from its artwork.
+ */
+export async function waitForContent(page: Page, urlPattern = /call\/extractSeedColor/) {
+	const requests = pendingStorageRequests.get(page)!;
 	const isLoading = async () =>
-		(await page.evaluate(isPageLoading)) || !!pendingSeedColorRequests.get(page)?.size;
+		(await page.evaluate(isPageLoading)) ||
+		[...requests].some((request) => urlPattern.test(request.url()));
 
 	while (await isLoading()) {
-		await expect.poll(isLoading, 'a skeleton, image or tint is still loading').toBe(false);
+		await expect.poll(isLoading, 'a skeleton, image or call is still pending').toBe(false);
 		await waitForStableLayout(page);
 	}
 }
@@ -50,6 +55,8 @@ function isPageLoading() {
 	if (document.body.hasAttribute('data-has-pending-calls')) return true;
 	const skeletons = document.querySelectorAll('[aria-label="Loading"]');
 	const pendingImages = [...document.images].filter((image) => !image.complete);
+	// A lazy image that its scroll view clips would never load.
+	for (const image of pendingImages) image.loading = 'eager';
 
 	return [...skeletons, ...pendingImages].some((element) => {
 		const { top, right, bottom, left } = element.getBoundingClientRect();
