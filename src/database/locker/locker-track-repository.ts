@@ -63,7 +63,7 @@ export function getUnlistedUris(sql: SqlReader, listedUris: readonly string[]): 
 }
 
 export function getAvailableUris(sql: SqlReader): Promise<string[]> {
-	return getUris(sql, '(SELECT is_available FROM tracks WHERE tracks.uri = locker_tracks.uri)');
+	return sql.getValues(`SELECT uri FROM tracks WHERE source = 'cloud' AND is_available = 1`);
 }
 
 /** The rows in `tracks` stay, so ratings and playlist entries return if a URI is listed again. */

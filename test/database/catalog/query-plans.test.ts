@@ -5,6 +5,8 @@ import { getTrackIds } from '@/src/database/catalog/track-queries';
 import { selectTracks } from '@/src/database/catalog/track-selections';
 import { migrateDatabase } from '@/src/database/migrations/migrate-database';
 import { getBlacklistPage } from '@/src/database/blacklist/blacklist-repository';
+import { getAvailableUris } from '@/src/database/locker/locker-track-repository';
+import { getExcludedTrackIds } from '@/src/database/playback/playback-track-repository';
 import { createSqlClient, type SqlReader } from '@/src/database/sql-client';
 import { SORT_FIELDS } from '@/src/domain/catalog/library-list';
 import type { CollectionRef } from '@/src/domain/collection';
@@ -62,6 +64,13 @@ it.each([
 	`SELECT DISTINCT track_id FROM track_blacklist_keys WHERE type = 'artist' AND key = 'mara'`,
 ])('scans no track table in the trigger query %s', async (query) => {
 	expect(await getQueryPlan((sql) => sql.getRows(query))).not.toMatch(TRACK_TABLE_SCAN);
+});
+
+it.each([
+	['the excluded queue items', getExcludedTrackIds],
+	['the available cloud tracks', getAvailableUris],
+])('scans no track table at startup to find %s', async (_description, runQuery) => {
+	expect(await getQueryPlan(runQuery)).not.toMatch(TRACK_TABLE_SCAN);
 });
 
 it('scans no track table to list blacklist entries', async () => {

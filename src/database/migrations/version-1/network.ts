@@ -23,6 +23,7 @@ export const NETWORK_SCHEMA = `
 	CREATE INDEX locker_tracks_pending_index ON locker_tracks (is_index_pending)
 		WHERE is_index_pending = 1;
 	CREATE INDEX locker_tracks_pending_cover ON locker_tracks (cover_key) WHERE is_cover_pending = 1;
+	CREATE INDEX cloud_tracks_by_availability ON tracks (is_available) WHERE source = 'cloud';
 
 	CREATE TABLE art_lookups (
 		album_key TEXT PRIMARY KEY NOT NULL,
