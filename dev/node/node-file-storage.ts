@@ -138,7 +138,7 @@ function openHostFile(hostPath: string): RandomAccessFile {
 	return {
 		sizeBytes: fs.fstatSync(descriptor).size,
 		async readBytes(offset, length) {
-			const bytes = new Uint8Array(length);
+			const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer);
 			return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
 		},
 		close: () => fs.closeSync(descriptor),
