@@ -41,14 +41,15 @@ export function buildPageQuery(
 	];
 }
 
-/** Resolves with null when `index` is out of range. */
-export function getValueAtIndex(
+/** Ties cannot change the value, so they are not sorted. Resolves with null beyond the last row. */
+export function getSortValueAtIndex(
 	sql: SqlReader,
-	column: string,
 	selection: RowSelection,
+	{ column, isDescending }: { readonly column: string; readonly isDescending: boolean },
 	index: number
 ): Promise<{ readonly value: SqlValue } | null> {
+	const sortedRows = { ...selection, orderBy: getOrderTerm(column, isDescending) };
 	return sql.getRow(
-		...buildPageQuery(`${column} AS value`, selection, { offset: index, limit: 1 })
+		...buildPageQuery(`${column} AS value`, sortedRows, { offset: index, limit: 1 })
 	);
 }

@@ -5,7 +5,7 @@ import {
 } from '@/src/database/catalog/group-queries';
 import {
 	countRows,
-	getValueAtIndex,
+	getSortValueAtIndex,
 	type RowSelection,
 } from '@/src/database/catalog/query-helpers';
 import { selectTracks, TRACK_SORT_COLUMNS } from '@/src/database/catalog/track-selections';
@@ -35,14 +35,15 @@ export async function getSectionLabel(
 	sql: SqlClient,
 	list: LibraryList,
 	index: number,
-	sortOrder: SortOrder
+	{ field, isDescending }: SortOrder
 ): Promise<string | null> {
 	const [sortColumns, items] =
 		list === 'tracks'
-			? [TRACK_SORT_COLUMNS, selectTracks({ kind: 'library' }, sortOrder)]
-			: [GROUP_SORT_COLUMNS, await selectCurrentGroups(sql, list, sortOrder)];
-	const row = await getValueAtIndex(sql, sortColumns[sortOrder.field], items, index);
-	return row && formatSectionLabel(sortOrder.field, row.value);
+			? [TRACK_SORT_COLUMNS, selectTracks({ kind: 'library' })]
+			: [GROUP_SORT_COLUMNS, await selectCurrentGroups(sql, list)];
+	const column = sortColumns[field];
+	const row = await getSortValueAtIndex(sql, items, { column, isDescending }, index);
+	return row && formatSectionLabel(field, row.value);
 }
 
 async function selectCurrentGroups(
