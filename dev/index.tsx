@@ -10,6 +10,7 @@ import { createServices } from '@/src/application/create-services';
 import { createMusicMetadataTagStore } from '@/src/infrastructure/tags/music-metadata-tag-store';
 
 import { installBackButton } from './browser/back-button';
+import { suppressClickAfterDrag } from './browser/drag-click';
 import { createBrowserAudioEngine } from './browser/browser-audio-engine';
 import { createBrowserCredentialStore } from './browser/browser-credential-store';
 import { createBrowserDatabase } from './browser/browser-database';
@@ -49,6 +50,7 @@ const services = createServices({
 });
 
 installBackButton();
+suppressClickAfterDrag();
 installFontScale();
 const pageSetup = Promise.all([acquireTabLock(), loadAsync(PREVIEW_FONTS)]);
 

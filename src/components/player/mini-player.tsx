@@ -49,12 +49,10 @@ export function MiniPlayer({ track }: MiniPlayerProps): ReactElement {
 	const navigation = useAppNavigation();
 	const isPlaying = useIsPlaying();
 	const { togglePlayback, skipToNext, skipToPrevious } = usePlayerControls();
-	const { gesture, contentStyle, isSwiping } = useSkipGesture();
+	const { gesture, contentStyle } = useSkipGesture();
 	useToastOffset(MINI_PLAYER_HEIGHT + MINI_PLAYER_MARGIN);
 
-	const handlePress = (): void => {
-		if (!isSwiping()) navigation.navigate('NowPlaying', undefined, { pop: true });
-	};
+	const handlePress = (): void => navigation.navigate('NowPlaying', undefined, { pop: true });
 
 	return (
 		<View

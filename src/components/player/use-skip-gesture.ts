@@ -19,7 +19,6 @@ interface SkipGesture {
 	readonly gesture: PanGesture;
 	/** Moves and fades the content under the finger. */
 	readonly contentStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
-	readonly isSwiping: () => boolean;
 }
 
 /** A swipe to the left skips to the next track, and a swipe to the right to the previous one. */
@@ -54,5 +53,5 @@ export function useSkipGesture(): SkipGesture {
 		transform: [{ translateX: translationX.get() }],
 	}));
 
-	return { gesture, contentStyle, isSwiping: () => translationX.get() !== 0 };
+	return { gesture, contentStyle };
 }

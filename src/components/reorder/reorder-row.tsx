@@ -46,24 +46,19 @@ export function ReorderRow({
 	if (onLongPress)
 		actions.push({ name: 'longpress', label: 'More options', onSelect: onLongPress });
 
-	const createControls = (isSwiping: () => boolean): ReorderRowControls => ({
-		action: <DragHandle />,
-		onPress:
-			onPress &&
-			(() => {
-				if (!isSwiping()) onPress();
-			}),
-		onLongPress,
-		...getRowActionProps(actions),
-	});
-
 	return (
 		<>
 			<SwipeToRemove
 				backgroundColor={isDragged ? colors.surfaceContainerHigh : colors.background}
 				onRemove={onRemove}
-				renderContent={(isSwiping) => renderContent(createControls(isSwiping))}
-			/>
+			>
+				{renderContent({
+					action: <DragHandle />,
+					onPress,
+					onLongPress,
+					...getRowActionProps(actions),
+				})}
+			</SwipeToRemove>
 			{headingAfter && !isDragged ? (
 				<SectionHeading title={headingAfter} variant="label" />
 			) : null}

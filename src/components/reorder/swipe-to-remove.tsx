@@ -17,13 +17,13 @@ const REMOVAL_DISTANCE = 128;
 interface SwipeToRemoveProps {
 	readonly backgroundColor: string;
 	readonly onRemove: () => void;
-	readonly renderContent: (isSwiping: () => boolean) => ReactNode;
+	readonly children: ReactNode;
 }
 
 export function SwipeToRemove({
 	backgroundColor,
 	onRemove,
-	renderContent,
+	children,
 }: SwipeToRemoveProps): ReactElement {
 	const { colors } = useAppTheme();
 	const { width } = useWindowDimensions();
@@ -68,7 +68,7 @@ export function SwipeToRemove({
 					<Icon name="playlist-remove" color="onErrorContainer" />
 				</Animated.View>
 				<Animated.View style={[{ backgroundColor }, contentStyle]}>
-					{renderContent(() => translationX.get() !== 0)}
+					{children}
 				</Animated.View>
 			</View>
 		</GestureDetector>
