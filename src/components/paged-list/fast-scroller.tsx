@@ -1,11 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import {
-	StyleSheet,
-	View,
-	type AccessibilityActionEvent,
-	type StyleProp,
-	type ViewStyle,
-} from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -16,34 +10,40 @@ import type { SectionSource } from '@/src/hooks/browse/use-section-label';
 import { ScrollThumb } from './scroll-thumb';
 import { SectionBubble } from './section-bubble';
 import { useScrollActivity } from './use-scroll-activity';
-import { useThumbDrag } from './use-thumb-drag';
+import { HANDLE_HEIGHT, useThumbDrag } from './use-thumb-drag';
 
-const HANDLE_HEIGHT = 64;
-/** Leaves the overflow button of the adjacent row pressable while the list is at rest. */
-const IDLE_HANDLE_WIDTH = 24;
 const ACCESSIBILITY_STEP = 0.05;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface FastScrollerProps {
+	readonly isEnabled: boolean;
 	readonly itemCount: number;
 	/** The list's scroll position, from 0 to 1. */
 	readonly scrollProgress: SharedValue<number>;
 	readonly sectionSource?: SectionSource;
 	readonly onDrag: (progress: number) => void;
-	readonly style: StyleProp<ViewStyle>;
+	readonly topInset: number;
+	readonly bottomInset: number;
+	/** The list. */
+	readonly children: ReactNode;
 }
 
 export function FastScroller({
+	isEnabled,
 	itemCount,
 	scrollProgress,
 	sectionSource,
 	onDrag,
-	style,
+	topInset,
+	bottomInset,
+	children,
 }: FastScrollerProps): ReactElement {
 	const [height, setHeight] = useState(0);
-	const travelDistance = Math.max(height - HANDLE_HEIGHT, 1);
+	const travelDistance = Math.max(height - topInset - bottomInset - HANDLE_HEIGHT, 1);
 	const { gesture, isDragging, dragProgress, sampledProgress } = useThumbDrag({
+		isEnabled,
 		scrollProgress,
+		topInset,
 		travelDistance,
 		onDrag,
 	});
@@ -52,7 +52,7 @@ export function FastScroller({
 
 	const positionStyle = useAnimatedStyle(() => {
 		const progress = isDragging ? dragProgress.get() : scrollProgress.get();
-		return { transform: [{ translateY: clamp(progress, 0, 1) * travelDistance }] };
+		return { transform: [{ translateY: topInset + clamp(progress, 0, 1) * travelDistance }] };
 	});
 
 	const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
@@ -61,44 +61,52 @@ export function FastScroller({
 	};
 
 	return (
-		<View
-			testID="fast-scroller"
-			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-			style={[styles.container, style]}
-		>
-			<Animated.View style={[styles.thumbRow, positionStyle]}>
-				{sectionSource && sampledProgress !== null && (
-					<SectionBubble
-						source={sectionSource}
-						index={Math.round(sampledProgress * (itemCount - 1))}
-					/>
+		<GestureDetector gesture={gesture}>
+			<View
+				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+				style={styles.container}
+			>
+				{children}
+				{isEnabled && (
+					<Animated.View testID="fast-scroller" style={[styles.thumbRow, positionStyle]}>
+						{sectionSource && sampledProgress !== null && (
+							<SectionBubble
+								source={sectionSource}
+								index={Math.round(sampledProgress * (itemCount - 1))}
+							/>
+						)}
+						<View
+							accessible
+							accessibilityRole="adjustable"
+							accessibilityLabel="Fast scroll"
+							accessibilityActions={ACCESSIBILITY_ACTIONS}
+							onAccessibilityAction={handleAccessibilityAction}
+							style={[styles.handle, isExpanded && styles.expandedHandle]}
+						>
+							<ScrollThumb isExpanded={isExpanded} />
+						</View>
+					</Animated.View>
 				)}
-				<GestureDetector gesture={gesture}>
-					<View
-						accessible
-						accessibilityRole="adjustable"
-						accessibilityLabel="Fast scroll"
-						accessibilityActions={ACCESSIBILITY_ACTIONS}
-						onAccessibilityAction={handleAccessibilityAction}
-						style={[styles.handle, isExpanded && styles.expandedHandle]}
-					>
-						<ScrollThumb isExpanded={isExpanded} />
-					</View>
-				</GestureDetector>
-			</Animated.View>
-		</View>
+			</View>
+		</GestureDetector>
 	);
 }
 
 const styles = StyleSheet.create({
-	container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-	thumbRow: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end' },
+	container: { flex: 1 },
+	thumbRow: {
+		position: 'absolute',
+		top: 0,
+		right: 0,
+		flexDirection: 'row',
+		alignItems: 'center',
+	},
 	handle: {
-		width: IDLE_HANDLE_WIDTH,
 		height: HANDLE_HEIGHT,
 		alignItems: 'flex-end',
 		paddingVertical: SPACING.sm,
 		paddingRight: SPACING.xxs,
 	},
+	// Covers the list, which claims every touch that reaches it during a fling.
 	expandedHandle: { width: TOUCH_TARGET_SIZE },
 });

@@ -1,13 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import {
-	StyleSheet,
-	View,
-	type NativeScrollEvent,
-	type NativeSyntheticEvent,
-	type ViewStyle,
-} from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent, ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -103,7 +97,15 @@ export function PagedList<Item>({
 	const hasFastScroller = list.itemCount / columnCount >= MIN_FAST_SCROLL_ROW_COUNT;
 
 	return (
-		<View style={styles.container}>
+		<FastScroller
+			isEnabled={hasFastScroller}
+			itemCount={list.itemCount}
+			scrollProgress={scrollProgress}
+			sectionSource={sectionSource}
+			onDrag={scrollToProgress}
+			topInset={topInset}
+			bottomInset={paddingBottom}
+		>
 			<PagedFlashList
 				ref={listRef}
 				testID={testID}
@@ -118,19 +120,6 @@ export function PagedList<Item>({
 				keyboardDismissMode="on-drag"
 				onScroll={handleScroll}
 			/>
-			{hasFastScroller && (
-				<FastScroller
-					itemCount={list.itemCount}
-					scrollProgress={scrollProgress}
-					sectionSource={sectionSource}
-					onDrag={scrollToProgress}
-					style={{ top: topInset, bottom: paddingBottom }}
-				/>
-			)}
-		</View>
+		</FastScroller>
 	);
 }
-
-const styles = StyleSheet.create({
-	container: { flex: 1 },
-});

@@ -3,17 +3,26 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
+
+export const HANDLE_HEIGHT = 64;
+/** Less than the 8 dp after which Android's scroll view claims the touch. */
+const ACTIVATION_DISTANCE = 4;
 /** Each jump loads a page, so the list follows the thumb at this interval, not on every frame. */
 const SAMPLE_INTERVAL_MS = 60;
 
 interface ThumbDragOptions {
+	readonly isEnabled: boolean;
 	readonly scrollProgress: SharedValue<number>;
+	/** The position of the handle at progress 0. */
+	readonly topInset: number;
 	/** The distance in dp between the thumb's positions at progress 0 and 1. */
 	readonly travelDistance: number;
 	readonly onDrag: (progress: number) => void;
 }
 
 interface ThumbDrag {
+	/** Belongs on the parent of the list, so that a tap beside the thumb still reaches its row. */
 	readonly gesture: PanGesture;
 	readonly isDragging: boolean;
 	/** Follows the pointer on the UI thread. */
@@ -23,7 +32,9 @@ interface ThumbDrag {
 }
 
 export function useThumbDrag({
+	isEnabled,
 	scrollProgress,
+	topInset,
 	travelDistance,
 	onDrag,
 }: ThumbDragOptions): ThumbDrag {
@@ -35,7 +46,16 @@ export function useThumbDrag({
 	const gesture = useMemo(
 		() =>
 			Gesture.Pan()
-				.minDistance(0)
+				.enabled(isEnabled)
+				.hitSlop({ right: 0, width: TOUCH_TARGET_SIZE })
+				.activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+				.onTouchesDown(({ allTouches }, stateManager) => {
+					const top = topInset + scrollProgress.get() * travelDistance;
+					const isOnHandle = allTouches.some(
+						({ y }) => y >= top && y <= top + HANDLE_HEIGHT
+					);
+					if (!isOnHandle) stateManager.fail();
+				})
 				.onStart(() => {
 					startProgress.set(scrollProgress.get());
 					dragProgress.set(scrollProgress.get());
@@ -51,7 +71,7 @@ export function useThumbDrag({
 					scheduleOnRN(onDrag, dragProgress.get());
 					scheduleOnRN(setSampledProgress, null);
 				}),
-		[startProgress, dragProgress, scrollProgress, travelDistance, onDrag]
+		[isEnabled, startProgress, dragProgress, scrollProgress, topInset, travelDistance, onDrag]
 	);
 
 	useEffect(() => {
