@@ -21,7 +21,7 @@ interface TrackHeadingProps {
 
 export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElement {
 	const { setRating } = usePlayerControls();
-	const { hasLargeText } = useWindowClass();
+	const { isCompactHeight } = useWindowClass();
 	const artist = (
 		<>
 			<CloudBadge track={track} />
@@ -45,7 +45,7 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 			>
 				{track.title}
 			</AppText>
-			<View style={hasLargeText ? styles.stackedDetails : styles.details}>
+			<View style={[styles.details, !isCompactHeight && styles.wrappingDetails]}>
 				{track.id === null ? (
 					<View style={styles.artistRow}>{artist}</View>
 				) : (
@@ -55,7 +55,6 @@ export function TrackHeading({ track, isCompact }: TrackHeadingProps): ReactElem
 						</ArtistLink>
 						<RatingStars
 							rating={track.rating}
-							isInline={!hasLargeText}
 							onChange={(rating) => setRating(track.id, rating)}
 						/>
 					</>
@@ -70,10 +69,10 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
-		gap: SPACING.sm,
+		columnGap: SPACING.sm,
 		marginTop: -SPACING.md,
 	},
-	stackedDetails: { paddingBottom: SPACING.xs },
+	wrappingDetails: { flexWrap: 'wrap' },
 	artistRow: {
 		minHeight: TOUCH_TARGET_SIZE,
 		flexShrink: 1,
