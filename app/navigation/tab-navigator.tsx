@@ -53,7 +53,7 @@ interface TabSceneProps {
 
 /** Adds the mini player, and removes the safe area inset that the bar or rail already covers. */
 function TabScene({ tabName, children }: TabSceneProps): ReactElement {
-	const { hasRail, isTwoPane } = useWindowClass();
+	const { hasRail, hasDetailPane } = useWindowClass();
 	const isSelectedTab = useNavigationState(
 		({ routes, index }) => routes[index]?.name === tabName
 	);
@@ -63,7 +63,7 @@ function TabScene({ tabName, children }: TabSceneProps): ReactElement {
 		[windowInsets, hasRail]
 	);
 	// The Library places the mini player in its detail pane.
-	const hasMiniPlayer = isSelectedTab && !(isTwoPane && tabName === 'Library');
+	const hasMiniPlayer = isSelectedTab && !(hasDetailPane && tabName === 'Library');
 
 	return (
 		<SafeAreaInsetsContext value={insets}>

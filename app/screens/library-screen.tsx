@@ -15,11 +15,11 @@ import {
 import { useWindowClass } from '@/src/hooks/use-window-class';
 
 export function LibraryScreen(): ReactElement {
-	const { isTwoPane } = useWindowClass();
+	const { hasDetailPane } = useWindowClass();
 	const [tabKey, setTabKey] = useState<LibraryTabKey>('tracks');
-	const paneState = useDetailPane(tabKey, isTwoPane);
+	const paneState = useDetailPane(tabKey, hasDetailPane);
 	// An empty list takes the whole width instead of leaving a blank pane beside it.
-	const pane = isTwoPane && paneState.collection !== null ? paneState : null;
+	const pane = hasDetailPane && paneState.collection !== null ? paneState : null;
 
 	return (
 		<Screen>
@@ -33,7 +33,7 @@ export function LibraryScreen(): ReactElement {
 				</View>
 				{pane && <LibraryDetailPane pane={pane} />}
 			</View>
-			{isTwoPane && !pane && <FloatingMiniPlayer />}
+			{hasDetailPane && !pane && <FloatingMiniPlayer />}
 		</Screen>
 	);
 }

@@ -13,6 +13,8 @@ export interface WindowClass {
 	readonly width: number;
 	readonly height: number;
 	readonly isTwoPane: boolean;
+	/** False when the rail of a small phone in landscape leaves room for one pane only. */
+	readonly hasDetailPane: boolean;
 	/** True when each of the two panes is narrower than a phone. */
 	readonly hasNarrowPanes: boolean;
 	readonly hasRail: boolean;
@@ -29,12 +31,15 @@ export function useWindowClass(): WindowClass {
 	const { width, height, fontScale } = useWindowDimensions();
 	const isTwoPane = width >= TWO_PANE_MIN_WIDTH;
 	const isCompactHeight = height < REGULAR_MIN_HEIGHT;
+	const isNarrow = width < MAX_CONTENT_WIDTH;
+	const hasDetailPane = isTwoPane && !(isNarrow && isCompactHeight);
 
 	return {
 		width,
 		height,
 		isTwoPane,
-		hasNarrowPanes: isTwoPane && width < MAX_CONTENT_WIDTH,
+		hasDetailPane,
+		hasNarrowPanes: hasDetailPane && isNarrow,
 		// On a phone in landscape, a bottom bar would leave room for a single list row.
 		hasRail: width >= RAIL_MIN_WIDTH || (isTwoPane && isCompactHeight),
 		isLandscape: width > height,

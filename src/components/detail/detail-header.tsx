@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE, type TextVariant } from '@/lib/theme/typography';
+import { useAppTheme } from '@/lib/theme/use-app-theme';
 import { CollectionArtwork } from '@/src/components/browse/collection-artwork';
 import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
+import { IconButton } from '@/src/components/ui/icon-button';
 import type { CollectionSummary } from '@/src/domain/catalog/collection-summary';
 import { usePlayActions } from '@/src/hooks/playback/use-play-actions';
 
@@ -15,6 +18,7 @@ import { DetailSubtitle } from './detail-subtitle';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 const MAX_MEDIUM_TITLE_LENGTH = 40;
+const MIN_SUBTITLE_WIDTH = 112;
 
 function getTitleVariant(title: string, { isShort, isHorizontal }: DetailLayout): TextVariant {
 	const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
@@ -30,12 +34,33 @@ interface DetailHeaderProps {
 
 function PlayButtons({ summary, layout }: DetailHeaderProps): ReactElement {
 	const { collection, name } = summary;
+	const { colors } = useAppTheme();
 	const { playCollection } = usePlayActions();
 	const handlePlay = (isShuffled: boolean): void =>
 		playCollection({ collection, name }, { isShuffled });
 
+	if (layout.isShort && !layout.isWide) {
+		return (
+			<>
+				<IconButton
+					icon="play"
+					color="onPrimary"
+					accessibilityLabel="Play"
+					onPress={() => handlePlay(false)}
+					style={{ backgroundColor: colors.primary }}
+				/>
+				<IconButton
+					icon="shuffle-variant"
+					color="onSecondaryContainer"
+					accessibilityLabel="Shuffle"
+					onPress={() => handlePlay(true)}
+					style={{ backgroundColor: colors.secondaryContainer }}
+				/>
+			</>
+		);
+	}
 	return (
-		<View style={[styles.buttons, !layout.isHorizontal && styles.centeredButtons]}>
+		<>
 			<Button label="Play" icon="play" onPress={() => handlePlay(false)} />
 			<Button
 				label="Shuffle"
@@ -43,16 +68,44 @@ function PlayButtons({ summary, layout }: DetailHeaderProps): ReactElement {
 				variant="tonal"
 				onPress={() => handlePlay(true)}
 			/>
+		</>
+	);
+}
+
+function SubtitleAndButtons({ summary, layout }: DetailHeaderProps): ReactElement {
+	const { isShort, isHorizontal } = layout;
+	const flexBasis = MIN_SUBTITLE_WIDTH * useWindowDimensions().fontScale;
+
+	return (
+		<View style={isShort ? styles.shortDetails : styles.details}>
+			<View style={isShort && [styles.shortSubtitle, { flexBasis }]}>
+				<DetailSubtitle summary={summary} isCentered={!isHorizontal} />
+			</View>
+			<View
+				style={[
+					styles.buttons,
+					isShort && styles.shortButtons,
+					!isHorizontal && styles.centeredButtons,
+				]}
+			>
+				<PlayButtons summary={summary} layout={layout} />
+			</View>
 		</View>
 	);
 }
 
 export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactElement {
 	const { isWide, isShort, isHorizontal, artworkSize, paddingTop } = layout;
-	const buttons = <PlayButtons summary={summary} layout={layout} />;
 
 	return (
-		<View style={[styles.header, { paddingTop }]}>
+		<View
+			style={[
+				styles.header,
+				isShort && styles.shortHeader,
+				isShort && isWide && styles.betweenBarButtons,
+				{ paddingTop },
+			]}
+		>
 			<View
 				style={[
 					styles.summary,
@@ -72,25 +125,29 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 					>
 						{summary.name}
 					</AppText>
-					<DetailSubtitle summary={summary} isCentered={!isHorizontal} />
-					{!isShort && buttons}
+					<SubtitleAndButtons summary={summary} layout={layout} />
 				</View>
-				{isShort && isWide && buttons}
 			</View>
-			{isShort && !isWide && buttons}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+	shortHeader: { paddingBottom: SPACING.xs },
+	betweenBarButtons: { paddingHorizontal: TOUCH_TARGET_SIZE },
 	summary: { alignItems: 'center', gap: SPACING.md },
 	horizontalSummary: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
-	shortSummary: { alignItems: 'center', gap: SPACING.lg },
+	shortSummary: { alignItems: 'center', gap: SPACING.md },
 	artwork: { boxShadow: SHADOW.artwork },
 	textBesideArtwork: { flex: 1 },
 	titleBesideArtwork: { marginRight: SPACING.xxl },
 	textBelowArtwork: { alignSelf: 'stretch' },
-	buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.lg },
+	details: { gap: SPACING.lg },
+	shortDetails: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+	shortSubtitle: { flexGrow: 1, flexShrink: 1 },
+	buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+	// The padding keeps the buttons below the top bar, which takes the touches over it.
+	shortButtons: { gap: SPACING.sm, paddingTop: SPACING.xs },
 	centeredButtons: { justifyContent: 'center' },
 });

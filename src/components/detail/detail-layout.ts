@@ -5,11 +5,11 @@ const MAX_ARTWORK_SIZE = 216;
 const MAX_ARTWORK_WIDTH_RATIO = 0.54;
 const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
 const MIN_WIDE_WIDTH = 560;
-const SHORT_ARTWORK_SIZE = 88;
+const SHORT_ARTWORK_SIZE = 56;
 
 export interface DetailLayout {
 	readonly isWide: boolean;
-	/** True when the artwork is a thumbnail, and the buttons are apart from the title. */
+	/** True when the artwork is a thumbnail, and the buttons are beside the subtitle. */
 	readonly isShort: boolean;
 	/** True when the title is beside the artwork rather than below it. */
 	readonly isHorizontal: boolean;
@@ -51,13 +51,15 @@ export function getDetailLayout({
 	// Centred artwork fits between the top bar's buttons; artwork at the left edge must clear them.
 	const paddingBelowBar = isHorizontal ? topBarHeight : topBarHeight - SPACING.md;
 	const panePaddingTop = isShort ? SPACING.lg : SPACING.xl + SPACING.xs;
+	// A short, wide header fits between the top bar's buttons.
+	const isBelowBar = hasBackButton && !(isShort && isWide);
 
 	return {
 		isWide,
 		isShort,
 		isHorizontal,
 		artworkSize,
-		paddingTop: hasBackButton ? paddingBelowBar : topInset + panePaddingTop,
+		paddingTop: isBelowBar ? paddingBelowBar : topInset + panePaddingTop,
 		paddingHorizontal: isWide ? Math.max((width - MAX_CONTENT_WIDTH) / 2, SPACING.md) : 0,
 		topBarHeight,
 		backdropHeight: topInset + (isHorizontal ? artworkSize : artworkSize * 2),

@@ -50,7 +50,7 @@ function formatStatistics(summary: CollectionSummary): string {
 		isArtistCollection(collection) && preventLineBreaks(formatCount(albumCount, 'album')),
 		preventLineBreaks(formatCount(trackCount, 'song')),
 		preventLineBreaks(formatTotalDuration(durationMs)),
-	]);
+	]).replaceAll(' ·', preventLineBreaks);
 }
 
 interface DetailSubtitleProps {

@@ -26,7 +26,7 @@ export function MissingCollectionState({
 			message={
 				isPlaylist
 					? 'Its songs are still in your library.'
-					: 'Its songs were hidden, moved, retagged or deleted.'
+					: 'Its songs were hidden, moved, retagged or deleted, or are in another library.'
 			}
 			action={onBack && { label: 'Go back', onPress: onBack }}
 		/>

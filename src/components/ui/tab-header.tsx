@@ -9,6 +9,9 @@ import { useAppNavigation } from '@/src/hooks/use-app-navigation';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
+/** In a narrow pane, the title moves off centre rather than truncate a short chip. */
+const MIN_TRAILING_WIDTH = 104;
+
 interface TabHeaderProps {
 	readonly title: string;
 	readonly trailing?: ReactNode;
@@ -34,7 +37,7 @@ export function TabHeader({ title, trailing }: TabHeaderProps): ReactElement {
 			>
 				{title}
 			</AppText>
-			<View style={styles.side}>
+			<View style={[styles.side, styles.trailingSide]}>
 				<View style={styles.trailing}>{trailing}</View>
 			</View>
 		</View>
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.xs,
 	},
 	side: { flex: 1 },
+	trailingSide: { minWidth: MIN_TRAILING_WIDTH },
 	trailing: {
 		flexDirection: 'row',
 		alignItems: 'center',

@@ -23,7 +23,6 @@ export interface DetailPaneState {
 export function useDetailPane(tabKey: LibraryTabKey, isEnabled: boolean): DetailPaneState {
 	const [stacks, setStacks] = useState<Partial<Record<LibraryTabKey, PaneStack>>>({});
 	const defaultCollection = useDefaultPaneCollection(tabKey, isEnabled);
-
 	const pushDetailScreen = useOpenCollection();
 
 	// A rotation that removes the pane keeps the collection that the user opened on screen.

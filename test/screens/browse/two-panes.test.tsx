@@ -84,3 +84,22 @@ describe('Library on a tablet', () => {
 		expect(screen.queryByTestId('detail-pane')).not.toBeOnTheScreen();
 	});
 });
+
+describe('Library on a phone in landscape', () => {
+	it('plays the open item from the compact header', async () => {
+		await renderLibrary(TRACK_SEEDS, { width: 800, height: 360 });
+		await findPaneTitle('Low Sun');
+
+		await pressButton('Play');
+
+		expect(
+			await screen.findByRole('button', { name: /^Now playing: Vacancy/ })
+		).toBeOnTheScreen();
+	});
+
+	it('has no detail pane at a width of 640 dp', async () => {
+		await renderLibrary(TRACK_SEEDS, { width: 640, height: 360 });
+
+		expect(screen.queryByTestId('detail-pane')).not.toBeOnTheScreen();
+	});
+});
