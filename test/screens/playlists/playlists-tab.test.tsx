@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { LibraryTabBar } from '@/src/components/library/library-tab-bar';
 import { StorageError } from '@/src/domain/storage';
 import {
 	createPlaylistFixture,
@@ -7,8 +8,13 @@ import {
 	getPlaylistContents,
 	setPickedText,
 } from '@/test/support/playlist-fixture';
-import { renderApp } from '@/test/support/render-app';
-import { longPressButton, openTab, pressButton } from '@/test/support/screen-actions';
+import { PHONE_SIZE, renderApp } from '@/test/support/render-app';
+import {
+	longPressButton,
+	openTab,
+	pressButton,
+	pressSystemBack,
+} from '@/test/support/screen-actions';
 import { startSeededApp } from '@/test/support/seeded-app';
 import { suspendYields } from '@/test/support/suspend-yields';
 
@@ -17,6 +23,13 @@ async function renderPlaylistsTab() {
 	await renderApp(app);
 	await openTab('Playlists');
 	await screen.findByText('4 songs · 12 min');
+	return app;
+}
+
+async function renderReorderMode() {
+	const app = await renderPlaylistsTab();
+	await act(() => app.playlists.createPlaylist('Practice'));
+	await pressButton('Reorder playlists');
 	return app;
 }
 
@@ -75,9 +88,7 @@ describe('Playlists tab', () => {
 	});
 
 	it('moves a playlist with a TalkBack action', async () => {
-		const app = await renderPlaylistsTab();
-		await act(() => app.playlists.createPlaylist('Practice'));
-		await pressButton('Reorder playlists');
+		const app = await renderReorderMode();
 
 		await fireEventAsync(screen.getByText('Practice'), 'accessibilityAction', {
 			nativeEvent: { actionName: 'moveUp' },
@@ -87,6 +98,28 @@ describe('Playlists tab', () => {
 			{ name: 'Practice' },
 			{ name: 'Night drive' },
 		]);
+	});
+
+	it('leaves reorder mode on system Back', async () => {
+		await renderReorderMode();
+
+		await pressSystemBack();
+
+		expect(screen.getByRole('button', { name: 'Reorder playlists' })).toBeOnTheScreen();
+	});
+
+	it('keeps reorder mode on system Back in another tab', async () => {
+		await renderReorderMode();
+		// The tab view keeps unselected tabs mounted only once it has a layout.
+		await fireEventAsync(screen.UNSAFE_getByType(LibraryTabBar), 'layout', {
+			nativeEvent: { layout: PHONE_SIZE },
+		});
+		await openTab('Genres');
+
+		await pressSystemBack();
+
+		await openTab('Playlists');
+		expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 	});
 });
 
