@@ -88,7 +88,8 @@ async function indexPendingTracks({ sql, store, publisher, signal }: SyncContext
 		uris,
 		topics,
 		async (transaction, batch) => {
-			throwIfCancelled(signal);
+			// Throwing would roll back tracks that a list has shown and the queue may hold.
+			if (signal.aborted) return;
 			store.setState({
 				syncProgress: { phase: 'indexing', completedCount, totalCount: uris.length },
 			});
@@ -96,6 +97,7 @@ async function indexPendingTracks({ sql, store, publisher, signal }: SyncContext
 			completedCount += batch.length;
 		}
 	);
+	throwIfCancelled(signal);
 	await publisher.publishPendingTopics();
 }
 

@@ -118,6 +118,19 @@ describe('failures', () => {
 		expect(await getTitles()).toEqual(['Local', 'New', 'Newer']);
 	});
 
+	it('keeps the tracks that lists already show when indexing is cancelled', async () => {
+		// Above 6,000 tracks, a transaction holds more than one batch.
+		const { app, locker } = await createLockerFixture(createTracks(6001));
+		locker.store.subscribe(({ syncProgress }) => {
+			if (syncProgress?.phase === 'indexing') locker.cancelSync();
+		});
+
+		await connectLocker(app);
+
+		expect(await app.services.catalog.countTracks(LIBRARY)).toBe(501);
+		expect(locker.store.getState()).toMatchObject({ lastSyncAt: null, syncFailure: null });
+	});
+
 	it('makes no request while offline', async () => {
 		const { locker, server, networkMonitor } = await createConnectedFixture();
 		networkMonitor.setConnectionType('offline');
