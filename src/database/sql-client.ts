@@ -28,21 +28,29 @@ export interface SqlClient extends SqlReader {
 export function createSqlClient(database: Database): SqlClient {
 	const transactionMutex = new Mutex();
 	const reader = createSqlReader(database);
+	let bulkWriteCount = 0;
 
 	/** The checkpoint spares the next small write that cost. It cannot run inside a transaction. */
 	function finishBulkWrite(): Promise<void> {
+		bulkWriteCount -= 1;
 		return transactionMutex
-			.runExclusive(() =>
-				database.executeScript(`${INTERACTIVE_PRAGMAS} PRAGMA wal_checkpoint;`)
-			)
+			.runExclusive(async () => {
+				if (bulkWriteCount > 0) return;
+				await database.executeScript(`${INTERACTIVE_PRAGMAS} PRAGMA wal_checkpoint;`);
+			})
 			.catch((error: unknown) => logError('The checkpoint after a bulk write failed', error));
 	}
 
 	return {
 		...reader,
 		async runBulkWrite(work) {
-			await database.executeScript(BULK_WRITE_PRAGMAS);
-			return work().finally(finishBulkWrite);
+			bulkWriteCount += 1;
+			try {
+				await database.executeScript(BULK_WRITE_PRAGMAS);
+				return await work();
+			} finally {
+				await finishBulkWrite();
+			}
 		},
 		runTransaction: (work) =>
 			transactionMutex.runExclusive(async () => {

@@ -40,6 +40,17 @@ describe('createSqlClient', () => {
 		expect(await sql.getRow('PRAGMA wal_autocheckpoint')).toEqual({ wal_autocheckpoint: 1000 });
 	});
 
+	it('keeps the bulk checkpoint interval while an overlapping bulk write runs', async () => {
+		const { sql, insertItem } = await createClient();
+
+		const pragmaRow = await sql.runBulkWrite(async () => {
+			await sql.runBulkWrite(() => insertItem('first'));
+			return sql.getRow('PRAGMA wal_autocheckpoint');
+		});
+
+		expect(pragmaRow).toEqual({ wal_autocheckpoint: 16000 });
+	});
+
 	it('rejects with the error that the transaction threw', async () => {
 		const { insertItem } = await createClient();
 
