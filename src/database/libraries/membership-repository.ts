@@ -57,7 +57,7 @@ function createPathScope(paths: readonly string[]): TrackScope {
 
 function getDirectoryPaths(sql: SqlReader, scope: TrackScope): Promise<string[]> {
 	return sql.getValues(
-		`SELECT DISTINCT directory_path AS path FROM tracks WHERE ${scope.condition}`,
+		`SELECT DISTINCT directory_path FROM tracks WHERE ${scope.condition}`,
 		scope.parameters
 	);
 }

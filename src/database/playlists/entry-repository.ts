@@ -46,7 +46,7 @@ export async function getPlayableEntries(
 /** Includes hidden and unavailable tracks. */
 export function getEntryTrackIds(sql: SqlReader, playlistId: string): Promise<string[]> {
 	return sql.getValues(
-		'SELECT track_id AS trackId FROM playlist_entries WHERE playlist_id = ? ORDER BY position',
+		'SELECT track_id FROM playlist_entries WHERE playlist_id = ? ORDER BY position',
 		[playlistId]
 	);
 }

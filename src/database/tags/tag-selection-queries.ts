@@ -57,61 +57,44 @@ export function listEditablePaths(
 	trackIds: readonly string[],
 	limit: number
 ): Promise<string[]> {
-	return listTexts(
-		sql,
-		`SELECT uri AS text FROM tracks WHERE ${IS_EDITABLE} LIMIT ?`,
-		trackIds,
-		limit
-	);
+	return sql.getValues(`SELECT uri FROM tracks WHERE ${IS_EDITABLE} LIMIT ?`, [
+		JSON.stringify(trackIds),
+		limit,
+	]);
 }
 
 export function listEditableDirectories(
 	sql: SqlReader,
 	trackIds: readonly string[]
 ): Promise<string[]> {
-	return listTexts(
-		sql,
-		`SELECT DISTINCT directory_path AS text FROM tracks WHERE ${IS_EDITABLE}`,
-		trackIds
-	);
+	return sql.getValues(`SELECT DISTINCT directory_path FROM tracks WHERE ${IS_EDITABLE}`, [
+		JSON.stringify(trackIds),
+	]);
 }
 
 export function listLocalPaths(sql: SqlReader, trackIds: readonly string[]): Promise<string[]> {
-	return listTexts(
-		sql,
-		`SELECT uri AS text FROM tracks WHERE ${IS_SELECTED} AND source = 'local' ORDER BY uri`,
-		trackIds
+	return sql.getValues(
+		`SELECT uri FROM tracks WHERE ${IS_SELECTED} AND source = 'local' ORDER BY uri`,
+		[JSON.stringify(trackIds)]
 	);
 }
 
 export function listCloudTitles(sql: SqlReader, trackIds: readonly string[]): Promise<string[]> {
-	return listTexts(
-		sql,
-		`SELECT title AS text FROM tracks WHERE ${IS_SELECTED} AND source = 'cloud'`,
-		trackIds
-	);
+	return sql.getValues(`SELECT title FROM tracks WHERE ${IS_SELECTED} AND source = 'cloud'`, [
+		JSON.stringify(trackIds),
+	]);
 }
 
 export function listBlacklistedTrackIds(
 	sql: SqlReader,
 	directoryPaths: readonly string[]
 ): Promise<string[]> {
-	return listTexts(
-		sql,
-		`SELECT id AS text FROM tracks
+	return sql.getValues(
+		`SELECT id FROM tracks
 		WHERE directory_path IN (SELECT value FROM json_each(?)) AND EXISTS (
 			SELECT 1 FROM track_blacklist_keys CROSS JOIN blacklist_entries USING (type, key)
 			WHERE track_id = tracks.id
 		)`,
-		directoryPaths
+		[JSON.stringify(directoryPaths)]
 	);
-}
-
-function listTexts(
-	sql: SqlReader,
-	query: string,
-	keys: readonly string[],
-	...parameters: number[]
-): Promise<string[]> {
-	return sql.getValues(query, [JSON.stringify(keys), ...parameters]);
 }

@@ -47,7 +47,7 @@ export function getAvailableLocalPaths(sql: SqlReader): Promise<string[]> {
 
 export function getDirectoriesWithoutArt(sql: SqlReader): Promise<string[]> {
 	return sql.getValues(
-		`SELECT DISTINCT directory_path AS path FROM tracks
+		`SELECT DISTINCT directory_path FROM tracks
 		WHERE source = 'local' AND is_available = 1 AND art_source IN ('none', 'fetched')`
 	);
 }
