@@ -1,7 +1,7 @@
 import { expect, it, vi } from 'vitest';
 
-import { MUSIC_PATH, toMusicPath } from '@/test/support/file-fixtures';
-import { UNTAGGED_FIXTURE } from '@/test/support/scan-fixture';
+import { toMusicPath } from '@/test/support/file-fixtures';
+import { MUSIC_PATH, UNTAGGED_FIXTURE } from '@/test/support/scan-fixture';
 import { saveFileTags } from '@/test/support/tag-fixture';
 import { scanDirectories, startTestApp } from '@/test/support/test-app';
 

@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
-import { MUSIC_PATH, toMusicPath } from '@/test/support/file-fixtures';
+import { toMusicPath } from '@/test/support/file-fixtures';
+import { MUSIC_PATH } from '@/test/support/scan-fixture';
 import { saveFileTags } from '@/test/support/tag-fixture';
 import { scanDirectories, startTestApp } from '@/test/support/test-app';
 

@@ -1,11 +1,9 @@
 import fs from 'node:fs';
 
-import { INTERNAL_ROOT } from '@/dev/volume-roots';
 import type { FileClipboard, PasteOptions } from '@/src/domain/files/file-operation';
 
+import { MUSIC_PATH } from './scan-fixture';
 import { scanDirectories, startTestApp, type TestApp } from './test-app';
-
-export const MUSIC_PATH = `${INTERNAL_ROOT}/Music`;
 
 export function toMusicPath(relativePath: string) {
 	return `${MUSIC_PATH}/${relativePath}`;

@@ -31,10 +31,9 @@ export async function createPlaybackFixture(settings: Partial<Settings> = {}) {
 	const database = createNodeDatabase(':memory:');
 	addCleanupTask(() => database.close());
 	await migrateDatabase(database);
-	await database.executeScript(`
-		INSERT INTO libraries (id, name, is_active, created_at) VALUES ('main', 'Main', 1, 0);
-		UPDATE cloud_account SET status = 'connected';
-	`);
+	await database.executeScript(
+		"INSERT INTO libraries (id, name, is_active, created_at) VALUES ('main', 'Main', 1, 0)"
+	);
 	const sql = createSqlClient(database);
 	const trackIds = await seedTracks(sql, TRACK_SEEDS);
 	const fixture = await startPlaybackProcess({

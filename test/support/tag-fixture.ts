@@ -1,6 +1,7 @@
 import type { TagEdits } from '@/src/domain/tags/tag-edits';
 
-import { getTrackId, MUSIC_PATH, toMusicPath } from './file-fixtures';
+import { getTrackId, toMusicPath } from './file-fixtures';
+import { MUSIC_PATH } from './scan-fixture';
 import { scanDirectories, startTestApp, type TestApp } from './test-app';
 import type { TestDevice } from './test-device';
 

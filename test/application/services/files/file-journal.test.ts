@@ -11,8 +11,8 @@ import {
 	readDiskFile,
 	startAppWithFiles,
 	toMusicPath,
-	MUSIC_PATH,
 } from '@/test/support/file-fixtures';
+import { MUSIC_PATH } from '@/test/support/scan-fixture';
 import { startTestApp } from '@/test/support/test-app';
 
 import { createTestJournal } from './test-journal';

@@ -5,10 +5,10 @@ import {
 	getTrackId,
 	getTitlesByPath,
 	listDiskEntries,
-	MUSIC_PATH,
 	startAppWithFiles,
 	toMusicPath,
 } from '@/test/support/file-fixtures';
+import { MUSIC_PATH } from '@/test/support/scan-fixture';
 import { scanDirectories, startTestApp } from '@/test/support/test-app';
 
 describe('listing', () => {
@@ -156,7 +156,6 @@ describe('planTrackDelete', () => {
 		const cloudId = await getTrackId(app, 'cloud.mp3');
 		const hiddenId = await getTrackId(app, 'hidden.mp3');
 		await app.sql.runTransaction(async ({ runStatement }) => {
-			await runStatement("UPDATE cloud_account SET status = 'connected'");
 			await runStatement(
 				"UPDATE tracks SET source = 'cloud', uri = 'locker:1' WHERE id = ?",
 				[cloudId]

@@ -8,11 +8,11 @@ import {
 	getTrackId,
 	getTitlesByPath,
 	listDiskEntries,
-	MUSIC_PATH,
 	pasteEntries,
 	startAppWithFiles,
 	toMusicPath,
 } from '@/test/support/file-fixtures';
+import { MUSIC_PATH } from '@/test/support/scan-fixture';
 import type { TestApp } from '@/test/support/test-app';
 
 const CONFLICTING_FILES = {
