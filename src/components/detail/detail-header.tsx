@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TOUCH_TARGET_SIZE } from '@/lib/theme/layout';
 import { SHADOW } from '@/lib/theme/shapes';
 import { SPACING } from '@/lib/theme/spacing';
 import { BAR_MAX_FONT_SCALE, type TextVariant } from '@/lib/theme/typography';
@@ -95,17 +94,11 @@ function SubtitleAndButtons({ summary, layout }: DetailHeaderProps): ReactElemen
 }
 
 export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactElement {
-	const { isWide, isShort, isHorizontal, artworkSize, paddingTop } = layout;
+	const { isShort, isHorizontal, artworkSize, paddingTop, headerMargin } = layout;
+	const paddingBottom = isShort ? SPACING.xs : SPACING.md;
 
 	return (
-		<View
-			style={[
-				styles.header,
-				isShort && styles.shortHeader,
-				isShort && isWide && styles.betweenBarButtons,
-				{ paddingTop },
-			]}
-		>
+		<View style={{ paddingTop, paddingBottom, paddingHorizontal: headerMargin }}>
 			<View
 				style={[
 					styles.summary,
@@ -133,9 +126,6 @@ export function DetailHeader({ summary, layout }: DetailHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-	header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-	shortHeader: { paddingBottom: SPACING.xs },
-	betweenBarButtons: { paddingHorizontal: TOUCH_TARGET_SIZE },
 	summary: { alignItems: 'center', gap: SPACING.md },
 	horizontalSummary: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xl },
 	shortSummary: { alignItems: 'center', gap: SPACING.md },

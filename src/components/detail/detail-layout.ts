@@ -1,11 +1,17 @@
-import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, REGULAR_MIN_HEIGHT } from '@/lib/theme/layout';
+import {
+	HEADER_HEIGHT,
+	MAX_CONTENT_WIDTH,
+	REGULAR_MIN_HEIGHT,
+	TOUCH_TARGET_SIZE,
+} from '@/lib/theme/layout';
 import { SPACING } from '@/lib/theme/spacing';
 
 const MAX_ARTWORK_SIZE = 216;
 const MAX_ARTWORK_WIDTH_RATIO = 0.54;
 const MAX_ARTWORK_HEIGHT_RATIO = 0.34;
 const MIN_WIDE_WIDTH = 560;
-const SHORT_ARTWORK_SIZE = 56;
+const SHORT_WIDE_ARTWORK_SIZE = 88;
+const SHORT_NARROW_ARTWORK_SIZE = 56;
 
 export interface DetailLayout {
 	readonly isWide: boolean;
@@ -16,6 +22,8 @@ export interface DetailLayout {
 	readonly artworkSize: number;
 	readonly paddingTop: number;
 	readonly paddingHorizontal: number;
+	/** Added to `paddingHorizontal` on both sides of the header. */
+	readonly headerMargin: number;
 	readonly topBarHeight: number;
 	/** The tint fades out above the Shuffle button, whose container has a similar color. */
 	readonly backdropHeight: number;
@@ -46,21 +54,23 @@ export function getDetailLayout({
 			height * MAX_ARTWORK_HEIGHT_RATIO
 		)
 	);
-	const artworkSize = isShort ? SHORT_ARTWORK_SIZE : regularArtworkSize;
+	const shortArtworkSize = isWide ? SHORT_WIDE_ARTWORK_SIZE : SHORT_NARROW_ARTWORK_SIZE;
+	const artworkSize = isShort ? shortArtworkSize : regularArtworkSize;
 	const topBarHeight = topInset + HEADER_HEIGHT;
 	// Centred artwork fits between the top bar's buttons; artwork at the left edge must clear them.
 	const paddingBelowBar = isHorizontal ? topBarHeight : topBarHeight - SPACING.md;
 	const panePaddingTop = isShort ? SPACING.lg : SPACING.xl + SPACING.xs;
-	// A short, wide header fits between the top bar's buttons.
-	const isBelowBar = hasBackButton && !(isShort && isWide);
+	const isBetweenBarButtons = isShort && isWide;
 
 	return {
 		isWide,
 		isShort,
 		isHorizontal,
 		artworkSize,
-		paddingTop: isBelowBar ? paddingBelowBar : topInset + panePaddingTop,
+		paddingTop:
+			hasBackButton && !isBetweenBarButtons ? paddingBelowBar : topInset + panePaddingTop,
 		paddingHorizontal: isWide ? Math.max((width - MAX_CONTENT_WIDTH) / 2, SPACING.md) : 0,
+		headerMargin: isBetweenBarButtons ? TOUCH_TARGET_SIZE : SPACING.lg,
 		topBarHeight,
 		backdropHeight: topInset + (isHorizontal ? artworkSize : artworkSize * 2),
 		collapseOffset: isHorizontal ? artworkSize / 2 : artworkSize + SPACING.xl,

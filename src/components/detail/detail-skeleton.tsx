@@ -9,16 +9,28 @@ import { ListSkeleton, Skeleton, SkeletonBlock } from '@/src/components/ui/skele
 import type { DetailLayout } from './detail-layout';
 
 export function DetailSkeleton({ layout }: { readonly layout: DetailLayout }): ReactElement {
-	const { isHorizontal, artworkSize, paddingTop, paddingHorizontal } = layout;
+	const { isShort, isHorizontal, artworkSize, paddingTop, paddingHorizontal } = layout;
 
 	return (
 		<View style={[styles.container, { paddingTop, paddingHorizontal }]}>
-			<Skeleton style={[styles.header, isHorizontal && styles.horizontalHeader]}>
+			<Skeleton
+				style={[
+					styles.header,
+					isHorizontal && styles.horizontalHeader,
+					{ marginHorizontal: layout.headerMargin },
+				]}
+			>
 				<SkeletonBlock width={artworkSize} radius={RADIUS.card} />
 				<View style={[styles.text, !isHorizontal && styles.centeredText]}>
 					<SkeletonBlock width={160} height={SPACING.xl} />
 					<SkeletonBlock width={220} height={SPACING.md} />
-					<SkeletonBlock width={240} height={TOUCH_TARGET_SIZE} radius={RADIUS.full} />
+					{!isShort && (
+						<SkeletonBlock
+							width={240}
+							height={TOUCH_TARGET_SIZE}
+							radius={RADIUS.full}
+						/>
+					)}
 				</View>
 			</Skeleton>
 			<ListSkeleton />
@@ -32,8 +44,7 @@ const styles = StyleSheet.create({
 		flexShrink: 0,
 		alignItems: 'center',
 		gap: SPACING.xl,
-		margin: SPACING.lg,
-		marginTop: 0,
+		marginBottom: SPACING.lg,
 	},
 	horizontalHeader: { flexDirection: 'row', alignItems: 'flex-end' },
 	text: { gap: SPACING.md },
