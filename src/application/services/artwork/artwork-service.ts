@@ -21,7 +21,10 @@ export interface ArtworkService {
 	storeImage(bytes: Uint8Array): Promise<string>;
 	/** Like `storeImage`, but leaves `insertArtworks` to the caller's own transaction. */
 	saveThumbnail(bytes: Uint8Array): Promise<StoredArtwork>;
-	/** Like `saveThumbnail`, but reads `file` only when its path, size or time is new. */
+	/**
+	 * Like `saveThumbnail`, but reads `file` only when its path, size or time is new. No cleanup may
+	 * run before the caller has written its reference.
+	 */
 	saveFileThumbnail(file: FileInfo): Promise<StoredArtwork>;
 	/** Resolves with the most prominent colour of a stored image as `#rrggbb`. */
 	getSeedColor(artPath: string): Promise<string>;
@@ -30,8 +33,6 @@ export interface ArtworkService {
 }
 
 type ArtworkDependencies = Pick<ServiceContext, 'sql' | 'storage' | 'imageProcessor'>;
-
-type ByteReader = () => Promise<Uint8Array> | Uint8Array;
 
 export function createArtworkService({
 	sql,
@@ -43,18 +44,15 @@ export function createArtworkService({
 	const pinnedImages = new Map<string, Promise<StoredArtwork>>();
 	const cleanupMutex = new Mutex();
 	const thumbnailSemaphore = new Semaphore(MAX_CONCURRENT_THUMBNAIL_COUNT);
+	const imageFileSemaphore = new Semaphore(MAX_CONCURRENT_THUMBNAIL_COUNT);
 
-	async function findOrCreateArtwork(
-		digest: string,
-		readBytes: ByteReader
-	): Promise<StoredArtwork> {
+	async function findOrCreateArtwork(digest: string, bytes: Uint8Array): Promise<StoredArtwork> {
 		try {
 			const storedArtPath = await getArtPath(sql, digest);
 			if (storedArtPath) return { digest, artPath: storedArtPath };
 
-			const fileName = `${digest}.jpg`;
-			const artPath = await thumbnailSemaphore.runExclusive(async () =>
-				imageProcessor.saveThumbnail(await readBytes(), fileName, MAX_THUMBNAIL_SIZE_PX)
+			const artPath = await thumbnailSemaphore.runExclusive(() =>
+				imageProcessor.saveThumbnail(bytes, `${digest}.jpg`, MAX_THUMBNAIL_SIZE_PX)
 			);
 			return { digest, artPath };
 		} catch (error) {
@@ -63,30 +61,31 @@ export function createArtworkService({
 		}
 	}
 
-	async function pinArtwork(
-		digestInput: Uint8Array,
-		readBytes: ByteReader
-	): Promise<StoredArtwork> {
-		const digest = await imageProcessor.computeDigest(digestInput);
+	async function saveThumbnail(bytes: Uint8Array): Promise<StoredArtwork> {
+		const digest = await imageProcessor.computeDigest(bytes);
 		await cleanupMutex.waitForUnlock();
-		const pendingArtwork = pinnedImages.get(digest) ?? findOrCreateArtwork(digest, readBytes);
+		const pendingArtwork = pinnedImages.get(digest) ?? findOrCreateArtwork(digest, bytes);
 		pinnedImages.set(digest, pendingArtwork);
 		return pendingArtwork;
 	}
 
-	function saveThumbnail(bytes: Uint8Array): Promise<StoredArtwork> {
-		return pinArtwork(bytes, () => bytes);
-	}
-
 	async function deleteUnreferencedImages(): Promise<void> {
-		const unreferencedArtworks = await sql.runTransaction(getUnreferencedArtworks);
+		const pinnedArtworks = (await Promise.allSettled(pinnedImages.values())).flatMap(
+			(result) => (result.status === 'fulfilled' ? result.value : [])
+		);
+		const unreferencedArtworks = await sql.runTransaction(async (transaction) => {
+			// After a failed transaction an image has no row, and no cleanup would find its file.
+			await insertArtworks(transaction, pinnedArtworks);
+			return getUnreferencedArtworks(transaction);
+		});
 		const unreferencedDigests = new Set(unreferencedArtworks.map(({ digest }) => digest));
-		for (const digest of pinnedImages.keys()) {
+		for (const { digest } of pinnedArtworks) {
 			if (!unreferencedDigests.has(digest)) pinnedImages.delete(digest);
 		}
 
+		const pinnedPaths = new Set(pinnedArtworks.map(({ artPath }) => artPath));
 		const unusedArtworks = unreferencedArtworks.filter(
-			({ digest }) => !pinnedImages.has(digest)
+			({ artPath }) => !pinnedPaths.has(artPath)
 		);
 		if (unusedArtworks.length === 0) return;
 		await sql.runTransaction((transaction) => deleteArtworks(transaction, unusedArtworks));
@@ -95,9 +94,16 @@ export function createArtworkService({
 
 	return {
 		saveThumbnail,
-		saveFileThumbnail({ path, sizeBytes, modifiedAt }) {
+		async saveFileThumbnail({ path, sizeBytes, modifiedAt }) {
 			const fileKey = new TextEncoder().encode([path, sizeBytes, modifiedAt].join('\0'));
-			return pinArtwork(fileKey, () => storage.readFile(path));
+			const digest = await imageProcessor.computeDigest(fileKey);
+			const storedArtPath = await getArtPath(sql, digest);
+			if (storedArtPath) return { digest, artPath: storedArtPath };
+
+			const { artPath } = await imageFileSemaphore.runExclusive(() =>
+				storage.readFile(path).then(saveThumbnail)
+			);
+			return { digest, artPath };
 		},
 		async storeImage(bytes) {
 			const artwork = await saveThumbnail(bytes);
@@ -114,10 +120,6 @@ export function createArtworkService({
 			);
 			return seedColor;
 		},
-		deleteUnreferencedImages: () =>
-			cleanupMutex.runExclusive(async () => {
-				await Promise.allSettled(pinnedImages.values());
-				await deleteUnreferencedImages();
-			}),
+		deleteUnreferencedImages: () => cleanupMutex.runExclusive(deleteUnreferencedImages),
 	};
 }

@@ -78,6 +78,22 @@ describe('art found by a scan', () => {
 		expect(readFile).not.toHaveBeenCalled();
 	});
 
+	it('gives identical images in two directories one artPath', async () => {
+		const app = await startTestApp();
+		for (const name of ['CD1', 'CD2']) {
+			app.device.addFixture(UNTAGGED_FIXTURE, `${MUSIC_PATH}/${name}/rain.mp3`);
+			app.device.addFixture(IMAGE_FIXTURE, `${MUSIC_PATH}/${name}/folder.jpg`);
+		}
+
+		await scanDirectories(app, [MUSIC_PATH]);
+
+		const [artist] = await app.services.catalog.getGroupPage('artists', {
+			offset: 0,
+			limit: 1,
+		});
+		expect(artist?.artPaths).toHaveLength(1);
+	});
+
 	it('skips an undecodable image for the next candidate', async () => {
 		const app = await startTestApp();
 		app.device.addFixture(UNTAGGED_FIXTURE, TRACK_PATH);
@@ -138,6 +154,17 @@ describe('stored images', () => {
 		await artwork.deleteUnreferencedImages();
 
 		expect(fs.existsSync(fileURLToPath(artPath))).toBe(true);
+	});
+
+	it('are deleted in a later process when their transaction never committed', async () => {
+		const { services, device } = await startTestApp();
+		const { artPath } = await services.artwork.saveThumbnail(readFixture(IMAGE_FIXTURE));
+		await services.artwork.deleteUnreferencedImages();
+		const { artwork } = (await startTestApp(device)).services;
+
+		await artwork.deleteUnreferencedImages();
+
+		expect(fs.existsSync(fileURLToPath(artPath))).toBe(false);
 	});
 
 	it('have their seed colour extracted once', async () => {
