@@ -76,6 +76,26 @@ describe('Search', () => {
 		expect(await screen.findByText('2 selected')).toBeOnTheScreen();
 	});
 
+	it('ends a selection in a category that lists no tracks', async () => {
+		await searchFor('night');
+		await pressButton('More options for Night Bus');
+		await pressButton('Select');
+
+		await pressButton('Albums');
+
+		expect(screen.queryByText('1 selected')).not.toBeOnTheScreen();
+	});
+
+	it('keeps a selection in the tracks category', async () => {
+		await searchFor('night');
+		await pressButton('More options for Night Bus');
+		await pressButton('Select');
+
+		await pressButton('Songs');
+
+		expect(screen.getByText('1 selected')).toBeOnTheScreen();
+	});
+
 	it('clears the query on system Back', async () => {
 		await searchFor('night');
 
