@@ -14,7 +14,7 @@ interface Chunk {
 
 /** Both methods return views of shared memory, which callers must not modify. */
 export interface BufferedFile extends Omit<RandomAccessFile, 'close'> {
-	/** Returns null unless the whole range is in memory. */
+	/** Lets a caller skip the `await` of `readBytes`. Returns null unless the range is in memory. */
 	getBufferedBytes(offset: number, length: number): Uint8Array | null;
 }
 
